@@ -1,0 +1,113 @@
+const { readdirSync } = require('node:fs');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const typescriptEslint = require('typescript-eslint');
+
+/** The project paths that each layer may import, besides itself. */
+const ALLOWED_IMPORTS = {
+  contract: [],
+  'src/domain': [],
+  'src/ports': ['src/domain'],
+  'src/database': ['src/ports', 'src/domain'],
+  'src/services': ['src/database', 'src/ports', 'src/domain'],
+  'src/platform': ['src/ports', 'src/domain', 'contract', 'assets'],
+  'src/hooks': ['src/services', 'src/ports', 'src/domain'],
+  'src/components': ['src/domain', 'src/hooks/use-formatter.ts', 'src/hooks/use-native-views.ts'],
+  'src/screens': ['src/components', 'src/hooks', 'src/domain', 'src/services'],
+  'src/app': ['src/screens', 'src/components', 'src/hooks'],
+  'src/start-app.tsx': ['src/screens', 'src/components', 'src/hooks', 'src/services', 'src/ports'],
+  'index.ts': ['src/platform', 'src/start-app.tsx'],
+  'server/src': ['contract', 'src/domain', 'server/node_modules'],
+};
+
+const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedPaths]) => ({
+  target: layer,
+  from: '.',
+  except: [layer, 'node_modules', ...allowedPaths],
+  message: 'See the import rules in docs/architecture.md.',
+}));
+
+const screenZones = readdirSync(`${__dirname}/src/screens`).map((screen) => ({
+  target: `src/screens/${screen}`,
+  from: 'src/screens',
+  except: [screen],
+  message: 'A screen must not import another screen. Move the shared view to src/components.',
+}));
+
+const HARDWARE_PACKAGES = {
+  group: [
+    'expo-*',
+    '!expo-router',
+    '!expo-splash-screen',
+    '!expo-status-bar',
+    '@bugsnag/*',
+    '@maplibre/*',
+    '@react-native-community/*',
+    '@react-native-ml-kit/*',
+    'react-native-ble-plx',
+    'react-native-notify-kit',
+    'ky',
+    'node:*',
+  ],
+  message: 'Only src/platform may import hardware and network packages. Use a port.',
+};
+
+const REACT_PACKAGES = {
+  group: ['react', 'react-*', 'expo', 'expo-*', '@tanstack/*'],
+  message: 'This layer runs in background tasks with no React tree mounted.',
+};
+
+const SERVICE_VALUES = {
+  group: ['**/services/**'],
+  allowTypeImports: true,
+  message: 'A screen gets services from useServices().',
+};
+
+function restrictImports(files, patterns) {
+  return { files, rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] } };
+}
+
+module.exports = defineConfig([
+  globalIgnores(['**/.expo', '.cache', 'android', 'ios', 'dist', 'test-results']),
+  expoConfig,
+  {
+    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+    rules: {
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: __dirname, zones: [...layerZones, ...screenZones] },
+      ],
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['index.ts', '{src,contract,server/src}/**/*.{ts,tsx}'],
+    extends: [typescriptEslint.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      'no-restricted-globals': ['error', { name: '__DEV__', message: 'The entry selects implementations.' }],
+    },
+  },
+  restrictImports(['src/{domain,database,services}/**/*.ts'], [HARDWARE_PACKAGES, REACT_PACKAGES]),
+  restrictImports(['src/{ports,hooks,components,app}/**', 'src/start-app.tsx'], [HARDWARE_PACKAGES]),
+  restrictImports(['src/screens/**'], [HARDWARE_PACKAGES, SERVICE_VALUES]),
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ['src/platform/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'NewExpression[callee.name="Date"][arguments.length=0], MemberExpression[object.name="Date"][property.name="now"]',
+          message: 'Read the time from the clock port.',
+        },
+      ],
+    },
+  },
+]);
