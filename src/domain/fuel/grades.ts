@@ -1,0 +1,8 @@
+export const FUEL_GRADES = ['regular', 'midgrade', 'premium', 'diesel'] as const;
+export type FuelGrade = (typeof FUEL_GRADES)[number];
+
+export type FuelType = 'petrol' | 'diesel';
+
+export function getFuelType(grade: FuelGrade): FuelType {
+  return grade === 'diesel' ? 'diesel' : 'petrol';
+}

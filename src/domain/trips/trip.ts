@@ -1,0 +1,62 @@
+import type Big from 'big.js';
+import type { CalendarDate } from '../calendar-date';
+import type { FuelGrade } from '../fuel/grades';
+
+export const PURPOSES = ['business', 'personal'] as const;
+export type Purpose = (typeof PURPOSES)[number];
+
+export const TRIP_SOURCES = ['obd', 'gps', 'manual'] as const;
+
+/** `measured`: the car's fuel rate. `estimated`: airflow or load. `rated`: distance × rated consumption. */
+export const FUEL_METHODS = ['measured', 'estimated', 'rated'] as const;
+export type FuelMethod = (typeof FUEL_METHODS)[number];
+
+/** An `unconfirmed` trip may not be the user's drive, and counts in no total. */
+export const REVIEW_STATES = ['unconfirmed', 'unreviewed', 'reviewed'] as const;
+
+/** A finished trip. The live trip is part of the recorder's checkpoint. */
+export interface Trip {
+  id: string;
+  vehicleId: string;
+  /** Epoch ms. */
+  startAt: number;
+  /** Epoch ms. */
+  endAt: number;
+  /** The local date at `startAt`. */
+  date: CalendarDate;
+  source: (typeof TRIP_SOURCES)[number];
+  reviewState: (typeof REVIEW_STATES)[number];
+  purpose: Purpose;
+  reason: string | null;
+  notes: string | null;
+
+  distanceKm: Big;
+  startOdometerKm: Big | null;
+  endOdometerKm: Big | null;
+  startLat: number | null;
+  startLng: number | null;
+  endLat: number | null;
+  endLng: number | null;
+  startLabel: string | null;
+  endLabel: string | null;
+
+  fuelL: Big;
+  fuelMethod: FuelMethod;
+  /** The part of `fuelL` that was estimated from airflow, before the vehicle's correction factor. */
+  uncorrectedAirflowFuelL: Big;
+  /** The same part after the correction factor. */
+  airflowFuelL: Big;
+  /** The vehicle's grade and rating when the trip was driven. */
+  fuelGrade: FuelGrade;
+  ratedLPer100: Big;
+  baselineFuelL: Big;
+  co2Kg: Big;
+  engineOnSeconds: number;
+  greenBandSeconds: number;
+
+  /** These four are null until a price of `fuelGrade` exists. Savings are `baselineCost` − `cost`. */
+  pricePerLitre: Big | null;
+  currency: string | null;
+  cost: Big | null;
+  baselineCost: Big | null;
+}
