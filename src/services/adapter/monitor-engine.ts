@@ -1,0 +1,96 @@
+import { selectAdapterProfile, upsertAdapterProfile } from '../../database/adapter-profiles';
+import { runBatch, type Database } from '../../database/database';
+import { parseVoltage } from '../../domain/obd/elm327-text';
+import type { PairedAdapter } from './adapter-events';
+import { discoverProfile, initializeAdapter } from './discover-profile';
+import type { Elm327Client } from './elm327-client';
+import { pollEngine, type PollingContext } from './poll-engine';
+
+const VOLTAGE_INTERVAL_MS = 2000;
+/** A rise, not a level, because the voltmeter of a clone is uncalibrated. */
+const ENGINE_START_RISE_VOLTS = 0.5;
+/** Any command keeps the adapter awake at about 55 mA, which would drain the battery of an unused car. */
+const MAX_VOLTAGE_WATCH_MS = 24 * 60 * 60 * 1000;
+/** The voltage rises only once, and the ECU may still be booting then. */
+const VOLTAGE_RISE_RETRY_COUNT = 2;
+const PROBE_RETRY_DELAY_MS = 3000;
+const MIN_MOVEMENT_PROBE_INTERVAL_MS = 10_000;
+
+type ProbeTrigger = 'connect' | 'voltage-rise' | 'movement';
+
+interface MonitorContext extends PollingContext {
+  adapter: PairedAdapter;
+  database: Database;
+  /** Epoch ms of the latest GPS movement. */
+  getLastMovementAt: () => number;
+  /** The adapter answers, and no samples are being read. */
+  onEngineSilent: () => void;
+}
+
+/** The adapter measures this at the socket, without using the car's bus. */
+async function readVoltage(client: Elm327Client): Promise<number | null> {
+  return parseVoltage(await client.sendAtCommand('ATRV'));
+}
+
+/** Asks the car once and, if it answers, polls until it is parked. Resolves to whether it answered. */
+async function probeAndPoll(context: MonitorContext, trigger: ProbeTrigger): Promise<boolean> {
+  const { client, database, adapter } = context;
+  const cachedProfile = await selectAdapterProfile(database, adapter.vehicleId);
+  if (cachedProfile) {
+    await initializeAdapter(client, cachedProfile.protocol);
+    if (await pollEngine(context, cachedProfile)) return true;
+    // Only the silence of a moving car suggests that the profile is out of date.
+    if (trigger !== 'movement') return false;
+  }
+
+  const discovery = await discoverProfile(client);
+  if (!discovery) return false;
+  if (discovery.isComplete) {
+    await runBatch(database, [upsertAdapterProfile(database, adapter.vehicleId, discovery.profile)]);
+  }
+  return pollEngine(context, discovery.profile);
+}
+
+async function probeWithRetries(context: MonitorContext, trigger: ProbeTrigger): Promise<void> {
+  let remainingRetryCount = trigger === 'voltage-rise' ? VOLTAGE_RISE_RETRY_COUNT : 0;
+  while (!(await probeAndPoll(context, trigger)) && remainingRetryCount > 0) {
+    remainingRetryCount -= 1;
+    await context.client.waitIdle(PROBE_RETRY_DELAY_MS);
+  }
+}
+
+async function waitForProbeTrigger(
+  { client, clock, getLastMovementAt }: MonitorContext,
+  initialVoltage: number | null,
+): Promise<ProbeTrigger> {
+  const startedAt = clock.getNow();
+  let lowestVoltage = initialVoltage ?? Infinity;
+
+  while (true) {
+    const elapsedMs = clock.getNow() - startedAt;
+    if (elapsedMs >= MIN_MOVEMENT_PROBE_INTERVAL_MS && getLastMovementAt() >= startedAt) return 'movement';
+
+    const voltage = elapsedMs < MAX_VOLTAGE_WATCH_MS ? await readVoltage(client) : null;
+    if (voltage !== null) {
+      if (voltage - lowestVoltage >= ENGINE_START_RISE_VOLTS) return 'voltage-rise';
+      lowestVoltage = Math.min(lowestVoltage, voltage);
+    }
+    await client.waitIdle(VOLTAGE_INTERVAL_MS);
+  }
+}
+
+/**
+ * Reads samples whenever the car runs, and rejects when the connection ends. A parked car's bus is left
+ * alone, because requests can keep its ECUs awake or set off its alarm.
+ */
+export async function monitorEngine(context: MonitorContext): Promise<never> {
+  let trigger: ProbeTrigger = 'connect';
+  while (true) {
+    // Read before the probe, so that an engine start during a failed probe still shows as a rise.
+    const voltage = await readVoltage(context.client);
+    context.onEngineSilent();
+    await probeWithRetries(context, trigger);
+    context.onEngineSilent();
+    trigger = await waitForProbeTrigger(context, voltage);
+  }
+}
