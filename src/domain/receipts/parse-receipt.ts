@@ -1,10 +1,23 @@
-import type Big from 'big.js';
+import Big from 'big.js';
 import type { CalendarDate } from '../calendar-date';
 import type { ExpenseCategory } from '../expenses/expense';
 import type { FuelGrade } from '../fuel/grades';
+import { convertToLitres, convertToPricePerLitre } from '../units';
+import { findCategory } from './fields/category';
+import { detectConventions } from './fields/country';
+import { findDate } from './fields/date';
+import { findFuelAmount } from './fields/fuel-amount';
+import { findGrade } from './fields/grade';
+import { findStation } from './fields/station';
+import { findTotal } from './fields/total';
+import { findFuelSale } from './fuel-sale/fuel-sale';
+import { parseRows } from './text/parsed-rows';
 
 /** In UTF-16 code units. A supermarket receipt a metre long has about 8,000. */
 export const MAX_RECEIPT_TEXT_LENGTH = 20_000;
+
+/** The decimals kept after a conversion from gallons, which is as many as are stored. */
+const CONVERTED_DECIMAL_COUNT = 6;
 
 /** A field is null when the text does not state it, or when the evidence for it conflicts. */
 export interface ReceiptFields {
@@ -29,18 +42,29 @@ interface ReceiptParseOptions {
 type ReceiptParseResult = { kind: 'parsed'; fields: ReceiptFields } | { kind: 'too-long' };
 
 /** `text` has one printed row per line. */
-export function parseReceipt(text: string, _options: ReceiptParseOptions): ReceiptParseResult {
+export function parseReceipt(text: string, { country, today }: ReceiptParseOptions): ReceiptParseResult {
   if (text.length > MAX_RECEIPT_TEXT_LENGTH) return { kind: 'too-long' };
-  return {
-    kind: 'parsed',
-    fields: {
-      amount: null,
-      volumeL: null,
-      unitPrice: null,
-      grade: null,
-      station: null,
-      date: null,
-      category: null,
-    },
-  };
+
+  const rows = parseRows(text);
+  const conventions = detectConventions(rows, country.toUpperCase());
+  const total = findTotal(rows);
+  const sale = findFuelSale(rows, conventions, total);
+  const category = findCategory(rows, sale);
+  const station = category && findStation(rows, category);
+  const date = findDate(rows, { conventions, category, today });
+  if (category !== 'fuel') {
+    const fields = { amount: total, volumeL: null, unitPrice: null, grade: null, station, date, category };
+    return { kind: 'parsed', fields };
+  }
+
+  const { volume, price, unit, grossAmount } = sale;
+  const amount = findFuelAmount(rows, sale, total);
+  const volumeL = volume && convertToLitres(new Big(volume.digits), unit).round(CONVERTED_DECIMAL_COUNT);
+  const isPriceNetOfTax = grossAmount && amount?.gt(grossAmount);
+  const unitPrice =
+    price && !isPriceNetOfTax
+      ? convertToPricePerLitre(new Big(price.digits), unit).round(CONVERTED_DECIMAL_COUNT)
+      : null;
+  const grade = findGrade(rows, sale, conventions);
+  return { kind: 'parsed', fields: { amount, volumeL, unitPrice, grade, station, date, category } };
 }

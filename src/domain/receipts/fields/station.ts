@@ -1,0 +1,78 @@
+import type { ExpenseCategory } from '../../expenses/expense';
+import { foldText } from '../text/keywords';
+import type { ParsedRow } from '../text/parsed-rows';
+import { PUMP_LABEL } from '../vocabulary/fuel-products';
+import {
+  AMBIGUOUS_BRANDS,
+  DISTINCT_BRANDS,
+  DOCUMENT_WORD,
+  GREETING,
+  STREET_WORD,
+} from '../vocabulary/stations';
+
+const MAX_STATION_LENGTH = 60;
+const MAX_HEADER_ROW_COUNT = 5;
+
+/** "12 HIGH", "75007 PARIS", "OH 43055" */
+const ADDRESS_NUMBER = /^\d{1,5},? ?[A-Z]|\b[A-Z]{2}[ .]?\d{5}\b/;
+/** Words only, one of four letters or more, and at most a store number: "BOB'S GAS & GO #12". */
+const MERCHANT_NAME = /^(?=.*[A-Z]{4})[A-Z][A-Z &'’.,()/-]+(?:#? ?\d{1,5})?$/;
+/** Everything up to the end of the last greeting: "THANK YOU FOR CHOOSING". */
+const GREETING_PREFIX = new RegExp(`^.*${GREETING.source}\\S*`);
+/** "***", "==" */
+const DECORATION = /[*=<>_~]/g;
+/** German for a mobile number: "MOBIL: 0171". */
+const MOBILE_NUMBER = /MOBIL[.: ]{1,3}(?:\+|01[5-7]\d\b)/;
+
+/** Returns the first brand on the receipt, or else the merchant's name as printed in the header. */
+export function findStation(rows: readonly ParsedRow[], category: ExpenseCategory): string | null {
+  const headerRows = listHeaderRows(rows);
+  // A brand in an item's name, such as Shell engine oil, does not name the merchant.
+  const merchantRows = rows.filter(({ amount, text }) => !amount && !MOBILE_NUMBER.test(text));
+  if (category !== 'fuel') return findBrand(merchantRows, DISTINCT_BRANDS) ?? findMerchantName(headerRows);
+
+  const fuelRows = rows.filter(({ product }) => product === 'fuel' || product === 'grade');
+  return (
+    findBrand(headerRows, DISTINCT_BRANDS) ??
+    findBrand(headerRows, AMBIGUOUS_BRANDS) ??
+    findBrand([...merchantRows, ...fuelRows], DISTINCT_BRANDS) ??
+    findMerchantName(headerRows)
+  );
+}
+
+/** The header ends where the address or the sale begins. */
+function listHeaderRows(rows: readonly ParsedRow[]): ParsedRow[] {
+  const topRows = rows.slice(0, MAX_HEADER_ROW_COUNT);
+  const endIndex = topRows.findIndex(
+    ({ text, numbers }) =>
+      numbers.length > 0 ||
+      PUMP_LABEL.test(text) ||
+      ADDRESS_NUMBER.test(text) ||
+      (STREET_WORD.test(text) && /\d/.test(text)) ||
+      MOBILE_NUMBER.test(text),
+  );
+  return endIndex === -1 ? topRows : topRows.slice(0, endIndex);
+}
+
+function findBrand(
+  rows: readonly ParsedRow[],
+  { brands, anyBrand }: typeof DISTINCT_BRANDS,
+): string | undefined {
+  const row = rows.find(({ text }) => anyBrand.test(text));
+  return row && brands.find(({ pattern }) => pattern.test(row.text))?.name;
+}
+
+function findMerchantName(headerRows: readonly ParsedRow[]): string | null {
+  const names = headerRows
+    .filter(({ text, kind }) => (kind === 'unlabelled' || kind === 'fee') && !DOCUMENT_WORD.test(text))
+    .map(({ printedText }) => removeGreeting(printedText));
+  return (
+    names.find((name) => name.length <= MAX_STATION_LENGTH && MERCHANT_NAME.test(foldText(name))) ?? null
+  );
+}
+
+function removeGreeting(printedText: string): string {
+  const words = printedText.replace(DECORATION, ' ').trim().split(/\s+/);
+  const greetingWordCount = GREETING_PREFIX.exec(foldText(words.join(' ')))?.[0].split(' ').length ?? 0;
+  return words.slice(greetingWordCount).join(' ');
+}

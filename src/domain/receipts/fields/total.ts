@@ -1,0 +1,64 @@
+import Big from 'big.js';
+import { rankByScore } from '../ranking';
+import { listAmounts, type ParsedRow } from '../text/parsed-rows';
+import type { PrintedNumber } from '../text/printed-numbers';
+import type { RowKind } from '../vocabulary/row-labels';
+
+/** How strongly a row of each kind suggests that its amount is the total. */
+const WEIGHT_BY_KIND: Partial<Record<RowKind, number>> = {
+  'amount-due': 10,
+  total: 6,
+  payment: 4,
+  'fuel-total': 3,
+  fee: 3,
+  cash: 1,
+  subtotal: 1,
+  prepayment: 1,
+  unlabelled: 1,
+};
+
+/** Added for each sum on the receipt that results in the amount. */
+const ARITHMETIC_WEIGHT = 3;
+const MIN_TOTAL_SCORE = 3;
+
+/** Returns the final payment: the amount with the most evidence, or null if two amounts tie. */
+export function findTotal(rows: readonly ParsedRow[]): Big | null {
+  const kindsByAmount = collectKindsByAmount(rows);
+  const computedTotals = computeTotals(rows);
+  const candidates = Array.from(kindsByAmount, ([value, kinds]) => {
+    const labelScore = [...kinds].reduce((sum, kind) => sum + (WEIGHT_BY_KIND[kind] ?? 0), 0);
+    const sumCount = computedTotals.filter((total) => total === value).length;
+    return { value, score: labelScore + sumCount * ARITHMETIC_WEIGHT };
+  }).filter(({ score }) => score > 0);
+
+  const [best, runnerUp] = rankByScore(candidates, ({ score }) => score);
+  if (!best || best.score === runnerUp?.score) return null;
+  const isOnlyAmount = !runnerUp && rows.some(({ amount }) => amount?.hasCurrency);
+  return best.score >= MIN_TOTAL_SCORE || isOnlyAmount ? new Big(best.value) : null;
+}
+
+export function sumNumbers(numbers: readonly PrintedNumber[]): Big {
+  return numbers.reduce((sum, { digits }) => sum.plus(digits), new Big(0));
+}
+
+function collectKindsByAmount(rows: readonly ParsedRow[]): Map<number, Set<RowKind>> {
+  const kindsByAmount = new Map<number, Set<RowKind>>();
+  for (const { amount, kind } of rows) {
+    if (!amount || amount.isNegative || amount.value === 0) continue;
+    kindsByAmount.set(amount.value, (kindsByAmount.get(amount.value) ?? new Set<RowKind>()).add(kind));
+  }
+  return kindsByAmount;
+}
+
+/** Returns cash − change, subtotal + taxes and items − discounts, as far as the receipt prints them. */
+function computeTotals(rows: readonly ParsedRow[]): number[] {
+  const sumFirst = (kind: RowKind) => sumNumbers(listAmounts(rows, kind).slice(0, 1));
+  const sumAll = (kind: RowKind) => sumNumbers(listAmounts(rows, kind));
+  const hasAmount = (kind: RowKind) => listAmounts(rows, kind).length > 0;
+
+  const totals: Big[] = [];
+  if (hasAmount('change')) totals.push(sumFirst('cash').minus(sumFirst('change')));
+  if (hasAmount('subtotal') && hasAmount('tax')) totals.push(sumFirst('subtotal').plus(sumAll('tax')));
+  if (hasAmount('discount')) totals.push(sumAll('unlabelled').minus(sumAll('discount')));
+  return totals.map((total) => total.toNumber());
+}

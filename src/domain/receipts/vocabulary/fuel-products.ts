@@ -1,0 +1,73 @@
+import type { FuelGrade } from '../../fuel/grades';
+import { compileKeywords } from '../text/keywords';
+
+const DIESEL_NAMES = `
+  diesel, diesl, dsl, ulsd, derv, b7, b10, b20, hvo, hvo100, xtl, biodiesel, eurodiesel, dieselkraftstoff,
+  gazole, gasoil, gazoil, gasóleo, gasolio, bludiesel, dizel, eurodizel, dyzelinas`;
+
+const UNGRADED_FUEL_NAMES = `
+  e-85, ethanol 85, superéthanol, flex fuel, lpg, autogas, gpl, gplc, glp, cng, gnc, gnv, erdgas, metano`;
+
+const PETROL_NAMES = `
+  unleaded, unlead, unld, unl, ulp, regunl, unlreg, ereg, petrol, gasoline, e5, e10, e15, ron, fuelsave,
+  primax, u91, benzin, superbenzin, bleifrei, eurosuper, euro 95, sans plomb, sp 95, sp 98, ssp, essence,
+  ordinaire, gasolina, sin plomo, s/plomo, efitec, magna, nafta, benzina, senza piombo, senza pb, s.piombo`;
+
+const PREMIUM_NAMES = `
+  premium, prem, premunl, prm, pulp, supreme, suprm, supr, esup, v-power, ultimate, ultra, momentum, vortex,
+  super plus, excellium, maxxmotion, blu super, hi-q`;
+
+const MIDGRADE_NAMES = 'mid grade, mid, midunl, intermédiaire';
+const NORTH_AMERICAN_MIDGRADE_NAMES = 'plus, pls, unlplus, eplus, extra, special, silver';
+const REGULAR_NAMES = 'regular, regulr, reg, régulier, bronze, normal, super, verde';
+
+/** Names that mean a motor fuel wherever they stand. */
+const FUEL_NAME = compileKeywords(`${DIESEL_NAMES}, ${UNGRADED_FUEL_NAMES}, ${PETROL_NAMES}, v-power`);
+
+/** Names that mean a motor fuel only beside a pump or a volume: a coffee can be "REGULAR" too. */
+const GRADE_NAME = compileKeywords(
+  `${PREMIUM_NAMES}, ${MIDGRADE_NAMES}, ${NORTH_AMERICAN_MIDGRADE_NAMES}, ${REGULAR_NAMES}`,
+);
+
+/** Words for fuel in general, and labels of the product's name. */
+export const FUEL_LABEL = compileKeywords(
+  'fuel, gas, grade, octane, kraftstoff, treibstoff, carburant, combustible, carburante',
+);
+
+/** Products that sell by volume and are not motor fuel. */
+const NON_FUEL_PRODUCT = compileKeywords(`
+  ad blue, def, exhaust fluid, urea, propane, kerosene, paraffin, engine oil, motor oil, screen wash, washer,
+  coolant, antifreeze, additive, milk, motoröl, heizöl, scheibenklar, frostschutz, milch,
+  lave glace, huile, fioul, lait, aceite, aditivo, limpiaparabrisas, leche, olio, additivo, lavavetri`);
+
+/** The first match decides, so "DIESEL EXHAUST FLUID" is not a fuel. */
+export const PRODUCT_NAMES = [
+  { kind: 'non-fuel', pattern: NON_FUEL_PRODUCT },
+  { kind: 'fuel', pattern: FUEL_NAME },
+  { kind: 'grade', pattern: GRADE_NAME },
+] as const;
+
+export type ProductKind = (typeof PRODUCT_NAMES)[number]['kind'];
+
+export const PUMP_LABEL = compileKeywords(`
+  pump, pmp, pump no, dispenser, nozzle, hose, säule, säulen, säulennummer, zapfsäule, zapfpunkt, zp,
+  pompe, pistolet, surtidor, bomba, dispensario, manguera, pompa, erogatore`);
+
+export const DIESEL = compileKeywords(DIESEL_NAMES);
+export const UNGRADED_FUEL = compileKeywords(UNGRADED_FUEL_NAMES);
+
+interface PetrolGradeName {
+  grade: FuelGrade;
+  pattern: RegExp;
+  /** Where the name has this meaning. Everywhere if absent. */
+  countries?: readonly string[];
+}
+
+/** The first match decides, so "PREMIUM UNLEADED" is premium. */
+export const PETROL_GRADE_NAMES: readonly PetrolGradeName[] = [
+  { grade: 'premium', pattern: compileKeywords(PREMIUM_NAMES) },
+  { grade: 'premium', pattern: compileKeywords('super, sup'), countries: ['US', 'CA', 'MX', 'GB', 'IE'] },
+  { grade: 'midgrade', pattern: compileKeywords(MIDGRADE_NAMES) },
+  { grade: 'midgrade', pattern: compileKeywords(NORTH_AMERICAN_MIDGRADE_NAMES), countries: ['US', 'CA'] },
+  { grade: 'regular', pattern: compileKeywords(`${REGULAR_NAMES}, ${PETROL_NAMES}`) },
+];
