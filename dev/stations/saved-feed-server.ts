@@ -1,0 +1,48 @@
+import { execFileSync } from 'node:child_process';
+import { readFile } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import { startLoopbackServer } from '../loopback-server';
+import { createUkApiHandler, readUkExport } from './uk-api';
+
+const FRANCE_BRANDS_FILE = 'france-brands.csv.gz';
+
+/** Keyed by the last segment of the publisher's URL. */
+const SAVED_FILES = new Map([
+  ['csv', 'france-prices.csv.gz'],
+  ['fcab3bd4-6c6d-4b73-95d2-cfd5e04ee651', FRANCE_BRANDS_FILE],
+  ['EstacionesTerrestres', 'spain.json.gz'],
+  ['anagrafica_impianti_attivi.csv', 'italy-stations.csv.gz'],
+  ['prezzo_alle_8.csv', 'italy-prices.csv.gz'],
+]);
+
+/**
+ * Serves the saved feeds in `directory` on loopback, in their publishers' formats. `environment` points the
+ * production loaders at it.
+ */
+export async function startSavedFeedServer(directory: string) {
+  let ukRecords: ReturnType<typeof readUkExport> | undefined;
+  const handleUkRequest = createUkApiHandler(
+    () => (ukRecords ??= readUkExport(join(directory, 'uk-stations.csv.gz'))),
+  );
+
+  const { url, close } = await startLoopbackServer(async (request, response) => {
+    const fileName = SAVED_FILES.get(basename(request.url.pathname));
+    if (!fileName) return handleUkRequest(request, response);
+
+    const gzipped = await readFile(join(directory, fileName));
+    // Node has no bzip2 encoder. Without the program, French stations have no names.
+    return fileName === FRANCE_BRANDS_FILE
+      ? response.end(execFileSync('bzip2', { input: gunzipSync(gzipped) }))
+      : response.writeHead(200, { 'content-encoding': 'gzip' }).end(gzipped);
+  });
+
+  const environment = {
+    STATION_FEEDS: 'france,spain,italy,uk',
+    STATION_FEED_MIRROR_URL: url,
+    UK_FUEL_FINDER_CLIENT_ID: 'loopback',
+    UK_FUEL_FINDER_CLIENT_SECRET: 'loopback',
+    UK_FUEL_FINDER_REQUESTS_PER_MINUTE: '60000',
+  };
+  return { environment, close };
+}
