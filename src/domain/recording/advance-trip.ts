@@ -1,0 +1,147 @@
+import { MS_PER_MINUTE } from '../calendar-date';
+import type { ObdSample } from '../obd/sample';
+import type { RecordedTrip } from '../trips/recorded-trip';
+import {
+  advanceDepartureWatch,
+  classifyDisplacement,
+  getMaxWakeUpKm,
+  INITIAL_DEPARTURE_WATCH,
+  startVerification,
+  type DepartureWatch,
+} from './departure-watch';
+import { filterFix, type GpsFilter } from './gps-filter';
+import { isAccurateFix, isValidFix, type GpsFix } from './gps-fix';
+import type { RecordingVehicle } from './recording-vehicle';
+import { summarizeTrip } from './summarize-trip';
+import { getEndPosition } from './trip-distance';
+import {
+  applyGpsStep,
+  applyObdSample,
+  applyUserStart,
+  applyUserStop,
+  closePhase,
+  isPhaseExpired,
+  PARKED_PHASE,
+  type GpsContext,
+  type PhaseTransition,
+  type TripPhase,
+} from './trip-phase';
+
+/** All that the recorder knows. It is plain JSON, stored as the checkpoint after every change. */
+export interface RecordingState {
+  phase: TripPhase;
+  gpsFilter: GpsFilter | null;
+  departureWatch: DepartureWatch;
+  /** Trips that the caller has yet to store and remove from this list, oldest first. */
+  finishedTrips: RecordedTrip[];
+  /** Epoch ms of the last event other than a tick. */
+  updatedAt: number;
+}
+
+export type RecordingEvent =
+  | { kind: 'tick' }
+  | { kind: 'sample'; sample: ObdSample; vehicle: RecordingVehicle }
+  | ({ kind: 'fixes'; fixes: GpsFix[] } & GpsContext)
+  | { kind: 'geofence-exit' }
+  | { kind: 'user-start'; vehicle: RecordingVehicle }
+  | { kind: 'user-stop' }
+  /** The trip's vehicle was archived or deleted. */
+  | { kind: 'vehicle-removed' };
+
+export const INITIAL_RECORDING_STATE: RecordingState = {
+  phase: PARKED_PHASE,
+  gpsFilter: null,
+  departureWatch: INITIAL_DEPARTURE_WATCH,
+  finishedTrips: [],
+  updatedAt: 0,
+};
+
+/** After the clock is set back by more than this, stored timestamps cannot be compared with new ones. */
+const MAX_CLOCK_CORRECTION_MS = MS_PER_MINUTE;
+
+function applyTransition(state: RecordingState, { phase, closedTrip }: PhaseTransition): RecordingState {
+  if (!closedTrip) return { ...state, phase };
+
+  const recordedTrip = summarizeTrip(closedTrip);
+  const parkedPosition = getEndPosition(closedTrip.distance);
+  return {
+    ...state,
+    phase,
+    // Without an end position the last fix is inside the closed trip, and must not start the next one.
+    gpsFilter: parkedPosition ? state.gpsFilter : null,
+    departureWatch: { ...state.departureWatch, parkedPosition, verifyUntil: null },
+    finishedTrips: recordedTrip ? [...state.finishedTrips, recordedTrip] : state.finishedTrips,
+  };
+}
+
+/** Timeouts are derived from timestamps, because timers run late or never in the background. */
+function applyTimeouts(state: RecordingState, now: number): RecordingState {
+  const nextState = isPhaseExpired(state.phase, now)
+    ? applyTransition(state, closePhase(state.phase))
+    : state;
+  const { departureWatch } = nextState;
+  if (departureWatch.verifyUntil === null || now < departureWatch.verifyUntil) return nextState;
+  return { ...nextState, departureWatch: { ...departureWatch, verifyUntil: null } };
+}
+
+export function hasPendingTimeout({ phase, departureWatch }: RecordingState): boolean {
+  return phase.kind !== 'parked' || departureWatch.verifyUntil !== null;
+}
+
+function applyFix(state: RecordingState, fix: GpsFix, context: GpsContext): RecordingState {
+  const { departureWatch, phase } = state;
+  const { filter, steps } = filterFix(state.gpsFilter, fix, getMaxWakeUpKm(departureWatch));
+  const hasWalkedAway =
+    phase.kind === 'parked' && !isAccurateFix(fix) && classifyDisplacement(departureWatch, fix) === 'slow';
+  return {
+    ...state,
+    phase: steps.reduce((nextPhase, step) => applyGpsStep(nextPhase, step, context), phase),
+    gpsFilter: hasWalkedAway ? null : filter,
+    departureWatch: advanceDepartureWatch(departureWatch, fix),
+  };
+}
+
+/** Applies each fix at its own time, so that a late batch gives the same trips as prompt fixes. */
+function applyFixes(
+  state: RecordingState,
+  fixes: GpsFix[],
+  context: GpsContext,
+  now: number,
+): RecordingState {
+  return fixes
+    .filter(isValidFix)
+    .map((fix) => ({ ...fix, recordedAt: Math.min(fix.recordedAt, now) }))
+    .sort((first, second) => first.recordedAt - second.recordedAt)
+    .reduce((nextState, fix) => applyFix(applyTimeouts(nextState, fix.recordedAt), fix, context), state);
+}
+
+function applyEvent(previousState: RecordingState, event: RecordingEvent, now: number): RecordingState {
+  if (event.kind === 'fixes') return applyTimeouts(applyFixes(previousState, event.fixes, event, now), now);
+
+  const state = applyTimeouts(previousState, now);
+  switch (event.kind) {
+    case 'tick':
+      return state;
+    case 'sample':
+      return applyTransition(state, applyObdSample(state.phase, event.sample, event.vehicle));
+    case 'geofence-exit':
+      return { ...state, departureWatch: startVerification(state.departureWatch, now) };
+    case 'user-start':
+      return { ...state, phase: applyUserStart(state.phase, event.vehicle, now) };
+    case 'user-stop':
+      return applyTransition(state, applyUserStop(state.phase, now));
+    case 'vehicle-removed':
+      return applyTransition(state, closePhase(state.phase));
+  }
+}
+
+/** Applies `event` at the epoch ms `now`. Returns `state` itself for a tick that changes nothing. */
+export function advanceTrip(state: RecordingState, event: RecordingEvent, now: number): RecordingState {
+  if (now < state.updatedAt - MAX_CLOCK_CORRECTION_MS) {
+    const { finishedTrips } = applyTransition(state, closePhase(state.phase));
+    return advanceTrip({ ...INITIAL_RECORDING_STATE, finishedTrips }, event, now);
+  }
+
+  const nextState = applyEvent(state, event, now);
+  return event.kind === 'tick' ? nextState : { ...nextState, updatedAt: now };
+}

@@ -1,0 +1,61 @@
+import { MS_PER_MINUTE } from '../calendar-date';
+import { calculateDistanceKm, type Coordinates } from '../coordinates';
+import {
+  calculateSpeedKmh,
+  getErrorRadiusKm,
+  MAX_WALKING_SPEED_KMH,
+  PARKED_TIMEOUT_MS,
+  type GpsFix,
+} from './gps-fix';
+
+/** Decides from low-power fixes when a drive may have begun, which only high-accuracy GPS can verify. */
+export interface DepartureWatch {
+  /** The centre of the geofence. */
+  parkedPosition: Coordinates | null;
+  /** The last fix that was clearly apart from the one before it. */
+  reference: GpsFix | null;
+  /** Epoch ms at which the verification of a possible departure times out. */
+  verifyUntil: number | null;
+}
+
+export const INITIAL_DEPARTURE_WATCH: DepartureWatch = {
+  parkedPosition: null,
+  reference: null,
+  verifyUntil: null,
+};
+
+/** Longer than a red light. */
+const VERIFICATION_MS = 2 * MS_PER_MINUTE;
+const MIN_DISPLACEMENT_KM = 0.05;
+/** A low-power fix is up to 30 s late, and a geofence event about 2 minutes. */
+const MAX_WAKE_UP_KM = { byFix: 0.5, afterDeparture: 3 };
+
+export function startVerification(watch: DepartureWatch, now: number): DepartureWatch {
+  return { ...watch, verifyUntil: now + VERIFICATION_MS };
+}
+
+/** How far the vehicle can have driven before the first accurate fix. */
+export function getMaxWakeUpKm(watch: DepartureWatch): number {
+  return watch.verifyUntil === null ? MAX_WAKE_UP_KM.byFix : MAX_WAKE_UP_KM.afterDeparture;
+}
+
+/** After a long time with no displacement the speed is unknown, which counts as `fast`. */
+export function classifyDisplacement({ reference }: DepartureWatch, fix: GpsFix): 'none' | 'slow' | 'fast' {
+  if (!reference || fix.recordedAt <= reference.recordedAt) return 'none';
+  const errorKm = getErrorRadiusKm(reference) + getErrorRadiusKm(fix);
+  if (calculateDistanceKm(reference, fix) < errorKm + MIN_DISPLACEMENT_KM) return 'none';
+  if (fix.recordedAt - reference.recordedAt >= PARKED_TIMEOUT_MS) return 'fast';
+  return calculateSpeedKmh(reference, fix) > MAX_WALKING_SPEED_KMH ? 'fast' : 'slow';
+}
+
+export function advanceDepartureWatch(watch: DepartureWatch, fix: GpsFix): DepartureWatch {
+  const displacement = classifyDisplacement(watch, fix);
+  const isMoreAccurate = !watch.reference || getErrorRadiusKm(fix) < getErrorRadiusKm(watch.reference);
+  const nextWatch = {
+    ...watch,
+    parkedPosition: watch.parkedPosition ?? { lat: fix.lat, lng: fix.lng },
+    reference: displacement !== 'none' || isMoreAccurate ? fix : watch.reference,
+  };
+  const isFast = displacement === 'fast' || (fix.speedKmh ?? 0) > MAX_WALKING_SPEED_KMH;
+  return isFast ? startVerification(nextWatch, fix.recordedAt) : nextWatch;
+}

@@ -1,0 +1,130 @@
+import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../calendar-date';
+import { calculateDistanceKm, type Coordinates } from '../coordinates';
+import {
+  calculateSpeedKmh,
+  getErrorRadiusKm,
+  getMeasuredSpeedKmh,
+  MAX_WALKING_SPEED_KMH,
+  MIN_DRIVING_SPEED_KMH,
+  PARKED_TIMEOUT_MS,
+  type GpsFix,
+} from './gps-fix';
+
+/** Separates a vehicle's movement from parked drift and walking. */
+export interface GpsTrack {
+  latest: GpsFix;
+  /** Distance is counted up to here. */
+  anchor: GpsFix;
+  /** Epoch ms. Until then slow movement leaves `anchor` in position, and is counted if driving resumes. */
+  anchorExpiresAt: number;
+  /** The last fix at rest or at walking speed. */
+  rest: GpsFix;
+  /** Null unless the step to `latest` was movement. `fastAt` is the epoch ms of the last step above walking speed. */
+  motion: { stepStart: Coordinates; fastAt: number } | null;
+}
+
+/** The movement that one fix adds. `distanceKm` and `speedKmh` are 0 if the vehicle is not moving. */
+export interface GpsStep {
+  start: Coordinates;
+  end: Coordinates;
+  /** Epoch ms. */
+  startAt: number;
+  /** Epoch ms. */
+  endAt: number;
+  distanceKm: number;
+  speedKmh: number;
+}
+
+const MIN_MOVING_SPEED_KMH = 3;
+/** Added to the error radii of two fixes, which real drift often exceeds. */
+const DRIFT_MARGIN_KM = 0.05;
+/** How long a vehicle that slows to walking speed without stopping still counts as moving. */
+const MAX_ROLLING_MS = 30 * MS_PER_SECOND;
+const MAX_TUNNEL_MS = 30 * MS_PER_MINUTE;
+/** How soon driving must be seen after a gap in fixes for the distance across the gap to count. */
+const GAP_CONFIRMATION_MS = MS_PER_MINUTE;
+
+export function createGpsTrack(fix: GpsFix): GpsTrack {
+  return { latest: fix, anchor: fix, anchorExpiresAt: fix.recordedAt, rest: fix, motion: null };
+}
+
+function getDriftRadiusKm(from: GpsFix, to: GpsFix): number {
+  return DRIFT_MARGIN_KM + getErrorRadiusKm(from) + getErrorRadiusKm(to);
+}
+
+function isTurnOver90Degrees(start: Coordinates, corner: Coordinates, end: Coordinates): boolean {
+  const rightAngleKm = Math.hypot(calculateDistanceKm(start, corner), calculateDistanceKm(corner, end));
+  return calculateDistanceKm(start, end) < rightAngleKm;
+}
+
+/** Drift changes direction with nearly every fix, and a vehicle does not. */
+function isStillMoving({ motion, latest }: GpsTrack, fix: GpsFix, speedKmh: number): boolean {
+  if (!motion || isTurnOver90Degrees(motion.stepStart, latest, fix)) return false;
+  return speedKmh > MAX_WALKING_SPEED_KMH || fix.recordedAt - motion.fastAt <= MAX_ROLLING_MS;
+}
+
+function isDrivingOff({ rest }: GpsTrack, fix: GpsFix): boolean {
+  if ((fix.speedKmh ?? 0) > MAX_WALKING_SPEED_KMH) return true;
+  const isBeyondDrift = calculateDistanceKm(rest, fix) > getDriftRadiusKm(rest, fix);
+  return isBeyondDrift && calculateSpeedKmh(rest, fix) > MAX_WALKING_SPEED_KMH;
+}
+
+function createStep({ anchor, rest }: GpsTrack, fix: GpsFix, speedKmh: number): GpsStep {
+  const unobservedMs = (calculateDistanceKm(anchor, rest) / MIN_DRIVING_SPEED_KMH) * MS_PER_HOUR;
+  return {
+    start: { lat: anchor.lat, lng: anchor.lng },
+    end: { lat: fix.lat, lng: fix.lng },
+    startAt: Math.max(anchor.recordedAt, Math.round(rest.recordedAt - unobservedMs)),
+    endAt: fix.recordedAt,
+    distanceKm: speedKmh > 0 ? calculateDistanceKm(anchor, fix) : 0,
+    speedKmh,
+  };
+}
+
+/** Keeps the position before the gap as the anchor if a long tunnel or a late wake-up explains the distance. */
+function resumeAfterGap({ latest, motion }: GpsTrack, fix: GpsFix, maxWakeUpKm: number): GpsTrack {
+  const isTunnel =
+    motion !== null &&
+    fix.recordedAt - latest.recordedAt <= MAX_TUNNEL_MS &&
+    calculateSpeedKmh(latest, fix) >= MIN_DRIVING_SPEED_KMH;
+  if (!isTunnel && calculateDistanceKm(latest, fix) > maxWakeUpKm) return createGpsTrack(fix);
+  return { ...createGpsTrack(fix), anchor: latest, anchorExpiresAt: fix.recordedAt + GAP_CONFIRMATION_MS };
+}
+
+function addStationaryFix(track: GpsTrack, fix: GpsFix, isAtRest: boolean): GpsTrack {
+  const walkedKm = (MAX_WALKING_SPEED_KMH * (fix.recordedAt - track.rest.recordedAt)) / MS_PER_HOUR;
+  const rest = isAtRest || walkedKm > getDriftRadiusKm(track.rest, fix) ? fix : track.rest;
+  const anchor = fix.recordedAt < track.anchorExpiresAt ? track.anchor : rest;
+  return { ...track, latest: fix, anchor, rest, motion: null };
+}
+
+function addMovingFix({ anchor, motion }: GpsTrack, fix: GpsFix, speedKmh: number): GpsTrack {
+  const fastAt = motion && speedKmh <= MAX_WALKING_SPEED_KMH ? motion.fastAt : fix.recordedAt;
+  return {
+    ...createGpsTrack(fix),
+    anchorExpiresAt: fix.recordedAt + PARKED_TIMEOUT_MS,
+    motion: { stepStart: anchor, fastAt },
+  };
+}
+
+/**
+ * `fix` must be later than `track.latest`. `maxWakeUpKm` is how far the vehicle can have driven
+ * from its parked position before the first accurate fix.
+ */
+export function advanceGpsTrack(
+  track: GpsTrack,
+  fix: GpsFix,
+  maxWakeUpKm: number,
+): { track: GpsTrack; step: GpsStep } {
+  if (fix.recordedAt - track.latest.recordedAt >= PARKED_TIMEOUT_MS) {
+    return { track: resumeAfterGap(track, fix, maxWakeUpKm), step: createStep(track, fix, 0) };
+  }
+
+  const positionSpeedKmh = calculateSpeedKmh(track.latest, fix);
+  const speedKmh = getMeasuredSpeedKmh(fix) ?? positionSpeedKmh;
+  const isAtRest = positionSpeedKmh < MIN_MOVING_SPEED_KMH;
+  const isMoving = !isAtRest && (isStillMoving(track, fix, speedKmh) || isDrivingOff(track, fix));
+  return isMoving
+    ? { track: addMovingFix(track, fix, speedKmh), step: createStep(track, fix, speedKmh) }
+    : { track: addStationaryFix(track, fix, isAtRest), step: createStep(track, fix, 0) };
+}

@@ -1,0 +1,121 @@
+import { MS_PER_MINUTE } from '../calendar-date';
+import type { ObdSample } from '../obd/sample';
+import { MAX_WALKING_SPEED_KMH, PARKED_TIMEOUT_MS } from './gps-fix';
+import type { GpsStep } from './gps-track';
+import {
+  addGpsStep,
+  addObdSample,
+  createLiveTrip,
+  getCurrentSpeedKmh,
+  getCurrentValue,
+  getLastActivityAt,
+  type AdapterSearch,
+  type LiveTrip,
+} from './live-trip';
+import type { RecordingVehicle } from './recording-vehicle';
+import {
+  advanceStartDetection,
+  INITIAL_START_DETECTION,
+  isStartDetected,
+  type StartDetection,
+} from './start-detection';
+
+export type TripPhase =
+  | { kind: 'parked' }
+  /** GPS shows movement that is not a trip yet. It is measured already, so that the trip includes it. */
+  | { kind: 'detecting'; trip: LiveTrip; detection: StartDetection }
+  | { kind: 'live'; trip: LiveTrip }
+  /** The user stopped the trip, and the drive or the idling that goes on must not start another. */
+  | { kind: 'suppressed'; activity: 'driving' | 'idling'; lastActivityAt: number };
+
+export interface PhaseTransition {
+  phase: TripPhase;
+  closedTrip?: LiveTrip | null;
+}
+
+export interface GpsContext {
+  /** The vehicle that a GPS trip is recorded for, and the state of the search for its adapter. */
+  vehicle: RecordingVehicle;
+  adapterSearch: AdapterSearch;
+}
+
+export const PARKED_PHASE: TripPhase = { kind: 'parked' };
+
+const MAX_DETECTION_MS = 10 * MS_PER_MINUTE;
+/** An adapter that answers this soon after GPS movement is in the vehicle that made the movement. */
+const MAX_IDENTIFICATION_DELAY_MS = MS_PER_MINUTE;
+
+export function getLiveTrip(phase: TripPhase): LiveTrip | null {
+  return phase.kind === 'live' ? phase.trip : null;
+}
+
+export function closePhase(phase: TripPhase): PhaseTransition {
+  return { phase: PARKED_PHASE, closedTrip: getLiveTrip(phase) };
+}
+
+export function isPhaseExpired(phase: TripPhase, now: number): boolean {
+  if (phase.kind === 'parked') return false;
+  if (phase.kind === 'detecting' && now - phase.trip.createdAt >= MAX_DETECTION_MS) return true;
+  const lastActivityAt = phase.kind === 'suppressed' ? phase.lastActivityAt : getLastActivityAt(phase.trip);
+  return now - lastActivityAt >= PARKED_TIMEOUT_MS;
+}
+
+export function applyObdSample(
+  phase: TripPhase,
+  sample: ObdSample,
+  vehicle: RecordingVehicle,
+): PhaseTransition {
+  const now = sample.recordedAt;
+  const isMoving = (sample.speedKmh ?? 0) > 0;
+  const isInUse = isMoving || (sample.rpm ?? 0) > 0;
+  const continueTrip = (trip: LiveTrip): TripPhase => ({
+    kind: 'live',
+    trip: addObdSample(trip, sample, vehicle),
+  });
+
+  if (phase.kind === 'live' && phase.trip.vehicle.id === vehicle.id)
+    return { phase: continueTrip(phase.trip) };
+  if (!isInUse) return { phase };
+  if (phase.kind === 'suppressed' && (phase.activity === 'driving' || !isMoving)) {
+    return { phase: { ...phase, lastActivityAt: isMoving ? now : phase.lastActivityAt } };
+  }
+  if (phase.kind === 'parked' || phase.kind === 'suppressed') {
+    return { phase: continueTrip(createLiveTrip(vehicle, now)) };
+  }
+
+  const { trip } = phase;
+  const isSameDrive = trip.sampledAt === null && now - getLastActivityAt(trip) <= MAX_IDENTIFICATION_DELAY_MS;
+  if (isSameDrive) return { phase: continueTrip(trip) };
+  const isOwnAdapterResponding = getCurrentValue(trip.engine.rpm, 'obd', now) !== null;
+  if (isOwnAdapterResponding) return { phase };
+  return { ...closePhase(phase), phase: continueTrip(createLiveTrip(vehicle, now)) };
+}
+
+export function applyGpsStep(phase: TripPhase, step: GpsStep, context: GpsContext): TripPhase {
+  if (phase.kind === 'live') return { ...phase, trip: addGpsStep(phase.trip, step, context.adapterSearch) };
+  if (phase.kind !== 'detecting' && step.distanceKm === 0) return phase;
+  if (phase.kind === 'suppressed' && phase.activity === 'driving')
+    return { ...phase, lastActivityAt: step.endAt };
+
+  const candidate =
+    phase.kind === 'detecting'
+      ? phase
+      : { trip: createLiveTrip(context.vehicle, step.endAt), detection: INITIAL_START_DETECTION };
+  const trip = addGpsStep(candidate.trip, step, context.adapterSearch);
+  const detection = advanceStartDetection(candidate.detection, step);
+  return isStartDetected(detection, step.endAt)
+    ? { kind: 'live', trip }
+    : { kind: 'detecting', trip, detection };
+}
+
+export function applyUserStart(phase: TripPhase, vehicle: RecordingVehicle, now: number): TripPhase {
+  if (phase.kind === 'live') return phase;
+  const trip = phase.kind === 'detecting' ? phase.trip : createLiveTrip(vehicle, now);
+  return { kind: 'live', trip: { ...trip, vehicle, createdAt: now, isStartedByUser: true } };
+}
+
+export function applyUserStop(phase: TripPhase, now: number): PhaseTransition {
+  if (phase.kind !== 'live') return { phase };
+  const activity = (getCurrentSpeedKmh(phase.trip, now) ?? 0) > MAX_WALKING_SPEED_KMH ? 'driving' : 'idling';
+  return { phase: { kind: 'suppressed', activity, lastActivityAt: now }, closedTrip: phase.trip };
+}
