@@ -33,7 +33,7 @@ CREATE INDEX `expenses_by_date` ON `expenses` (`date`,`created_at`,`id`);--> sta
 CREATE INDEX `expenses_by_vehicle` ON `expenses` (`vehicle_id`,`category`,`date`);--> statement-breakpoint
 CREATE INDEX `expenses_by_trip` ON `expenses` (`trip_id`);--> statement-breakpoint
 CREATE TABLE `fuel_prices` (
-	`id` text PRIMARY KEY NOT NULL,
+	`id` integer PRIMARY KEY NOT NULL,
 	`grade` text NOT NULL,
 	`price_per_litre` integer NOT NULL,
 	`currency` text NOT NULL,
@@ -41,11 +41,10 @@ CREATE TABLE `fuel_prices` (
 	`date` text NOT NULL,
 	`source` text NOT NULL,
 	`expense_id` text,
-	`created_at` integer NOT NULL,
 	FOREIGN KEY (`expense_id`) REFERENCES `expenses`(`id`) ON UPDATE no action ON DELETE set null
 );
 --> statement-breakpoint
-CREATE INDEX `fuel_prices_by_grade` ON `fuel_prices` (`grade`,`effective_at`,`created_at`);--> statement-breakpoint
+CREATE INDEX `fuel_prices_by_grade` ON `fuel_prices` (`grade`,`effective_at`);--> statement-breakpoint
 CREATE INDEX `fuel_prices_by_expense` ON `fuel_prices` (`expense_id`);--> statement-breakpoint
 CREATE TABLE `planned_routes` (
 	`handed_off_at` integer PRIMARY KEY NOT NULL,
@@ -55,6 +54,18 @@ CREATE TABLE `planned_routes` (
 	`distance_km` integer NOT NULL,
 	`toll_price` integer,
 	`currency` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `recorder_checkpoints` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`state` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `trip_samples` (
+	`recorded_at` integer NOT NULL,
+	`rpm` real,
+	`speed_kmh` integer,
+	`fuel_rate_lph` real
 );
 --> statement-breakpoint
 CREATE TABLE `settings` (

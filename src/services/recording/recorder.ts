@@ -1,0 +1,82 @@
+import type { RecordingProblem } from '../../domain/recording/recording-problem';
+import { createSerialQueue } from '../../domain/serial-queue';
+import type { AdapterSupervisor } from '../adapter/adapter-supervisor';
+import type { ServiceContext } from '../service-context';
+import { openProblemFix } from './open-problem-fix';
+import { createRecorderLoop } from './recorder-loop';
+
+export type Recorder = ReturnType<typeof createRecorder>;
+
+/** Records drives from `activate` until `deactivate`, handling one input at a time in order of arrival. */
+export function createRecorder(context: ServiceContext, supervisor: AdapterSupervisor) {
+  const { ports, dataChanges, reportError } = context;
+  const enqueueOperation = createSerialQueue();
+  const loop = createRecorderLoop(context, supervisor, handleTickDue);
+  /** Null while the recorder is inactive. */
+  let unsubscribeFunctions: (() => void)[] | null = null;
+
+  /** `operation` gets the time of this call, however long it waits for its turn. */
+  function enqueueWithTime<Result>(operation: (now: number) => Promise<Result>): Promise<Result> {
+    const now = ports.clock.getNow();
+    return enqueueOperation(() => operation(now));
+  }
+
+  /** Never rejects. */
+  function enqueueInput(handleInput: (now: number) => Promise<void>): Promise<void> {
+    return enqueueWithTime(async (now) => {
+      if (unsubscribeFunctions) await handleInput(now);
+    }).catch(reportError);
+  }
+
+  function handleTickDue(): void {
+    void enqueueInput(loop.handleTick);
+  }
+
+  function refreshSetup(): Promise<void> {
+    return enqueueInput(async (now) => {
+      await loop.reloadSetup();
+      await loop.applySetup(now);
+    });
+  }
+
+  async function loadAndSubscribe() {
+    if (unsubscribeFunctions) return;
+    // The fixes that woke the process are queued here, ahead of the first check for a timeout.
+    ports.locationTracker.setListener((event) => enqueueInput((now) => loop.handleLocationEvent(event, now)));
+    await loop.loadCheckpoint();
+    await loop.reloadSetup();
+    unsubscribeFunctions = [
+      supervisor.subscribeToEvents(
+        (event) => void enqueueInput((now) => loop.handleAdapterEvent(event, now)),
+      ),
+      dataChanges.subscribe(() => void refreshSetup()),
+      ports.backgroundExecution.subscribeToForeground(() => void refreshSetup()),
+    ];
+  }
+
+  return {
+    getSnapshot: loop.getSnapshot,
+    subscribe: loop.subscribe,
+    startTrip: () => enqueueWithTime((now) => loop.startTrip(now)),
+    stopTrip: () => enqueueWithTime((now) => loop.stopTrip(now)),
+
+    /** Resumes the trip in the checkpoint, or closes it if it has timed out. */
+    async activate() {
+      await enqueueOperation(loadAndSubscribe);
+      await enqueueInput((now) => loop.applySetup(now));
+    },
+
+    /** Stops all hardware, and discards the live trip and every stored position. If it rejects, recording goes on. */
+    deactivate: () =>
+      enqueueWithTime(async (now) => {
+        await loop.discardState(now);
+        unsubscribeFunctions?.forEach((unsubscribe) => unsubscribe());
+        unsubscribeFunctions = null;
+      }),
+
+    async fixProblem(problem: RecordingProblem) {
+      await openProblemFix(ports, problem);
+      await refreshSetup();
+    },
+  };
+}
