@@ -1,0 +1,28 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { unzipSync } from 'fflate';
+import { parse } from 'papaparse';
+
+/** Cells by lower-cased header. */
+export type CsvRecord = Partial<Record<string, string>>;
+
+/** Returns the text of each Windows-1252 CSV file in `directory`, zipped or not, in order of file name. */
+export function readCsvFiles(directory: string): string[] {
+  return readdirSync(directory)
+    .sort()
+    .flatMap((fileName) => {
+      const bytes = readFileSync(join(directory, fileName));
+      return Object.entries(fileName.endsWith('.zip') ? unzipSync(bytes) : { [fileName]: bytes });
+    })
+    .filter(([fileName]) => fileName.endsWith('.csv'))
+    .map(([, bytes]) => new TextDecoder('windows-1252').decode(bytes));
+}
+
+export function parseCsv(text: string): CsvRecord[] {
+  return parse<CsvRecord>(text, {
+    delimiter: ',',
+    header: true,
+    transformHeader: (header, index) => header.trim().toLowerCase() || `unnamed ${index}`,
+    transform: (cell) => cell.trim(),
+  }).data;
+}

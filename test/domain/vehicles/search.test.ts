@@ -1,0 +1,24 @@
+import { matchesSearch } from '../../../src/domain/vehicles/search';
+
+test.each([
+  ['Toyota', ''],
+  ['Toyota', ' TOY '],
+  ['Škoda', 'skoda'],
+  ['Megane', 'mégane'],
+  ['CR-V', 'crv'],
+  ['CR-V', 'cr v'],
+  ['RAV4', 'rav 4'],
+  ['Ka+', 'ka plus'],
+  ['F-150', 'f150'],
+  ['Sport, 2.5 L, 6-speed manual', 'manual 2.5'],
+  ['Sport, 2.5 L, 6-speed manual', '2,5l'],
+])('finds "%s" by "%s"', (name, query) => {
+  expect(matchesSearch(name, query)).toBe(true);
+});
+
+test.each([
+  ['XLE', 'le'],
+  ['Sport, 2.5 L, 6-speed manual', 'manual 2.0'],
+])('does not find "%s" by "%s"', (name, query) => {
+  expect(matchesSearch(name, query)).toBe(false);
+});
