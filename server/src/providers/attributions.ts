@@ -1,0 +1,2 @@
+export const OSM_ATTRIBUTION = '© OpenStreetMap contributors';
+export const HERE_ATTRIBUTION = '© HERE';

@@ -1,0 +1,20 @@
+import type { Coordinates } from '../../../src/domain/coordinates';
+
+/** Keeps the path prefix and the query string of `baseUrl`, where a hosted service takes its key. */
+export function buildUpstreamUrl(
+  baseUrl: string,
+  path: string,
+  parameters: Record<string, string | number | undefined> = {},
+): URL {
+  const url = new URL(baseUrl);
+  url.pathname = url.pathname.replace(/\/$/, '') + path;
+  for (const [name, value] of Object.entries(parameters)) {
+    if (value !== undefined) url.searchParams.set(name, String(value));
+  }
+  return url;
+}
+
+/** Returns `lat,lng` in fixed notation, because `String` writes a value near 0° with an exponent. */
+export function formatCoordinatesParameter({ lat, lng }: Coordinates): string {
+  return `${lat.toFixed(6)},${lng.toFixed(6)}`;
+}

@@ -1,0 +1,28 @@
+import type { RouteCandidate, RoutePoint } from '../providers/routing/routing-provider';
+
+const MAX_DIFFERENCE_FRACTION = 0.1;
+const MAX_SAMPLE_COUNT = 200;
+
+/** Whether two routes have the same toll, nearly the same distance and nearly the same points. */
+export function areRoutesSimilar(route: RouteCandidate, other: RouteCandidate): boolean {
+  return (
+    route.hasToll === other.hasToll &&
+    route.tollPrice === other.tollPrice &&
+    Math.abs(route.distanceMeters - other.distanceMeters) <= MAX_DIFFERENCE_FRACTION * route.distanceMeters &&
+    calculateUnsharedFraction(route.path, other.path) <= MAX_DIFFERENCE_FRACTION
+  );
+}
+
+/** A provider returns the same points for the same road, so points are compared exactly. */
+function calculateUnsharedFraction(path: RoutePoint[], otherPath: RoutePoint[]): number {
+  const sampleInterval = Math.ceil(path.length / MAX_SAMPLE_COUNT);
+  const unsharedKeys = new Set(path.filter((_, index) => index % sampleInterval === 0).map(hashPoint));
+  const sampleCount = unsharedKeys.size;
+  for (const point of otherPath) unsharedKeys.delete(hashPoint(point));
+  return unsharedKeys.size / sampleCount;
+}
+
+/** Combines the microdegrees. Two points collide only if they are an exact multiple of 10° apart. */
+function hashPoint([lat, lng]: RoutePoint): number {
+  return Math.round(lat * 1e6) * 1e7 + Math.round(lng * 1e6);
+}
