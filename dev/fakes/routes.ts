@@ -14,6 +14,8 @@ const ROUTE_PROFILES = [
 
 const SEGMENT_COUNT = 48;
 
+export const FIXED_ROUTES_ATTRIBUTION = 'Sample routes';
+
 /** Three routes between the endpoints. The fastest has a toll of 4.50 in any requested currency. */
 export function createFixedRoutesResponse(request: RoutesRequest): RoutesResponse {
   const { origin, destination, alternatives, avoidTolls, computeTolls } = request;
@@ -30,7 +32,7 @@ export function createFixedRoutesResponse(request: RoutesRequest): RoutesRespons
     };
   }).filter((route) => !(avoidTolls && route.hasToll));
 
-  return { routes: alternatives ? routes : routes.slice(0, 1), attribution: 'Sample routes' };
+  return { routes: alternatives ? routes : routes.slice(0, 1), attribution: FIXED_ROUTES_ATTRIBUTION };
 }
 
 function createCurvedPath(
