@@ -2,6 +2,7 @@ import { MS_PER_MINUTE } from '../calendar-date';
 import { calculateDistanceKm, type Coordinates } from '../coordinates';
 import {
   calculateSpeedKmh,
+  getDriftRadiusKm,
   getErrorRadiusKm,
   MAX_WALKING_SPEED_KMH,
   PARKED_TIMEOUT_MS,
@@ -26,7 +27,6 @@ export const INITIAL_DEPARTURE_WATCH: DepartureWatch = {
 
 /** Longer than a red light. */
 const VERIFICATION_MS = 2 * MS_PER_MINUTE;
-const MIN_DISPLACEMENT_KM = 0.05;
 /** A low-power fix is up to 30 s late, and a geofence event about 2 minutes. */
 const MAX_WAKE_UP_KM = { byFix: 0.5, afterDeparture: 3 };
 
@@ -42,8 +42,7 @@ export function getMaxWakeUpKm(watch: DepartureWatch): number {
 /** After a long time with no displacement the speed is unknown, which counts as `fast`. */
 export function classifyDisplacement({ reference }: DepartureWatch, fix: GpsFix): 'none' | 'slow' | 'fast' {
   if (!reference || fix.recordedAt <= reference.recordedAt) return 'none';
-  const errorKm = getErrorRadiusKm(reference) + getErrorRadiusKm(fix);
-  if (calculateDistanceKm(reference, fix) < errorKm + MIN_DISPLACEMENT_KM) return 'none';
+  if (calculateDistanceKm(reference, fix) <= getDriftRadiusKm(reference, fix)) return 'none';
   if (fix.recordedAt - reference.recordedAt >= PARKED_TIMEOUT_MS) return 'fast';
   return calculateSpeedKmh(reference, fix) > MAX_WALKING_SPEED_KMH ? 'fast' : 'slow';
 }

@@ -1,6 +1,6 @@
-import { MS_PER_SECOND } from '../calendar-date';
+import { MS_PER_HOUR, MS_PER_SECOND } from '../calendar-date';
 import { calculateDistanceKm } from '../coordinates';
-import { calculateSpeedKmh, isAccurateFix, type GpsFix } from './gps-fix';
+import { calculateSpeedKmh, getErrorRadiusKm, isAccurateFix, type GpsFix } from './gps-fix';
 import { advanceGpsTrack, createGpsTrack, type GpsStep, type GpsTrack } from './gps-track';
 
 /** Keeps inaccurate, repeated and out-of-order fixes and position jumps out of `track`. */
@@ -33,11 +33,12 @@ function acceptFix(filter: GpsFilter, fix: GpsFix, maxWakeUpKm: number): FilterR
 }
 
 function isReachable({ track, speedKmh }: GpsFilter, suspect: GpsFix, next: GpsFix): boolean {
-  const elapsedSeconds = (suspect.recordedAt - track.latest.recordedAt) / MS_PER_SECOND;
-  const gainKmh = SUSPECT_SPEED_GAIN_KMH + elapsedSeconds * MAX_ACCELERATION_KMH_PER_SECOND;
+  const elapsedMs = suspect.recordedAt - track.latest.recordedAt;
+  const gainKmh = SUSPECT_SPEED_GAIN_KMH + (elapsedMs / MS_PER_SECOND) * MAX_ACCELERATION_KMH_PER_SECOND;
   const adjacentSpeedKmh = Math.max(speedKmh, calculateSpeedKmh(suspect, next));
   const limitKmh = Math.min(adjacentSpeedKmh + Math.min(gainKmh, MAX_SPEED_GAIN_KMH), MAX_AIRCRAFT_SPEED_KMH);
-  return calculateSpeedKmh(track.latest, suspect) <= limitKmh;
+  const errorKm = getErrorRadiusKm(track.latest) + getErrorRadiusKm(suspect);
+  return calculateDistanceKm(track.latest, suspect) <= (limitKmh * elapsedMs) / MS_PER_HOUR + errorKm;
 }
 
 function resolveSuspect(filter: GpsFilter, next: GpsFix, maxWakeUpKm: number): FilterResult {

@@ -19,9 +19,16 @@ export const PARKED_TIMEOUT_MS = 5 * MS_PER_MINUTE;
 
 const MAX_ACCURATE_ERROR_KM = 0.05;
 const DEFAULT_ACCURACY_METERS = 10;
+/** Real drift often exceeds the reported error radius. */
+const DRIFT_MARGIN_KM = 0.05;
 
 export function getErrorRadiusKm(fix: GpsFix): number {
   return (fix.accuracyMeters ?? DEFAULT_ACCURACY_METERS) / 1000;
+}
+
+/** Two fixes of a stationary phone can be this far apart. */
+export function getDriftRadiusKm(first: GpsFix, second: GpsFix): number {
+  return DRIFT_MARGIN_KM + getErrorRadiusKm(first) + getErrorRadiusKm(second);
 }
 
 /** A receiver with no position may report latitude 0 and longitude 0. */

@@ -1,8 +1,9 @@
 import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../calendar-date';
 import { calculateDistanceKm, type Coordinates } from '../coordinates';
+import { advanceCrawl, NO_CRAWL, type Crawl } from './crawl';
 import {
   calculateSpeedKmh,
-  getErrorRadiusKm,
+  getDriftRadiusKm,
   getMeasuredSpeedKmh,
   MAX_WALKING_SPEED_KMH,
   MIN_DRIVING_SPEED_KMH,
@@ -19,6 +20,7 @@ export interface GpsTrack {
   anchorExpiresAt: number;
   /** The last fix at rest or at walking speed. */
   rest: GpsFix;
+  crawl: Crawl;
   /** Null unless the step to `latest` was movement. `fastAt` is the epoch ms of the last step above walking speed. */
   motion: { stepStart: Coordinates; fastAt: number } | null;
 }
@@ -33,11 +35,11 @@ export interface GpsStep {
   endAt: number;
   distanceKm: number;
   speedKmh: number;
+  /** Epoch ms of the last progress at walking speed, which postpones the trip's timeout. */
+  crawledAt: number | null;
 }
 
 const MIN_MOVING_SPEED_KMH = 3;
-/** Added to the error radii of two fixes, which real drift often exceeds. */
-const DRIFT_MARGIN_KM = 0.05;
 /** How long a vehicle that slows to walking speed without stopping still counts as moving. */
 const MAX_ROLLING_MS = 30 * MS_PER_SECOND;
 const MAX_TUNNEL_MS = 30 * MS_PER_MINUTE;
@@ -45,11 +47,14 @@ const MAX_TUNNEL_MS = 30 * MS_PER_MINUTE;
 const GAP_CONFIRMATION_MS = MS_PER_MINUTE;
 
 export function createGpsTrack(fix: GpsFix): GpsTrack {
-  return { latest: fix, anchor: fix, anchorExpiresAt: fix.recordedAt, rest: fix, motion: null };
-}
-
-function getDriftRadiusKm(from: GpsFix, to: GpsFix): number {
-  return DRIFT_MARGIN_KM + getErrorRadiusKm(from) + getErrorRadiusKm(to);
+  return {
+    latest: fix,
+    anchor: fix,
+    anchorExpiresAt: fix.recordedAt,
+    rest: fix,
+    crawl: NO_CRAWL,
+    motion: null,
+  };
 }
 
 function isTurnOver90Degrees(start: Coordinates, corner: Coordinates, end: Coordinates): boolean {
@@ -69,7 +74,7 @@ function isDrivingOff({ rest }: GpsTrack, fix: GpsFix): boolean {
   return isBeyondDrift && calculateSpeedKmh(rest, fix) > MAX_WALKING_SPEED_KMH;
 }
 
-function createStep({ anchor, rest }: GpsTrack, fix: GpsFix, speedKmh: number): GpsStep {
+function createStep({ anchor, rest, crawl }: GpsTrack, fix: GpsFix, speedKmh: number): GpsStep {
   const unobservedMs = (calculateDistanceKm(anchor, rest) / MIN_DRIVING_SPEED_KMH) * MS_PER_HOUR;
   return {
     start: { lat: anchor.lat, lng: anchor.lng },
@@ -78,6 +83,7 @@ function createStep({ anchor, rest }: GpsTrack, fix: GpsFix, speedKmh: number): 
     endAt: fix.recordedAt,
     distanceKm: speedKmh > 0 ? calculateDistanceKm(anchor, fix) : 0,
     speedKmh,
+    crawledAt: crawl.progressAt,
   };
 }
 
@@ -94,8 +100,9 @@ function resumeAfterGap({ latest, motion }: GpsTrack, fix: GpsFix, maxWakeUpKm: 
 function addStationaryFix(track: GpsTrack, fix: GpsFix, isAtRest: boolean): GpsTrack {
   const walkedKm = (MAX_WALKING_SPEED_KMH * (fix.recordedAt - track.rest.recordedAt)) / MS_PER_HOUR;
   const rest = isAtRest || walkedKm > getDriftRadiusKm(track.rest, fix) ? fix : track.rest;
-  const anchor = fix.recordedAt < track.anchorExpiresAt ? track.anchor : rest;
-  return { ...track, latest: fix, anchor, rest, motion: null };
+  const expiresAt = Math.max(track.anchorExpiresAt, (track.crawl.progressAt ?? 0) + PARKED_TIMEOUT_MS);
+  if (fix.recordedAt >= expiresAt) return { ...createGpsTrack(fix), anchor: rest, rest };
+  return { ...track, latest: fix, rest, crawl: advanceCrawl(track.crawl, track.anchor, fix), motion: null };
 }
 
 function addMovingFix({ anchor, motion }: GpsTrack, fix: GpsFix, speedKmh: number): GpsTrack {
@@ -124,7 +131,8 @@ export function advanceGpsTrack(
   const speedKmh = getMeasuredSpeedKmh(fix) ?? positionSpeedKmh;
   const isAtRest = positionSpeedKmh < MIN_MOVING_SPEED_KMH;
   const isMoving = !isAtRest && (isStillMoving(track, fix, speedKmh) || isDrivingOff(track, fix));
-  return isMoving
-    ? { track: addMovingFix(track, fix, speedKmh), step: createStep(track, fix, speedKmh) }
-    : { track: addStationaryFix(track, fix, isAtRest), step: createStep(track, fix, 0) };
+  if (isMoving) return { track: addMovingFix(track, fix, speedKmh), step: createStep(track, fix, speedKmh) };
+
+  const stationaryTrack = addStationaryFix(track, fix, isAtRest);
+  return { track: stationaryTrack, step: createStep(stationaryTrack, fix, 0) };
 }

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { calculateRatedFuelL } from '../fuel/consumption';
+import type { FuelMethod } from '../trips/trip';
 import { summarizeFuel } from './fuel-totals';
 import { getCurrentSpeedKmh, getCurrentValue, type LiveTrip } from './live-trip';
 
@@ -10,8 +11,8 @@ export interface LiveFigures {
   rpm: number | null;
   distanceKm: Big;
   consumption: LiveConsumption | null;
-  /** Whether `consumption` and `costPerMinute` come from the vehicle's rating, for want of a fuel signal. */
-  isRated: boolean;
+  /** Where `consumption` and `costPerMinute` come from at present. */
+  fuelSource: FuelMethod;
   costPerMinute: Big | null;
   savings: Big | null;
 }
@@ -40,11 +41,12 @@ export function calculateLiveFigures(trip: LiveTrip, pricePerLitre: Big | null, 
   const signalLph = getCurrentValue(trip.fuel.latestRate, 'obd', now);
   const ratedLph = speedKmh === null || speedKmh === 0 ? null : (speedKmh * trip.vehicle.ratedLPer100) / 100;
   const fuelRateLph = signalLph ?? ratedLph;
+  const signalSource = trip.fuel.latestRate?.isEstimate ? 'estimated' : 'measured';
   return {
     rpm: getCurrentValue(trip.engine.rpm, 'obd', now),
     distanceKm: new Big(trip.distance.totalKm),
     consumption: fuelRateLph === null ? null : calculateConsumption(fuelRateLph, speedKmh),
-    isRated: signalLph === null && ratedLph !== null,
+    fuelSource: signalLph === null ? 'rated' : signalSource,
     costPerMinute: fuelRateLph === null ? null : (pricePerLitre?.times(fuelRateLph).div(60) ?? null),
     savings: pricePerLitre?.times(calculateSavedFuelL(trip)) ?? null,
   };

@@ -23,6 +23,7 @@ export interface LiveTrip {
   fuel: FuelTotals;
   peakSpeed: PeakSpeed;
   gpsSpeed: Reading | null;
+  crawledAt: GpsStep['crawledAt'];
   /** Epoch ms of the last OBD sample. Null for a GPS-only trip. */
   sampledAt: number | null;
   engine: { rpm: Reading | null; runningMs: number; greenBandMs: number };
@@ -43,6 +44,7 @@ export function createLiveTrip(vehicle: RecordingVehicle, createdAt: number): Li
     fuel: INITIAL_FUEL_TOTALS,
     peakSpeed: INITIAL_PEAK_SPEED,
     gpsSpeed: null,
+    crawledAt: null,
     sampledAt: null,
     engine: { rpm: null, runningMs: 0, greenBandMs: 0 },
     odometerOffsets: null,
@@ -91,6 +93,7 @@ export function addGpsStep(trip: LiveTrip, step: GpsStep, adapterSearch: Adapter
   const distance = addGpsDistance(trip.distance, step);
   const isBeforeReconnect = step.startAt < distance.obdCoverageStartAt;
   const isMoving = step.distanceKm > 0;
+  const isStopSeenByObd = (distance.obdSpeed?.recordedAt ?? 0) >= (distance.movement?.endAt ?? 0);
   const totalDistance = { recordedAt: step.endAt, value: distance.totalKm };
   return {
     ...trip,
@@ -102,12 +105,13 @@ export function addGpsStep(trip: LiveTrip, step: GpsStep, adapterSearch: Adapter
       : trip.fuel,
     peakSpeed: isMoving ? advancePeakSpeed(trip.peakSpeed, totalDistance) : trip.peakSpeed,
     gpsSpeed: { recordedAt: step.endAt, value: step.speedKmh },
+    crawledAt: isStopSeenByObd ? null : step.crawledAt,
   };
 }
 
-/** Epoch ms of the last movement, or of the trip's creation if that is later. */
-export function getLastActivityAt({ distance, createdAt }: LiveTrip): number {
-  return Math.max(distance.movement?.endAt ?? createdAt, createdAt);
+/** Epoch ms from which the trip's timeout runs. */
+export function getLastActivityAt({ distance, createdAt, crawledAt }: LiveTrip): number {
+  return Math.max(createdAt, distance.movement?.endAt ?? 0, crawledAt ?? 0);
 }
 
 /** Returns null if `reading` is missing or stale at `now`. */

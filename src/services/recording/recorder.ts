@@ -74,7 +74,7 @@ export function createRecorder(context: ServiceContext, supervisor: AdapterSuper
         unsubscribeFunctions = null;
       }),
 
-    async fixProblem(problem: RecordingProblem) {
+    fixProblem: async (problem: RecordingProblem) => {
       await openProblemFix(ports, problem);
       await refreshSetup();
     },
