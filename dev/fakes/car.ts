@@ -1,0 +1,42 @@
+import { MS_PER_HOUR } from '../../src/domain/calendar-date';
+import type { Coordinates } from '../../src/domain/coordinates';
+import type { ObdValues } from '../../src/domain/obd/sample';
+import type { Clock } from '../../src/ports/clock';
+import type { FakeBluetooth } from './bluetooth';
+import type { FakeLocationTracker } from './location-tracker';
+
+export const KM_PER_LATITUDE_DEGREE = 111.19508;
+const INITIAL_ODOMETER_KM = 42_000;
+
+interface CarPorts {
+  clock: Clock;
+  bluetooth: FakeBluetooth;
+  locationTracker: FakeLocationTracker;
+}
+
+/** A car on a meridian, seen consistently by the fake adapter and the fake GPS. It starts heading north. */
+export function createFakeCar({ clock, bluetooth, locationTracker }: CarPorts, start: Coordinates) {
+  let { lat } = start;
+  let northSign = 1;
+  let odometerKm = INITIAL_ODOMETER_KM;
+  let speedKmh = 0;
+  let updatedAt = clock.getNow();
+
+  return {
+    turnAround() {
+      northSign = -northSign;
+    },
+
+    /** Moves at the previous speed up to now, then applies `values` and emits one fix. */
+    async updateState(values: Partial<ObdValues> & { speedKmh: number }) {
+      const recordedAt = clock.getNow();
+      const distanceKm = (speedKmh * (recordedAt - updatedAt)) / MS_PER_HOUR;
+      lat += (northSign * distanceKm) / KM_PER_LATITUDE_DEGREE;
+      odometerKm += distanceKm;
+      speedKmh = values.speedKmh;
+      updatedAt = recordedAt;
+      bluetooth.adapter.setCarState({ odometerKm, ...values });
+      await locationTracker.emitFixes([{ lat, lng: start.lng, recordedAt, accuracyMeters: 5, speedKmh }]);
+    },
+  };
+}
