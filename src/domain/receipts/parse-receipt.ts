@@ -1,8 +1,7 @@
-import Big from 'big.js';
+import type Big from 'big.js';
 import type { CalendarDate } from '../calendar-date';
 import type { ExpenseCategory } from '../expenses/expense';
 import type { FuelGrade } from '../fuel/grades';
-import { convertToLitres, convertToPricePerLitre } from '../units';
 import { findCategory } from './fields/category';
 import { detectConventions } from './fields/country';
 import { findDate } from './fields/date';
@@ -10,14 +9,12 @@ import { findFuelAmount } from './fields/fuel-amount';
 import { findGrade } from './fields/grade';
 import { findStation } from './fields/station';
 import { findTotal } from './fields/total';
+import { getPricePerLitre, getVolumeL } from './fields/volume-and-price';
 import { findFuelSale } from './fuel-sale/fuel-sale';
 import { parseRows } from './text/parsed-rows';
 
 /** In UTF-16 code units. A supermarket receipt a metre long has about 8,000. */
 export const MAX_RECEIPT_TEXT_LENGTH = 20_000;
-
-/** The decimals kept after a conversion from gallons, which is as many as are stored. */
-const CONVERTED_DECIMAL_COUNT = 6;
 
 /** A field is null when the text does not state it, or when the evidence for it conflicts. */
 export interface ReceiptFields {
@@ -57,14 +54,9 @@ export function parseReceipt(text: string, { country, today }: ReceiptParseOptio
     return { kind: 'parsed', fields };
   }
 
-  const { volume, price, unit, grossAmount } = sale;
   const amount = findFuelAmount(rows, sale, total);
-  const volumeL = volume && convertToLitres(new Big(volume.digits), unit).round(CONVERTED_DECIMAL_COUNT);
-  const isPriceNetOfTax = grossAmount && amount?.gt(grossAmount);
-  const unitPrice =
-    price && !isPriceNetOfTax
-      ? convertToPricePerLitre(new Big(price.digits), unit).round(CONVERTED_DECIMAL_COUNT)
-      : null;
+  const volumeL = getVolumeL(sale);
+  const unitPrice = getPricePerLitre(sale, amount);
   const grade = findGrade(rows, sale, conventions);
   return { kind: 'parsed', fields: { amount, volumeL, unitPrice, grade, station, date, category } };
 }

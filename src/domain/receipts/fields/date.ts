@@ -23,6 +23,9 @@ const LABEL_LENGTH = 24;
 /** "14:05", "14H05" */
 const TIME_OF_DAY = /\d[:H][0-5]\d/;
 
+/** A row with one of these has a value of its own: "EXP XX/XX". */
+const VALUE_CHARACTER = /[\d/]/;
+
 /** Returns the date of the purchase. */
 export function findDate(rows: readonly ParsedRow[], context: DateContext): CalendarDate | null {
   const candidates = rows.flatMap((row) => listCandidates(row, rows[row.index - 1], context));
@@ -48,12 +51,9 @@ function listCandidates(
 ): DateCandidate[] {
   const hasTime = TIME_OF_DAY.test(row.text);
   return findPrintedDates(row.text).map(({ readings, columnIndex }) => {
-    const isLabelAbove = columnIndex === 0 && !hasTime;
-    const label = (
-      isLabelAbove
-        ? (previousRow?.text ?? '')
-        : row.text.slice(Math.max(0, columnIndex - LABEL_LENGTH), columnIndex)
-    ).slice(-LABEL_LENGTH);
+    const isLabelAbove =
+      columnIndex === 0 && !hasTime && previousRow && !VALUE_CHARACTER.test(previousRow.text);
+    const label = (isLabelAbove ? previousRow.text : row.text.slice(0, columnIndex)).slice(-LABEL_LENGTH);
     return {
       readings: readings.filter(({ order }) => order !== 'year-first' || conventions.dateOrder === 'mixed'),
       isValidityDate: VALIDITY_LABEL.test(label),

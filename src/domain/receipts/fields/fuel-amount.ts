@@ -1,24 +1,36 @@
 import type Big from 'big.js';
 import type { FuelSale } from '../fuel-sale/fuel-sale';
-import { listAmounts, type ParsedRow } from '../text/parsed-rows';
-import type { PrintedNumber } from '../text/printed-numbers';
+import { isTotalRow, listAmounts, type ParsedRow } from '../text/parsed-rows';
+import { type PrintedNumber, sumNumbers } from '../text/printed-numbers';
 import { FUEL_LABEL } from '../vocabulary/fuel-products';
-import { sumNumbers } from './total';
 
 /** A total further below the fuel line than this is a misreading or a part payment. */
 const MIN_DISCOUNTED_FRACTION = 0.7;
 
+/** "0.10", "5%" or "4C", as opposed to the number of a loyalty card. */
+const DISCOUNT_FIGURE = /\d[.,]\d\d|\b\d\d? ?[%¢CP]/;
+
 /** Returns what was paid for the fuel: after discounts, with tax, without shop items. */
 export function findFuelAmount(rows: readonly ParsedRow[], sale: FuelSale, total: Big | null): Big | null {
   const { grossAmount } = sale;
-  // If the total equals the fuel line, any printed discount is already in the price.
-  if (!grossAmount || total?.eq(grossAmount)) return grossAmount;
+  if (!grossAmount) return null;
+  if (total && isTaxAdded(rows, grossAmount, total)) return total;
+  if (total && addsUpWithoutDiscounts(rows, grossAmount, total)) return grossAmount;
 
   const discount = sumNumbers(listFuelDiscounts(rows, sale));
   const netAmount = discount.lt(grossAmount) ? grossAmount.minus(discount) : grossAmount;
-  if (!total) return netAmount;
-  if (total.lt(netAmount)) return isDiscountedTotal(rows, grossAmount, total) ? total : netAmount;
-  return isTaxAdded(rows, grossAmount, total) ? total : netAmount;
+  return total?.lt(netAmount) && isDiscountedTotal(rows, grossAmount, total) ? total : netAmount;
+}
+
+/** If so, any printed discount is already in the price. */
+function addsUpWithoutDiscounts(rows: readonly ParsedRow[], grossAmount: Big, total: Big): boolean {
+  const shopItems = listAmounts(rows, 'unlabelled').filter(
+    ({ digits, isNegative }) => !isNegative && !grossAmount.eq(digits),
+  );
+  const subtotal = grossAmount.plus(sumNumbers(shopItems));
+  return [grossAmount, subtotal, subtotal.plus(sumNumbers(listAmounts(rows, 'tax')))].some((sum) =>
+    sum.eq(total),
+  );
 }
 
 /** Lists the discounts above the total that follow the fuel line directly, or that mention fuel. */
@@ -29,7 +41,7 @@ function listFuelDiscounts(rows: readonly ParsedRow[], sale: FuelSale): PrintedN
   for (const row of rows.slice(sale.lastRowIndex + 1)) {
     const { amount, kind } = row;
     if (!amount || sale.grossAmount?.eq(amount.digits)) continue;
-    if (kind === 'total' || kind === 'amount-due') break;
+    if (isTotalRow(row)) break;
     if (isDiscountRow(row) && (followsFuelLine || mentionsFuel(row))) discounts.set(amount.value, amount);
     else if (kind === 'unlabelled') followsFuelLine = false;
   }
@@ -54,7 +66,7 @@ function isDiscountedTotal(rows: readonly ParsedRow[], grossAmount: Big, total: 
   const isDiscountPlausible = total.gte(grossAmount.times(MIN_DISCOUNTED_FRACTION));
   return (
     isDifferenceDeducted ||
-    (isDiscountPlausible && rows.some((row) => isDiscountRow(row) && /\d/.test(row.text)))
+    (isDiscountPlausible && rows.some((row) => isDiscountRow(row) && DISCOUNT_FIGURE.test(row.text)))
   );
 }
 

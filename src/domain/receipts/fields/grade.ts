@@ -1,10 +1,11 @@
 import type { FuelGrade } from '../../fuel/grades';
 import type { FuelSale } from '../fuel-sale/fuel-sale';
-import type { ParsedRow } from '../text/parsed-rows';
+import { listRowsAboveFooter, type ParsedRow } from '../text/parsed-rows';
 import type { CountryConventions } from '../vocabulary/countries';
 import {
   DIESEL,
   FUEL_LABEL,
+  GRADE_LABEL,
   PETROL_GRADE_NAMES,
   PUMP_LABEL,
   UNGRADED_FUEL,
@@ -18,24 +19,21 @@ export function findGrade(
   sale: FuelSale,
   conventions: CountryConventions,
 ): FuelGrade | null {
-  const row = sale.productRow ?? rows.find(namesGradeBesideLabel) ?? findOnlyFuelRow(rows);
-  if (!row || UNGRADED_FUEL.test(row.text)) return null;
+  const row = sale.productRow ?? rows.find((row) => namesGrade(row, sale)) ?? findOnlyFuelRow(rows);
+  if (!row || sale.hasSecondFill || UNGRADED_FUEL.test(row.text)) return null;
   if (DIESEL.test(row.text)) return 'diesel';
   return readOctaneGrade(row.text, conventions) ?? readNamedGrade(row.text, conventions);
 }
 
-/** "PUMP 4 REGULAR", "GRADE: 87" */
-function namesGradeBesideLabel({ text, product }: ParsedRow): boolean {
-  return (
-    (product === 'fuel' || product === 'grade' || OCTANE_NUMBER.test(text)) &&
-    (PUMP_LABEL.test(text) || FUEL_LABEL.test(text))
-  );
+/** "PUMP 4 REGULAR", "GRADE: 87", or an unknown name with an octane number on the fuel line. */
+function namesGrade({ text, product, amount }: ParsedRow, { grossAmount }: FuelSale): boolean {
+  if (product === 'non-fuel' || (!product && !OCTANE_NUMBER.test(text))) return false;
+  const isFuelLine = amount !== null && grossAmount?.eq(amount.digits) === true;
+  return isFuelLine || [GRADE_LABEL, PUMP_LABEL, FUEL_LABEL].some((label) => label.test(text));
 }
 
-/** Below the last number stand advertisements and legal notes, which name fuels that were not bought. */
 function findOnlyFuelRow(rows: readonly ParsedRow[]): ParsedRow | undefined {
-  const footerIndex = rows.filter(({ numbers }) => numbers.length > 0).pop()?.index ?? rows.length;
-  const fuelRows = rows.slice(0, footerIndex + 1).filter(({ product }) => product === 'fuel');
+  const fuelRows = listRowsAboveFooter(rows).filter(({ product }) => product === 'fuel');
   return fuelRows.length === 1 ? fuelRows[0] : undefined;
 }
 

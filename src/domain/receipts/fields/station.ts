@@ -1,6 +1,6 @@
 import type { ExpenseCategory } from '../../expenses/expense';
 import { foldText } from '../text/keywords';
-import type { ParsedRow } from '../text/parsed-rows';
+import { isTotalRow, type ParsedRow } from '../text/parsed-rows';
 import { PUMP_LABEL } from '../vocabulary/fuel-products';
 import {
   AMBIGUOUS_BRANDS,
@@ -43,15 +43,17 @@ export function findStation(rows: readonly ParsedRow[], category: ExpenseCategor
 /** The header ends where the address or the sale begins. */
 function listHeaderRows(rows: readonly ParsedRow[]): ParsedRow[] {
   const topRows = rows.slice(0, MAX_HEADER_ROW_COUNT);
-  const endIndex = topRows.findIndex(
-    ({ text, numbers }) =>
-      numbers.length > 0 ||
-      PUMP_LABEL.test(text) ||
-      ADDRESS_NUMBER.test(text) ||
-      (STREET_WORD.test(text) && /\d/.test(text)) ||
-      MOBILE_NUMBER.test(text),
-  );
+  const endIndex = topRows.findIndex((row) => isAddressRow(row) || isSaleRow(row, rows[row.index + 1]));
   return endIndex === -1 ? topRows : topRows.slice(0, endIndex);
+}
+
+function isAddressRow({ text }: ParsedRow): boolean {
+  return ADDRESS_NUMBER.test(text) || MOBILE_NUMBER.test(text) || (STREET_WORD.test(text) && /\d/.test(text));
+}
+
+function isSaleRow({ text, numbers, kind }: ParsedRow, nextRow: ParsedRow | undefined): boolean {
+  const isTotalHeading = kind === 'total' && nextRow !== undefined && isTotalRow(nextRow);
+  return numbers.length > 0 || isTotalHeading || PUMP_LABEL.test(text);
 }
 
 function findBrand(

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { rankByScore } from '../ranking';
 import { listAmounts, type ParsedRow } from '../text/parsed-rows';
-import type { PrintedNumber } from '../text/printed-numbers';
+import { sumNumbers } from '../text/printed-numbers';
 import type { RowKind } from '../vocabulary/row-labels';
 
 /** How strongly a row of each kind suggests that its amount is the total. */
@@ -17,28 +17,23 @@ const WEIGHT_BY_KIND: Partial<Record<RowKind, number>> = {
   unlabelled: 1,
 };
 
-/** Added for each sum on the receipt that results in the amount. */
+/** Added if a sum on the receipt results in the amount. */
 const ARITHMETIC_WEIGHT = 3;
 const MIN_TOTAL_SCORE = 3;
 
 /** Returns the final payment: the amount with the most evidence, or null if two amounts tie. */
 export function findTotal(rows: readonly ParsedRow[]): Big | null {
   const kindsByAmount = collectKindsByAmount(rows);
-  const computedTotals = computeTotals(rows);
+  const computedTotals = new Set(computeTotals(rows));
   const candidates = Array.from(kindsByAmount, ([value, kinds]) => {
     const labelScore = [...kinds].reduce((sum, kind) => sum + (WEIGHT_BY_KIND[kind] ?? 0), 0);
-    const sumCount = computedTotals.filter((total) => total === value).length;
-    return { value, score: labelScore + sumCount * ARITHMETIC_WEIGHT };
+    return { value, score: labelScore + (computedTotals.has(value) ? ARITHMETIC_WEIGHT : 0) };
   }).filter(({ score }) => score > 0);
 
   const [best, runnerUp] = rankByScore(candidates, ({ score }) => score);
   if (!best || best.score === runnerUp?.score) return null;
   const isOnlyAmount = !runnerUp && rows.some(({ amount }) => amount?.hasCurrency);
   return best.score >= MIN_TOTAL_SCORE || isOnlyAmount ? new Big(best.value) : null;
-}
-
-export function sumNumbers(numbers: readonly PrintedNumber[]): Big {
-  return numbers.reduce((sum, { digits }) => sum.plus(digits), new Big(0));
 }
 
 function collectKindsByAmount(rows: readonly ParsedRow[]): Map<number, Set<RowKind>> {
@@ -60,5 +55,15 @@ function computeTotals(rows: readonly ParsedRow[]): number[] {
   if (hasAmount('change')) totals.push(sumFirst('cash').minus(sumFirst('change')));
   if (hasAmount('subtotal') && hasAmount('tax')) totals.push(sumFirst('subtotal').plus(sumAll('tax')));
   if (hasAmount('discount')) totals.push(sumAll('unlabelled').minus(sumAll('discount')));
-  return totals.map((total) => total.toNumber());
+  return [...totals, ...listRunningSums(rows)].map((total) => total.toNumber());
+}
+
+/** Lists the totals that add up the two amounts above them, such as a bill and its tip. */
+function listRunningSums(rows: readonly ParsedRow[]): Big[] {
+  const amounts = rows.flatMap(({ amount }) => (amount && amount.value > 0 ? [amount] : []));
+  return amounts.slice(2).flatMap((amount, index) => {
+    if (rows[amount.rowIndex]?.kind !== 'total') return [];
+    const sum = sumNumbers(amounts.slice(index, index + 2));
+    return sum.eq(amount.digits) ? [sum] : [];
+  });
 }

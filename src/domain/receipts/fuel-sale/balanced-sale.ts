@@ -1,12 +1,12 @@
 import type Big from 'big.js';
-import { rankByScore, sumEvidence } from '../ranking';
+import { rankByScore } from '../ranking';
 import { hasAmountFormat, type ParsedRow } from '../text/parsed-rows';
-import type { PrintedNumber } from '../text/printed-numbers';
+import { type PrintedNumber, sumNumbers } from '../text/printed-numbers';
 import type { CountryConventions } from '../vocabulary/countries';
-import type { RowKind } from '../vocabulary/row-labels';
-import { isBalanced, listRepairs, type SaleEquation } from './equation';
+import { isBalanced, isSaleAmount, type SaleEquation, scorePair } from './equation';
 import { findProductRow } from './product-row';
-import { endsInNineTenths, type Reading } from './readings';
+import { isTypicalPrice, type Reading } from './readings';
+import { findRepair } from './repair';
 
 export interface SaleEvidence {
   rows: readonly ParsedRow[];
@@ -22,39 +22,38 @@ const MAX_ROW_DISTANCE = 6;
 const MAX_NEARBY_AMOUNT_COUNT = 16;
 /** The least evidence for a volume and a price together, such as a typical price with three decimals. */
 const MIN_PAIR_SCORE = 3;
-/** Some repair balances many wrong equations, so only well-labelled pairs are repaired. */
-const MIN_REPAIR_PAIR_SCORE = 5;
-const MAX_REPAIR_PAIR_COUNT = 2;
-const SALE_AMOUNT_KINDS: readonly RowKind[] = ['unlabelled', 'fuel-total', 'total', 'amount-due', 'payment'];
+const MIN_PAIR_SCORE_AFTER_FUEL_NAME = 1;
+/** The total decides between a voided line and its replacement, or a cash and a credit price. */
+const MATCHING_TOTAL_WEIGHT = 2;
 
-/** Finds the volume, price and amount that multiply out, if need be after repairing one character. */
-export function findBalancedSale(evidence: SaleEvidence): SaleEquation | null {
-  const { rows, volumes, prices } = evidence;
-  const pairs = rankByScore(
-    volumes.flatMap((volume) => {
-      const amounts = listAmountCandidates(evidence, volume.rowIndex);
-      return prices.filter((price) => canPair(volume, price)).map((price) => ({ volume, price, amounts }));
-    }),
-    scorePair,
+/** Finds each fuel line whose numbers multiply out or, if none does, one that a single repair balances. */
+export function findBalancedSales(evidence: SaleEvidence): SaleEquation[] {
+  const equations = listEquations(evidence);
+  const [best, ...others] = rankByScore(
+    equations.filter((equation) => isBalanced(equation) && isFuelLine(equation, evidence)),
+    (equation) =>
+      scorePair(equation) + (evidence.total?.eq(equation.amount.digits) ? MATCHING_TOTAL_WEIGHT : 0),
   );
-  const equationsByPair = pairs.map(({ volume, price, amounts }) =>
-    amounts
-      .filter((amount) => !isSameToken(amount, volume) && !isSameToken(amount, price))
-      .map((amount) => ({ volume, price, amount })),
-  );
-  const isFuel = ({ volume, amount }: SaleEquation) =>
-    findProductRow(rows, volume.rowIndex, amount.rowIndex)?.product !== 'non-fuel';
+  if (best) {
+    const secondFill = others.find((other) => isSecondFill(other, best, evidence));
+    return secondFill ? [best, secondFill] : [best];
+  }
 
-  const balancedEquations = equationsByPair.flat().filter(isBalanced).filter(isFuel);
-  const [bestEquation] = rankByScore(balancedEquations, (equation) => scoreEquation(equation, evidence));
-  if (bestEquation) return bestEquation;
+  const fuelEquations = equations.filter((equation) => isFuelLine(equation, evidence));
+  const repair = findRepair(fuelEquations, evidence.rows);
+  return repair ? [repair] : [];
+}
 
-  const repairs = equationsByPair
-    .slice(0, MAX_REPAIR_PAIR_COUNT)
-    .flat()
-    .filter((equation) => isRepairable(equation, rows) && isFuel(equation))
-    .flatMap(listRepairs);
-  return selectRepair(repairs, evidence);
+function listEquations(evidence: SaleEvidence): SaleEquation[] {
+  return evidence.volumes.flatMap((volume) => {
+    const amounts = listAmountCandidates(evidence, volume.rowIndex).filter(
+      (amount) => !isSameToken(amount, volume),
+    );
+    const prices = evidence.prices.filter((price) => canPair(volume, price, evidence.rows));
+    return prices.flatMap((price) =>
+      amounts.filter((amount) => !isSameToken(amount, price)).map((amount) => ({ volume, price, amount })),
+    );
+  });
 }
 
 /** Returns the amounts near row `rowIndex`, nearest first, and the total wherever it stands. */
@@ -69,51 +68,35 @@ function listAmountCandidates({ rows, total }: SaleEvidence, rowIndex: number): 
   return [...nearestAmounts.slice(0, MAX_NEARBY_AMOUNT_COUNT), ...(printedTotal ? [printedTotal] : [])];
 }
 
-function canPair(volume: Reading, price: Reading): boolean {
+function canPair(volume: Reading, price: Reading, rows: readonly ParsedRow[]): boolean {
   // Any single item satisfies 1 × price = amount.
   if (volume.value === 1 || isSameToken(volume, price)) return false;
-  return (
-    Math.abs(volume.rowIndex - price.rowIndex) <= MAX_ROW_DISTANCE &&
-    scorePair({ volume, price }) >= MIN_PAIR_SCORE
+  if (price.value === 1 && price.role !== 'price') return false;
+  if (Math.abs(volume.rowIndex - price.rowIndex) > MAX_ROW_DISTANCE) return false;
+  const followsFuelName = [volume.rowIndex, volume.rowIndex - 1].some(
+    (index) => rows[index]?.product === 'fuel',
   );
+  return scorePair({ volume, price }) >= (followsFuelName ? MIN_PAIR_SCORE_AFTER_FUEL_NAME : MIN_PAIR_SCORE);
 }
 
 function isSameToken(a: PrintedNumber, b: PrintedNumber): boolean {
   return a.rowIndex === b.rowIndex && a.columnIndex === b.columnIndex;
 }
 
-function scorePair({ volume, price }: Omit<SaleEquation, 'amount'>): number {
-  return volume.score + price.score;
+/** AdBlue multiplies out too, and so does a discount or a duty per litre. */
+function isFuelLine(
+  { volume, price, amount }: SaleEquation,
+  { rows, conventions, total }: SaleEvidence,
+): boolean {
+  const isCharge = isSaleAmount(amount, rows) || total?.eq(amount.digits) === true;
+  if (!isCharge && !isTypicalPrice(price.value, conventions)) return false;
+  return findProductRow(rows, volume.rowIndex, amount)?.product !== 'non-fuel';
 }
 
-/** The total decides between a voided line and its replacement, or a cash and a credit price. */
-function scoreEquation(equation: SaleEquation, { total }: SaleEvidence): number {
-  return scorePair(equation) + (total?.eq(equation.amount.digits) ? 2 : 0);
-}
-
-function isRepairable(equation: SaleEquation, rows: readonly ParsedRow[]): boolean {
-  const amountKind = rows[equation.amount.rowIndex]?.kind;
-  return (
-    scorePair(equation) >= MIN_REPAIR_PAIR_SCORE && SALE_AMOUNT_KINDS.some((kind) => kind === amountKind)
-  );
-}
-
-/** Returns the repair with the most evidence, or null if a repair with another result has as much. */
-function selectRepair(repairs: readonly SaleEquation[], { rows }: SaleEvidence): SaleEquation | null {
-  const scoreRepair = (repair: SaleEquation) =>
-    scorePair(repair) +
-    sumEvidence([
-      [endsInNineTenths(repair.price), 1],
-      [isAmountRepeated(rows, repair.amount.value), 2],
-    ]);
-  const [best, ...others] = rankByScore(repairs, scoreRepair);
-  if (!best) return null;
-  const rival = others.find(
-    ({ volume, price }) => volume.value !== best.volume.value || price.value !== best.price.value,
-  );
-  return rival && scoreRepair(rival) === scoreRepair(best) ? null : best;
-}
-
-export function isAmountRepeated(rows: readonly ParsedRow[], value: number): boolean {
-  return rows.filter(({ amount }) => amount?.value === value).length > 1;
+/** Whether the total includes `other` beside `sale`, so that it is no repetition or voided line. */
+function isSecondFill(other: SaleEquation, sale: SaleEquation, { rows, total }: SaleEvidence): boolean {
+  if (other.amount.value === sale.amount.value || other.volume.value === sale.volume.value) return false;
+  if (other.volume.unit === null || !total?.gte(sumNumbers([sale.amount, other.amount]))) return false;
+  const otherRow = findProductRow(rows, other.volume.rowIndex, other.amount);
+  return otherRow !== undefined && otherRow !== findProductRow(rows, sale.volume.rowIndex, sale.amount);
 }

@@ -1,27 +1,25 @@
-import Big from 'big.js';
+import type Big from 'big.js';
 import type { VolumeUnit } from '../../units';
 import { rankByScore } from '../ranking';
 import type { ParsedRow } from '../text/parsed-rows';
-import type { PrintedNumber } from '../text/printed-numbers';
+import { sumNumbers } from '../text/printed-numbers';
 import type { CountryConventions } from '../vocabulary/countries';
-import { findBalancedSale } from './balanced-sale';
-import { readLabelledSale } from './labelled-sale';
+import { findBalancedSales } from './balanced-sale';
+import { readLabelledSale, type SaleNumbers } from './labelled-sale';
 import { findFuelChargeRow, findProductRow } from './product-row';
 import { readAsPrice, readAsVolume, type Reading } from './readings';
 
 /** What a receipt says about the fuel, supposing that it is a fuel receipt. */
-export interface FuelSale {
-  volume: PrintedNumber | null;
-  price: PrintedNumber | null;
+export interface FuelSale extends SaleNumbers {
   unit: VolumeUnit;
-  /** Before any separately printed discount. */
-  grossAmount: Big | null;
+  /** If true, `grossAmount` covers two fills, and the other properties describe only one. */
+  hasSecondFill: boolean;
   productRow: ParsedRow | undefined;
   /** The last row of the sale's volume, price and product. */
   lastRowIndex: number;
 }
 
-/** Only the best readings are combined, so the search takes constant time on any text. */
+/** Only the best readings are combined, which bounds the search on any text. */
 const MAX_READING_COUNT = 12;
 
 export function findFuelSale(
@@ -36,23 +34,22 @@ export function findFuelSale(
   const prices = selectBestReadings(numbers.flatMap((number) => readAsPrice(number, conventions)));
   const evidence = { rows, conventions, total, volumes, prices };
 
-  const equation = findBalancedSale(evidence);
+  const equations = findBalancedSales(evidence);
+  const [equation] = equations;
   const { volume, price, grossAmount } = equation
-    ? { ...equation, grossAmount: new Big(equation.amount.digits) }
+    ? { ...equation, grossAmount: sumNumbers(equations.map(({ amount }) => amount)) }
     : readLabelledSale(evidence);
 
-  const anchorRowIndex = (volume ?? price)?.rowIndex ?? findFuelChargeRow(rows)?.index;
-  const productRow =
-    anchorRowIndex === undefined
-      ? undefined
-      : findProductRow(rows, anchorRowIndex, equation?.amount.rowIndex);
+  const rowIndex = (volume ?? price)?.rowIndex ?? findFuelChargeRow(rows)?.index;
+  const productRow = rowIndex === undefined ? undefined : findProductRow(rows, rowIndex, equation?.amount);
   return {
     volume,
     price,
-    unit: volume?.unit ?? price?.unit ?? conventions.volumeUnit,
     grossAmount,
+    unit: volume?.unit ?? price?.unit ?? conventions.volumeUnit,
+    hasSecondFill: equations.length > 1,
     productRow,
-    lastRowIndex: Math.max(anchorRowIndex ?? rows.length, price?.rowIndex ?? 0, productRow?.index ?? 0),
+    lastRowIndex: Math.max(rowIndex ?? rows.length, price?.rowIndex ?? 0, productRow?.index ?? 0),
   };
 }
 

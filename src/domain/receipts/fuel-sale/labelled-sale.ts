@@ -1,44 +1,82 @@
 import Big from 'big.js';
-import { listAmounts } from '../text/parsed-rows';
-import { isAmountRepeated, type SaleEvidence } from './balanced-sale';
+import { isAmountRepeated, listAmounts, type ParsedRow } from '../text/parsed-rows';
+import type { SaleEvidence } from './balanced-sale';
 import { findFuelChargeRow, findProductRow } from './product-row';
 import { endsInNineTenths, isTypicalPrice, type Reading } from './readings';
+import { listCorrections } from './repair';
 
-interface LabelledSale {
+export interface SaleNumbers {
   volume: Reading | null;
   price: Reading | null;
+  /** Before any separately printed discount. */
   grossAmount: Big | null;
 }
 
-/** Reads a sale that arithmetic cannot confirm, from labels alone. Contradicted numbers are left out. */
-export function readLabelledSale({ rows, conventions, total, volumes, prices }: SaleEvidence): LabelledSale {
-  const describesFuel = ({ rowIndex }: Reading) =>
-    rows[rowIndex]?.kind !== 'discount' &&
-    rows[rowIndex]?.kind !== 'information' &&
-    findProductRow(rows, rowIndex)?.product !== 'non-fuel';
-  const isPumpVolume = (reading: Reading) =>
-    reading.role === 'volume' && reading.decimalCount > 0 && reading.value !== 1;
-  const isPumpPrice = (reading: Reading) =>
-    (reading.role === 'price' || endsInNineTenths(reading)) &&
-    isTypicalPrice(reading.value, conventions) &&
-    reading.role !== 'volume';
+/** A rate further from the volume than this is a reward or an advertisement. */
+const MAX_PRICE_ROW_DISTANCE = 3;
 
-  const volume = volumes.filter(describesFuel).find(isPumpVolume) ?? null;
-  const price = prices.filter(describesFuel).find(isPumpPrice) ?? null;
-  const charge = findFuelChargeRow(rows)?.amount;
-  const printedAmount = charge ? new Big(charge.digits) : total;
-  if (!volume || !price) return { volume, price, grossAmount: printedAmount };
+/** Reads a sale that arithmetic cannot confirm, from labels alone. Contradicted numbers are left out. */
+export function readLabelledSale(evidence: SaleEvidence): SaleNumbers {
+  const { rows, conventions, total } = evidence;
+  const volume = findLabelledVolume(evidence);
+  const price = findLabelledPrice(evidence, volume);
+  const grossAmount = findPrintedAmount(evidence);
+  if (!volume) return { volume, price, grossAmount };
+  if (!price) {
+    const isVolumeTooLarge = grossAmount?.lt(volume.value * conventions.typicalPrice.min);
+    return { volume: isVolumeTooLarge ? null : volume, price, grossAmount };
+  }
 
   // The gross amount is not printed if there is no amount, or only the total after a discount.
   const computedAmount = new Big(volume.digits).times(price.digits).round(2);
   const isDiscounted = listAmounts(rows, 'discount').some(({ digits }) =>
     total?.plus(digits).eq(computedAmount),
   );
-  if (!printedAmount || isDiscounted) return { volume, price, grossAmount: computedAmount };
+  if (!grossAmount || isDiscounted) return { volume, price, grossAmount: computedAmount };
 
-  // One of the three is wrong. An amount that is printed twice is right, and so is a price ending in 9.
-  if (!isAmountRepeated(rows, printedAmount.toNumber())) return { volume, price, grossAmount: null };
+  // One of the three is wrong. An amount that is printed twice is trusted, and then a price ending in 9.
+  if (!isAmountRepeated(rows, grossAmount.toNumber())) return { volume, price, grossAmount: null };
   return endsInNineTenths(price)
-    ? { volume: null, price, grossAmount: printedAmount }
-    : { volume, price: null, grossAmount: printedAmount };
+    ? { volume: null, price, grossAmount }
+    : { volume, price: null, grossAmount };
+}
+
+function findLabelledVolume({ rows, volumes }: SaleEvidence): Reading | null {
+  const isMeasured = ({ role, decimalCount, value }: Reading) =>
+    role === 'volume' && decimalCount > 0 && value !== 1;
+  return volumes.find((volume) => isMeasured(volume) && describesFuel(volume, rows)) ?? null;
+}
+
+function findLabelledPrice(
+  { rows, prices, conventions }: SaleEvidence,
+  volume: Reading | null,
+): Reading | null {
+  const price = prices
+    .filter((reading) => reading.role === 'price' || (reading.role === null && endsInNineTenths(reading)))
+    .filter(({ rowIndex }) => !volume || Math.abs(rowIndex - volume.rowIndex) <= MAX_PRICE_ROW_DISTANCE)
+    .find((reading) => isTypicalPrice(reading.value, conventions) && describesFuel(reading, rows));
+  return price ?? null;
+}
+
+function describesFuel({ rowIndex }: Reading, rows: readonly ParsedRow[]): boolean {
+  const kind = rows[rowIndex]?.kind;
+  return (
+    kind !== 'discount' && kind !== 'information' && findProductRow(rows, rowIndex)?.product !== 'non-fuel'
+  );
+}
+
+/** Returns the amount of the fuel line, or else the total. */
+function findPrintedAmount({ rows, total }: SaleEvidence): Big | null {
+  const charge = findFuelChargeRow(rows)?.amount;
+  if (!charge) return total;
+
+  // With nothing else sold, a fuel line and a total that differ by one character are the same number.
+  const isOnlyItem = [...listAmounts(rows, 'unlabelled'), ...listAmounts(rows, 'discount')].every(
+    ({ value }) => value === charge.value,
+  );
+  if (total && isOnlyItem && listCorrections(charge).some(({ digits }) => total.eq(digits))) {
+    if (isAmountRepeated(rows, total.toNumber())) return total;
+    if (!isAmountRepeated(rows, charge.value)) return null;
+  }
+  return new Big(charge.digits);
 }

@@ -8,9 +8,10 @@ const MISREADINGS_BY_LETTER: Record<string, string> = {
   I: '1LT|!',
   L: '1I|!\\]',
   M: 'NH',
+  N: 'MH',
   O: '0Q',
   S: '5$',
-  T: 'I7',
+  T: 'IJ7',
   U: 'V',
   V: 'U',
   W: 'U',
@@ -19,6 +20,8 @@ const MISREADINGS_BY_LETTER: Record<string, string> = {
 
 /** A shorter keyword must match exactly, because its misreadings are other words and codes. */
 const MIN_TOLERANT_KEYWORD_LENGTH = 5;
+/** A word this long may run into the next one: "UNLEADEDSELF", "PARKHAUSQUITTUNG". */
+const MIN_PREFIX_WORD_LENGTH = 8;
 const WORD_SEPARATOR = '[^A-Z0-9\\n]{0,3}';
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 
@@ -41,7 +44,7 @@ export function compileKeywords(list: string): RegExp {
   const alternatives = splitList(foldText(list))
     .sort((a, b) => b.length - a.length)
     .map(buildKeywordSource);
-  return new RegExp(`(?<![A-Z])(?:${alternatives.join('|')})(?![A-Z])`);
+  return new RegExp(`(?<![A-Z])(?:${alternatives.join('|')})`);
 }
 
 function buildKeywordSource(keyword: string): string {
@@ -51,7 +54,8 @@ function buildKeywordSource(keyword: string): string {
   // "E5" must not match in "E55" or "E5.20", nor "76" in "1760".
   const digitGuardBefore = /^\d/.test(keyword) ? '(?<![\\d.,#-])' : '';
   const digitGuardAfter = /\d$/.test(keyword) ? '(?![.,]?\\d)' : '';
-  return digitGuardBefore + source + digitGuardAfter;
+  const letterGuardAfter = (words.pop() ?? '').length >= MIN_PREFIX_WORD_LENGTH ? '' : '(?![A-Z])';
+  return digitGuardBefore + source + digitGuardAfter + letterGuardAfter;
 }
 
 function buildTolerantSource(word: string): string {

@@ -38,6 +38,19 @@ export function listAmounts(rows: readonly ParsedRow[], kind: RowKind): PrintedN
   return rows.flatMap((row) => (row.kind === kind && row.amount ? [row.amount] : []));
 }
 
+/** The footer, below the last total, holds advertisements and legal notes about things that were not bought. */
+export function listRowsAboveFooter(rows: readonly ParsedRow[]): ParsedRow[] {
+  return rows.slice(0, (rows.filter(isTotalRow).pop()?.index ?? rows.length) + 1);
+}
+
+export function isTotalRow({ kind, amount }: ParsedRow): boolean {
+  return amount !== null && (kind === 'total' || kind === 'amount-due');
+}
+
+export function isAmountRepeated(rows: readonly ParsedRow[], value: number): boolean {
+  return rows.filter(({ amount }) => amount?.value === value).length > 1;
+}
+
 function parseRow(printedText: string, index: number, previousRow: ParsedRow | undefined): ParsedRow {
   const text = normalizeRow(printedText);
   let numbers = findPrintedNumbers(text, index);

@@ -29,6 +29,7 @@ const MONTH = `(?<![A-Z])(${MONTH_NAMES.flat().join('|')})(?![A-Z])`;
 const DAY = `(\\d{1,2})(?:ST|ND|RD|TH|ER)?`;
 /** Not the hour of a time, nor the start of an amount. */
 const YEAR = `(20\\d\\d|\\d\\d(?![:.,]?\\d))`;
+const TIME = `\\d\\d:\\d\\d:\\d\\d`;
 const GAP = `(?: DEL? |[ .,/'-]{0,3})`;
 
 const DATE_FORMATS: DateFormat[] = [
@@ -56,8 +57,11 @@ const DATE_FORMATS: DateFormat[] = [
     pattern: new RegExp(`(?<![\\d:])${DAY}${GAP}${MONTH}${GAP}${YEAR}(?!,? ?20\\d\\d\\b)`, 'g'),
     layouts: [{ groups: [3, 2, 1] }],
   },
-  // "MAR 15, 2024", "MAR15'24"
-  { pattern: new RegExp(`${MONTH}${GAP}${DAY}[ .,/'-]{1,3}${YEAR}`, 'g'), layouts: [{ groups: [3, 1, 2] }] },
+  // "MAR 15, 2024", "MAR15'24", "MAR 15 14:05:00 2024"
+  {
+    pattern: new RegExp(`${MONTH}${GAP}${DAY}[ .,/'-]{1,3}(?:${TIME} )?${YEAR}`, 'g'),
+    layouts: [{ groups: [3, 1, 2] }],
+  },
   // "2024-MAR-15"
   {
     pattern: new RegExp(`(?<!\\d)(20\\d\\d)[ /-]${MONTH}[ /-](\\d\\d)(?!\\d)`, 'g'),

@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import type { VolumeUnit } from '../../units';
 import {
   CURRENCY,
@@ -108,6 +109,10 @@ export function findPrintedNumbers(text: string, rowIndex: number): PrintedNumbe
   return numbers;
 }
 
+export function sumNumbers(numbers: readonly PrintedNumber[]): Big {
+  return numbers.reduce((sum, { digits }) => sum.plus(digits), new Big(0));
+}
+
 export function findVolumeUnit(labelText: string): VolumeUnit | null {
   if (GALLON_UNIT.test(labelText)) return 'gal';
   return LITRE_UNIT.test(labelText) || labelText.includes('ℓ') ? 'L' : null;
@@ -123,9 +128,14 @@ function isQuantityInteger(before: string, after: string, hasCurrency: boolean):
   return (before === '' || before.endsWith(' ')) && INTEGER_VOLUME_SUFFIX.test(after);
 }
 
+/** "3 CT" in "RABATT 3 CT/LITER 1,20", where the unit is not the label of the amount. */
+const RATE_IN_CENTS = /\d ?(?:¢|(?:C|CT|CTS|CENT|CENTS|P|CPL|PPL)(?![A-Z.]))/;
+
 /** A prefix outranks a suffix, which may label the next number: "PREZZO 1,829 LITRI 27,34". */
 function readLabel(before: string, after: string): NumberLabel & { suffixLength: number } {
-  const prefix = PREFIXES.find(({ pattern }) => pattern.test(before));
+  const prefix = RATE_IN_CENTS.test(before)
+    ? undefined
+    : PREFIXES.find(({ pattern }) => pattern.test(before));
   const suffix = SUFFIXES.find(
     ({ role, pattern }) => (!prefix || prefix.role === role) && pattern.test(after),
   );

@@ -58,6 +58,10 @@ export const COUNTRY_EVIDENCE = [
   defineEvidence('US', WEAK, new RegExp(`[A-Z],? (?:${US_STATES}) \\d{5}(?!\\d)`)),
   // "$54.20", "54,20 $"
   defineEvidence('US, CA, AU, NZ, MX, SG', WEAK, /\$ ?\d{1,4}\.\d\d|\d,\d\d ?\$/),
+  // Telephone number: "(555) 010-0199"
+  defineEvidence('US, CA', WEAK, /(?:\(\d{3}\) ?|\b\d{3}-)\d{3}-\d{4}\b/),
+  // "TAX", "7:41 PM"
+  defineEvidence('US, CA, AU, NZ, MX, SG, MY, PH, IN, ZA', WEAK, /\bTAX\b|:\d\d ?[AP]M\b/),
   defineEvidence('CA', STRONG, compileKeywords('hst, tps, tvq, interac, canada, québec')),
   // Postal code: "K1A 0B1"
   defineEvidence('CA', WEAK, /\b[A-Z]\d[A-Z] ?\d[A-Z]\d\b/),
@@ -74,12 +78,13 @@ export const COUNTRY_EVIDENCE = [
   defineEvidence('MX', STRONG, compileKeywords('r.f.c, pemex, mxn, s.a de c.v, ieps')),
   defineEvidence('CH', STRONG, compileKeywords('chf, twint')),
   defineEvidence(`${EURO_COUNTRIES}, IE, MT, CY`, STRONG, compileKeywords('eur, euros')),
-  // Weak, because "$" is misread as "€".
-  defineEvidence(`${EURO_COUNTRIES}, IE, MT, CY`, WEAK, /€/),
+  // Weak, because "$" is misread as "€", and "EURO" is part of product names.
+  defineEvidence(`${EURO_COUNTRIES}, IE, MT, CY`, WEAK, /€|\bEURO\b/),
   // Decimal comma: "54,20"
   defineEvidence(`${EURO_COUNTRIES}, CA`, WEAK, /\d,\d\d(?!\d)/),
   defineEvidence('DE, AT, CH', STRONG, compileKeywords('mwst, betrag, summe, datum, tankstelle, quittung')),
   defineEvidence('FR, BE, LU, CH, CA', STRONG, compileKeywords('tva, ttc, montant, merci, pompe, prix')),
+  defineEvidence('ES, IT, PT, MX', WEAK, compileKeywords('i.v.a')),
   defineEvidence('ES, MX', STRONG, compileKeywords('importe, factura, litros, precio, fecha')),
-  defineEvidence('IT, CH', STRONG, compileKeywords('totale, importo, prezzo, litri, scontrino')),
+  defineEvidence('IT, CH', STRONG, compileKeywords('totale, importo, prezzo, litri, scontrino, pagato')),
 ];

@@ -20,6 +20,7 @@ export const DATE_LABEL = compileKeywords('date, paid, datum, bezahlt, le, fecha
 
 /** Labels of dates that belong to a card, an offer or a permit. */
 export const VALIDITY_LABEL = compileKeywords(`
-  exp, expiry, expire, expires, expiring, expiration, valid, until, thru, ends, by, before, since, effective,
+  exp, expiry, expire, expires, expiring, expiration, valid, until, thru, ends, before, since, effective,
+  use by, redeem by, return by,
   gültig, bis, ablauf, verfall, verfallen, valable, validité, jusqu'au, expirent, avant,
   válido, hasta, caduca, caducan, caducidad, vence, vigencia, scadenza, scade, scadono, fino al, entro`);

@@ -2,42 +2,54 @@ import type { FuelGrade } from '../../fuel/grades';
 import { compileKeywords } from '../text/keywords';
 
 const DIESEL_NAMES = `
-  diesel, diesl, dsl, ulsd, derv, b7, b10, b20, hvo, hvo100, xtl, biodiesel, eurodiesel, dieselkraftstoff,
+  diesel, diesl, dsl, ulsd, derv, hvo, hvo100, xtl, biodiesel, eurodiesel, dieselkraftstoff,
   gazole, gasoil, gazoil, gasóleo, gasolio, bludiesel, dizel, eurodizel, dyzelinas`;
 
 const UNGRADED_FUEL_NAMES = `
   e-85, ethanol 85, superéthanol, flex fuel, lpg, autogas, gpl, gplc, glp, cng, gnc, gnv, erdgas, metano`;
 
 const PETROL_NAMES = `
-  unleaded, unlead, unld, unl, ulp, regunl, unlreg, ereg, petrol, gasoline, e5, e10, e15, ron, fuelsave,
-  primax, u91, benzin, superbenzin, bleifrei, eurosuper, euro 95, sans plomb, sp 95, sp 98, ssp, essence,
-  ordinaire, gasolina, sin plomo, s/plomo, efitec, magna, nafta, benzina, senza piombo, senza pb, s.piombo`;
+  unleaded, unlead, unld, unl, no lead, ulp, u91, regunl, unlreg, ereg, petrol, gasoline, fuelsave, primax,
+  ron 95, ron 97, ron 98, benzin, superbenzin, bleifrei, eurosuper, euro 95, euro 98,
+  sans plomb, sp 95, sp 98, essence, ordinaire, gasolina, sin plomo, s/plomo, efitec, magna, nafta,
+  benzina, senza piombo, senza pb, s.piombo, ssp`;
+
+/** Pump labels of blends. They also occur as parking bays and in chip data. */
+const DIESEL_CODES = 'b7, b10, b20';
+const PETROL_CODES = 'e5, e10, e15';
 
 const PREMIUM_NAMES = `
-  premium, prem, premunl, prm, pulp, supreme, suprm, supr, esup, v-power, ultimate, ultra, momentum, vortex,
-  super plus, excellium, maxxmotion, blu super, hi-q`;
+  premium, prem, prm, premunl, unlprem, supunl, unlsup, pulp, supreme, suprm, supr, esup, v-power, ultimate,
+  ultra, momentum, vortex, super plus, excellium, maxxmotion, blu super, hi-q`;
 
 const MIDGRADE_NAMES = 'mid grade, mid, midunl, intermédiaire';
 const NORTH_AMERICAN_MIDGRADE_NAMES = 'plus, pls, unlplus, eplus, extra, special, silver';
-const REGULAR_NAMES = 'regular, regulr, reg, régulier, bronze, normal, super, verde';
+const REGULAR_NAMES = `
+  regular, regular ca, regular cr, regulr, reg, rul, régulier, bronze, normal, super, verde, ${PETROL_CODES}`;
 
 /** Names that mean a motor fuel wherever they stand. */
 const FUEL_NAME = compileKeywords(`${DIESEL_NAMES}, ${UNGRADED_FUEL_NAMES}, ${PETROL_NAMES}, v-power`);
 
 /** Names that mean a motor fuel only beside a pump or a volume: a coffee can be "REGULAR" too. */
 const GRADE_NAME = compileKeywords(
-  `${PREMIUM_NAMES}, ${MIDGRADE_NAMES}, ${NORTH_AMERICAN_MIDGRADE_NAMES}, ${REGULAR_NAMES}`,
+  `${PREMIUM_NAMES}, ${MIDGRADE_NAMES}, ${NORTH_AMERICAN_MIDGRADE_NAMES}, ${REGULAR_NAMES}, ${DIESEL_CODES}`,
 );
 
-/** Words for fuel in general, and labels of the product's name. */
+/** Printed before the product's name. */
+export const GRADE_LABEL = compileKeywords(
+  'grade, octane, product, sorte, produkt, produit, producto, prodotto',
+);
+
+/** Words for fuel in general. */
 export const FUEL_LABEL = compileKeywords(
-  'fuel, gas, grade, octane, kraftstoff, treibstoff, carburant, combustible, carburante',
+  'fuel, gas, kraftstoff, treibstoff, carburant, combustible, carburante',
 );
 
 /** Products that sell by volume and are not motor fuel. */
 const NON_FUEL_PRODUCT = compileKeywords(`
   ad blue, def, exhaust fluid, urea, propane, kerosene, paraffin, engine oil, motor oil, screen wash, washer,
-  coolant, antifreeze, additive, milk, motoröl, heizöl, scheibenklar, frostschutz, milch,
+  coolant, antifreeze, additive, cleaner, treatment, milk,
+  motoröl, heizöl, scheibenklar, frostschutz, milch,
   lave glace, huile, fioul, lait, aceite, aditivo, limpiaparabrisas, leche, olio, additivo, lavavetri`);
 
 /** The first match decides, so "DIESEL EXHAUST FLUID" is not a fuel. */
@@ -50,10 +62,16 @@ export const PRODUCT_NAMES = [
 export type ProductKind = (typeof PRODUCT_NAMES)[number]['kind'];
 
 export const PUMP_LABEL = compileKeywords(`
-  pump, pmp, pump no, dispenser, nozzle, hose, säule, säulen, säulennummer, zapfsäule, zapfpunkt, zp,
+  pump, pmp, punp, puhp, pumph, pump no, dispenser, nozzle, hose,
+  säule, säulen, säulennummer, zapfsäule, zapfpunkt, zp,
   pompe, pistolet, surtidor, bomba, dispensario, manguera, pompa, erogatore`);
 
-export const DIESEL = compileKeywords(DIESEL_NAMES);
+/** "PUMP# 07", "POMPE N° 3" and "PREPAY CA #04", but not the item "BIKE PUMP 12.99" */
+export const PUMP_NUMBER = new RegExp(
+  `(?:${PUMP_LABEL.source}\\D{0,6}|PRE.?PA[YI]\\D{0,8}# ?)\\d{1,2}(?![.,]?\\d)`,
+);
+
+export const DIESEL = compileKeywords(`${DIESEL_NAMES}, ${DIESEL_CODES}`);
 export const UNGRADED_FUEL = compileKeywords(UNGRADED_FUEL_NAMES);
 
 interface PetrolGradeName {

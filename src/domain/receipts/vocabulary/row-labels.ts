@@ -2,7 +2,8 @@ import { compileKeywords } from '../text/keywords';
 
 const TOTAL = compileKeywords(`
   total, totl, tot, total sale, total amount, total amt, amount, amt, sale amount, sale total, gross,
-  summe, gesamt, betrag, brutto, montant, somme, ttc, importe, monto, totale, importo`);
+  summe, gesamt, betrag, brutto, montant, somme, ttc, importe, monto, totale, importo,
+  totaal, totalt, summa, suma, razem, celkem, ukupno`);
 
 const TAX_INCLUDED = compileKeywords(`
   inc, incl, including, inclusive, with, after, inkl, inklusive, comprise, incluse, incluses,
@@ -20,7 +21,7 @@ export const ROW_LABELS = [
     kind: 'amount-due',
     pattern: compileKeywords(`
       grand total, total due, amount due, balance due, to pay, total payable, amount payable,
-      rounded total, total rounded, nett total,
+      rounded total, total rounded, nett total, invoice total, total invoice, total owed,
       gesamtbetrag, gesamtsumme, endbetrag, endsumme, rechnungsbetrag, zahlbetrag, zu zahlen,
       total t.t.c, tot t.t.c, montant t.t.c, montant réel, à payer,
       a pagar, importe total, total factura, totale complessivo, da pagare`),
@@ -51,7 +52,8 @@ export const ROW_LABELS = [
   {
     kind: 'subtotal',
     pattern: compileKeywords(`
-      sub total, sub ttl, net, excl, excluding, ex vat, ex gst, before tax, zwischensumme, netto, nettobetrag,
+      sub total, sub ttl, net, excl, excluding, ex vat, ex gst, before tax, taxable, vatable,
+      zwischensumme, netto, nettobetrag,
       sous total, h.t, hors taxe, hors tva, base, sin iva, neto, sub totale, imponibile`),
   },
   {

@@ -41,8 +41,8 @@ export const GREETING = compileKeywords(`
 /** Words of header rows that are not the merchant's name. */
 export const DOCUMENT_WORD = compileKeywords(`
   receipt, invoice, copy, duplicate, original, order, number, customer, account, approved, date, time, your,
-  self, beleg, kundenbeleg, quittung, rechnung, ticket, reçu, facture, client, relevé, factura, recibo,
-  cliente, documento, scontrino, ricevuta`);
+  self, lane, beleg, kundenbeleg, quittung, rechnung, ticket, reçu, facture, client, relevé, factura,
+  recibo, cliente, documento, scontrino, ricevuta`);
 
 export const STREET_WORD = compileKeywords(`
   street, st, road, rd, avenue, ave, av, blvd, boulevard, drive, dr, highway, hwy, freeway, fwy, pkwy,

@@ -1,0 +1,79 @@
+import { rankByScore, sumEvidence } from '../ranking';
+import { isAmountRepeated, type ParsedRow } from '../text/parsed-rows';
+import type { PrintedNumber } from '../text/printed-numbers';
+import { isBalanced, isSaleAmount, type SaleEquation, scorePair } from './equation';
+import { endsInNineTenths, replaceDigits } from './readings';
+
+/** For each digit as it was read, the digits that may have been printed. */
+const LOOKALIKES_BY_DIGIT: Record<string, string> = {
+  0: '689',
+  1: '47',
+  2: '37',
+  3: '2589',
+  4: '1',
+  5: '3689',
+  6: '058',
+  7: '12',
+  8: '03569',
+  9: '0358',
+};
+/** A currency sign that was read as a digit: "$3.499" as "53.499". */
+const MISREAD_CURRENCY_SIGN = /^[3458](?=[1-9])/;
+/** A label on the volume or the price, and a usual format. */
+const MIN_REPAIR_PAIR_SCORE = 5;
+const MAX_EQUATION_COUNT = 20;
+
+/**
+ * Balances one of `equations` by correcting one character. Returns null if there is no such repair, or
+ * if two repairs have equal evidence. Some repair balances many a wrong equation, so only those with
+ * the best-labelled volume and price are tried.
+ */
+export function findRepair(
+  equations: readonly SaleEquation[],
+  rows: readonly ParsedRow[],
+): SaleEquation | null {
+  const minScore = Math.max(MIN_REPAIR_PAIR_SCORE, ...equations.map((equation) => scorePair(equation) - 1));
+  const repairs = equations
+    .filter((equation) => scorePair(equation) >= minScore && isSaleAmount(equation.amount, rows))
+    .slice(0, MAX_EQUATION_COUNT)
+    .flatMap(listRepairs);
+
+  const [best, ...others] = rankByScore(repairs, (repair) => scoreRepair(repair, rows));
+  if (!best) return null;
+  const rival = others.find(
+    ({ volume, price }) => volume.value !== best.volume.value || price.value !== best.price.value,
+  );
+  return rival && scoreRepair(rival, rows) === scoreRepair(best, rows) ? null : best;
+}
+
+/** Lists the numbers that, with one misread character, would be read as `number`. */
+export function listCorrections<Source extends PrintedNumber>(number: Source): Source[] {
+  const { digits } = number;
+  const corrections = digits.split('').flatMap((digit, index) => {
+    const lookalikes = LOOKALIKES_BY_DIGIT[digit]?.split('') ?? [];
+    return lookalikes.map((lookalike) => digits.slice(0, index) + lookalike + digits.slice(index + 1));
+  });
+  if (MISREAD_CURRENCY_SIGN.test(digits)) corrections.push(digits.slice(1));
+  return corrections.map((correction) => replaceDigits(number, correction)).filter(({ value }) => value > 0);
+}
+
+function listRepairs(equation: SaleEquation): SaleEquation[] {
+  const { volume, price, amount } = equation;
+  // A repair must not spoil a price that already has the usual ending.
+  const prices = listCorrections(price).filter(
+    (other) => endsInNineTenths(other) || !endsInNineTenths(price),
+  );
+  return [
+    ...listCorrections(amount).map((correction) => ({ ...equation, amount: correction })),
+    ...prices.map((correction) => ({ ...equation, price: correction })),
+    ...listCorrections(volume).map((correction) => ({ ...equation, volume: correction })),
+  ].filter(isBalanced);
+}
+
+function scoreRepair(repair: SaleEquation, rows: readonly ParsedRow[]): number {
+  const plausibility = sumEvidence([
+    [endsInNineTenths(repair.price), 1],
+    [isAmountRepeated(rows, repair.amount.value), 2],
+  ]);
+  return scorePair(repair) + plausibility;
+}

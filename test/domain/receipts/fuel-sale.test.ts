@@ -1,0 +1,89 @@
+import { parseReceipt } from '../../../src/domain/receipts/parse-receipt';
+import { parseFields } from './parse-fields';
+
+const createPumpSlip = (gallons, price, amount) =>
+  `PUMP 4 UNLEADED\nGALLONS ${gallons}\nPRICE/GAL ${price}\nFUEL SALE ${amount}`;
+
+test('converts gallons to litres with six decimals', () => {
+  const { fields } = parseReceipt(createPumpSlip('10.000', '3.499', '34.99'), { country: 'US' });
+
+  expect([fields.volumeL.toFixed(), fields.unitPrice.toFixed()]).toEqual(['37.854118', '0.924338']);
+});
+
+describe('arithmetic', () => {
+  test.each([
+    ['a digit of the amount', createPumpSlip('11.460', '3.499', '48.10')],
+    ['a digit of the volume', createPumpSlip('17.460', '3.499', '40.10')],
+    ['a digit of the price', createPumpSlip('11.460', '8.499', '40.10')],
+    ['a dollar sign read as a digit', createPumpSlip('11.460', '53.499', '40.10')],
+    ['a G read as 6', createPumpSlip('11.4606', '3.499', '40.10')],
+    ['a price without its decimal mark', createPumpSlip('11.460', '$3499', '40.10')],
+    ['a price with a raised 9', createPumpSlip('11.460', '3.49 9', '40.10')],
+  ])('repairs %s', (_description, text) => {
+    expect(parseFields(text, 'US')).toMatchObject({
+      volumeGal: '11.460',
+      pricePerGallon: '3.499',
+      amount: '40.10',
+    });
+  });
+
+  test('repairs a litre sign read as 1', () => {
+    expect(parseFields('Diesel 40,251 1,659 EUR/1\nSumme 66,77', 'DE').volumeL).toBe('40.25');
+  });
+
+  test.each(['DIESEL 1,659 40,25 66,77', 'DIESEL 40,25 1,659 66,77'])(
+    'tells the price from the volume in %j',
+    (text) => {
+      expect(parseFields(text, 'DE')).toMatchObject({
+        volumeL: '40.25',
+        pricePerLitre: '1.659',
+        amount: '66.77',
+      });
+    },
+  );
+
+  test('accepts an untypical price that multiplies out', () => {
+    expect(parseFields(createPumpSlip('20.000', '0.459', '9.18'), 'US').pricePerGallon).toBe('0.459');
+  });
+
+  test('accepts a price in a currency without conventions', () => {
+    expect(parseFields('Diesel 40,00 l 18,49 kr/l\nTotalt 739,60', 'SE').pricePerLitre).toBe('18.490');
+  });
+
+  test('prefers the line that matches the total to a voided one', () => {
+    const text = 'UNL 8.000 GAL @ 3.099 24.79\nVOID -24.79\nUNL 8.000 GAL @ 2.999 23.99\nTOTAL 23.99';
+
+    expect(parseFields(text, 'US')).toMatchObject({ pricePerGallon: '2.999', amount: '23.99' });
+  });
+
+  test('computes an amount that is torn off', () => {
+    expect(parseFields(createPumpSlip('11.460', '3.499', ''), 'US').amount).toBe('40.10');
+  });
+});
+
+describe('numbers that contradict each other', () => {
+  const text = createPumpSlip('11.460', '3.499', '72.35');
+
+  test('leave an amount that is printed once empty', () => {
+    expect(parseFields(text, 'US').amount).toBeNull();
+  });
+
+  test('leave the volume empty if the amount is printed twice', () => {
+    expect(parseFields(`${text}\nCREDIT 72.35`, 'US')).toMatchObject({ amount: '72.35', volumeGal: null });
+  });
+
+  test('leave the amount empty if the fuel line and the payment differ by one digit', () => {
+    expect(parseFields('PUMP 2\nFUEL TOTAL 30.96\nCREDIT 30.86', 'US').amount).toBeNull();
+  });
+});
+
+test('adds up two fills and leaves their volume, price and grade empty', () => {
+  const text = 'Diesel 50,00 l 1,659 €/l 82,95\nSuper 10,00 l 1,799 €/l 17,99\nSumme 100,94';
+
+  expect(parseFields(text, 'DE')).toMatchObject({
+    amount: '100.94',
+    volumeL: null,
+    pricePerLitre: null,
+    grade: null,
+  });
+});
