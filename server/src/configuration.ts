@@ -6,6 +6,7 @@ const MAX_UPSTREAM_TIMEOUT_MS = 7000;
 
 const positiveIntegerSchema = z.coerce.number().int().positive();
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
+const mailboxSchema = z.string('must be set to a mail address').regex(/\S@\S/);
 const proxyAddressSchema = z.union(
   [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
   'must list IP addresses, CIDR ranges, loopback, linklocal or uniquelocal',
@@ -46,14 +47,8 @@ const providerConfigurationSchema = z
 
 const mailConfigurationSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be set to an smtp:// or smtps:// URL' }),
-  FEEDBACK_FROM: z.email({
-    pattern: z.regexes.html5Email,
-    error: "must be set to the sender's mail address",
-  }),
-  FEEDBACK_TO: z.email({
-    pattern: z.regexes.html5Email,
-    error: "must be set to the recipient's mail address",
-  }),
+  FEEDBACK_FROM: mailboxSchema,
+  FEEDBACK_TO: mailboxSchema,
 });
 
 export const productionConfigurationSchema = serverConfigurationSchema

@@ -10,6 +10,7 @@ export function drainConnectionsOnClose(server: FastifyInstance): void {
 
   server.addHook('preClose', (done) => {
     isClosing = true;
+    server.log.info('Shutting down');
     setTimeout(() => server.server.closeAllConnections(), DRAIN_TIMEOUT_MS).unref();
     done();
   });

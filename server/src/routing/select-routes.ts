@@ -30,8 +30,9 @@ export function selectRoutes(candidates: RouteCandidate[]): RouteCandidate[] {
     if (!selectedRoutes.some((other) => areRoutesSimilar(route, other))) selectedRoutes.push(route);
   }
 
-  const offeredRoutes = selectedRoutes.slice(0, MAX_ROUTE_COUNT);
-  return candidates.filter((route) => offeredRoutes.includes(route));
+  return selectedRoutes
+    .slice(0, MAX_ROUTE_COUNT)
+    .sort((left, right) => candidates.indexOf(left) - candidates.indexOf(right));
 }
 
 /** Returns `referenceRoute` unless an acceptable alternative to it saves fuel. */
