@@ -1,5 +1,6 @@
 import type { Station, StationsResponse } from '../../contract/stations';
-import type { SearchCircle, StationProvider } from '../../server/src/providers/stations/station-provider';
+import type { SearchCircle } from '../../server/src/providers/stations/search-circle';
+import type { StationProvider } from '../../server/src/providers/stations/station-provider';
 import { MS_PER_HOUR } from '../../src/domain/calendar-date';
 import { calculateDistanceKm } from '../../src/domain/coordinates';
 import { FUEL_GRADES, type FuelGrade } from '../../src/domain/fuel/grades';

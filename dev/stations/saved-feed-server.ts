@@ -1,6 +1,7 @@
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
+import { promisify } from 'node:util';
 import { gunzipSync } from 'node:zlib';
 import { startLoopbackServer } from '../loopback-server';
 import { createUkApiHandler, readUkExport } from './uk-api';
@@ -31,9 +32,8 @@ export async function startSavedFeedServer(directory: string) {
     if (!fileName) return handleUkRequest(request, response);
 
     const gzipped = await readFile(join(directory, fileName));
-    // Node has no bzip2 encoder. Without the program, French stations have no names.
     return fileName === FRANCE_BRANDS_FILE
-      ? response.end(execFileSync('bzip2', { input: gunzipSync(gzipped) }))
+      ? response.end(await compressBzip2(gunzipSync(gzipped)))
       : response.writeHead(200, { 'content-encoding': 'gzip' }).end(gzipped);
   });
 
@@ -45,4 +45,11 @@ export async function startSavedFeedServer(directory: string) {
     UK_FUEL_FINDER_REQUESTS_PER_MINUTE: '60000',
   };
   return { environment, close };
+}
+
+/** Node has no bzip2 encoder. Without the `bzip2` program, French stations have prices but no names. */
+async function compressBzip2(content: Buffer): Promise<Buffer> {
+  const execution = promisify(execFile)('bzip2', { encoding: 'buffer', maxBuffer: Infinity });
+  execution.child.stdin?.end(content);
+  return (await execution).stdout;
 }

@@ -41,7 +41,7 @@ test('requests the circle with its unpriced stations', async (context) => {
   await fetchStations(upstream);
 
   assert.deepEqual(Object.fromEntries(upstream.requests[0].url.searchParams), {
-    in: 'circle:39.3,-76.6;r=10800',
+    in: 'circle:39.300000,-76.600000;r=10800',
     returnAllStations: 'true',
     limit: '50',
     apiKey: 'key',

@@ -1,10 +1,10 @@
 import type { Station, StationsResponse } from '../../../../contract/stations';
 import { calculateDistanceKm } from '../../../../src/domain/coordinates';
+import { HERE_ATTRIBUTION } from '../attributions';
 import { UpstreamError } from '../upstream-error';
 import type { StationFeed } from './feeds/feed';
-import { HERE_ATTRIBUTION } from './here-fuel';
 import type { SpatialIndex } from './spatial-index';
-import type { SearchCircle } from './station-provider';
+import type { SearchCircle } from './search-circle';
 import { getTerritoryCode, getTerritoryCodesInCircle } from './territories';
 
 /** The distance by which two sources may disagree on the position of one station. */

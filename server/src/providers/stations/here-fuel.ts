@@ -5,12 +5,11 @@ import { currencyCodeSchema } from '../../../../contract/money';
 import type { Station, StationPrice } from '../../../../contract/stations';
 import type { FuelGrade } from '../../../../src/domain/fuel/grades';
 import { convertToPricePerLitre } from '../../../../src/domain/units';
+import { buildUpstreamUrl, formatCoordinatesParameter } from '../build-upstream-url';
 import { fetchUpstreamJson } from '../fetch-upstream';
 import { buildStations } from './build-stations';
 import type { StationRecord } from './feeds/feed';
-import type { SearchCircle } from './station-provider';
-
-export const HERE_ATTRIBUTION = '© HERE';
+import type { SearchCircle } from './search-circle';
 
 const PAGE_SIZE = 50;
 const MAX_PAGE_COUNT = 10;
@@ -64,13 +63,12 @@ interface HereFuelOptions {
 /** Calls HERE Fuel Prices v3. HERE's terms forbid sharing a response between users, so nothing is cached. */
 export async function fetchHereStations(circle: SearchCircle, options: HereFuelOptions): Promise<Station[]> {
   const signal = AbortSignal.timeout(options.timeoutMs);
-  const url = new URL('/v3/stations', options.baseUrl);
-  url.search = new URLSearchParams({
-    in: `circle:${circle.lat},${circle.lng};r=${Math.ceil(circle.radiusKm * 1000)}`,
+  const url = buildUpstreamUrl(options.baseUrl, '/v3/stations', {
+    in: `circle:${formatCoordinatesParameter(circle)};r=${Math.ceil(circle.radiusKm * 1000)}`,
     returnAllStations: 'true',
-    limit: String(PAGE_SIZE),
+    limit: PAGE_SIZE,
     apiKey: options.apiKey,
-  }).toString();
+  });
 
   const items: unknown[] = [];
   for (let pageCount = 0; pageCount < MAX_PAGE_COUNT; pageCount++) {

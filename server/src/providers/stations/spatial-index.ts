@@ -1,24 +1,26 @@
-import { around } from 'geokdbush';
 import KDBush from 'kdbush';
-import type { Coordinates } from '../../../../src/domain/coordinates';
-import type { SearchCircle } from './station-provider';
-
-/** `around` measures every point of a visited leaf, so small leaves suit small results. */
-const LEAF_SIZE = 16;
+import { calculateDistanceKm, type Coordinates } from '../../../../src/domain/coordinates';
+import { calculateRadiiInDegrees, type SearchCircle } from './search-circle';
 
 export class SpatialIndex<Item extends { location: Coordinates }> {
   private readonly tree: KDBush;
 
-  constructor(readonly items: Item[]) {
-    this.tree = new KDBush(items.length, LEAF_SIZE);
+  constructor(private readonly items: Item[]) {
+    this.tree = new KDBush(items.length);
     for (const { location } of items) this.tree.add(location.lng, location.lat);
     this.tree.finish();
   }
 
-  /** Nearest first. */
-  findWithin({ lat, lng, radiusKm }: SearchCircle): Item[] {
-    return around(this.tree, lng, lat, Infinity, radiusKm)
+  findWithin(circle: SearchCircle): Item[] {
+    const { lat, lng, radiusKm } = circle;
+    const { latitudeRadius, longitudeRadius } = calculateRadiiInDegrees(circle);
+    const crossesAntimeridian = Math.abs(lng) + longitudeRadius > 180;
+    const [west, east] = crossesAntimeridian ? [-180, 180] : [lng - longitudeRadius, lng + longitudeRadius];
+
+    return this.tree
+      .range(west, lat - latitudeRadius, east, lat + latitudeRadius)
       .map((index) => this.items[index])
-      .filter((item) => item !== undefined);
+      .filter((item) => item !== undefined)
+      .filter(({ location }) => calculateDistanceKm(circle, location) <= radiusKm);
   }
 }

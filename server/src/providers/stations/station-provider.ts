@@ -1,9 +1,5 @@
 import type { StationFeedStatus, StationsResponse } from '../../../../contract/stations';
-import type { Coordinates } from '../../../../src/domain/coordinates';
-
-export interface SearchCircle extends Coordinates {
-  radiusKm: number;
-}
+import type { SearchCircle } from './search-circle';
 
 export interface StationProvider {
   findStations(circle: SearchCircle): Promise<StationsResponse>;

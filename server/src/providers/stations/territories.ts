@@ -1,8 +1,7 @@
 import { iso1A2Code } from '@rapideditor/country-coder';
 import type { Coordinates } from '../../../../src/domain/coordinates';
-import type { SearchCircle } from './station-provider';
+import { calculateRadiiInDegrees, type SearchCircle } from './search-circle';
 
-const KM_PER_DEGREE_OF_LATITUDE = 111.2;
 const PERIMETER_POINT_COUNT = 12;
 
 /**
@@ -15,8 +14,7 @@ export function getTerritoryCode({ lat, lng }: Coordinates): string | null {
 
 /** The territories at the centre of `circle` and at points along its perimeter. */
 export function getTerritoryCodesInCircle(circle: SearchCircle): string[] {
-  const latitudeRadius = circle.radiusKm / KM_PER_DEGREE_OF_LATITUDE;
-  const longitudeRadius = latitudeRadius / Math.cos((circle.lat * Math.PI) / 180);
+  const { latitudeRadius, longitudeRadius } = calculateRadiiInDegrees(circle);
   const perimeter = Array.from({ length: PERIMETER_POINT_COUNT }, (_, index) => {
     const angle = (2 * Math.PI * index) / PERIMETER_POINT_COUNT;
     return {

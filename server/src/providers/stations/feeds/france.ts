@@ -4,6 +4,7 @@ import { pipeline } from 'node:stream/promises';
 import createBzip2Decoder from 'unbzip2-stream';
 import { z } from 'zod';
 import { FUEL_GRADES } from '../../../../../src/domain/fuel/grades';
+import { OSM_ATTRIBUTION } from '../../attributions';
 import type { StationFeed } from './feed';
 import type { FeedReader } from './feed-reader';
 import { coordinatePairSchema, createLocalTimeSchema, pricePerLitreSchema } from './field-schemas';
@@ -33,7 +34,7 @@ const rowSchema = z.object({
 
 export const franceFeed: StationFeed = {
   name: 'france',
-  attribution: 'Ministère de l’Économie (Licence Ouverte), names © OpenStreetMap contributors (ODbL)',
+  attribution: `Ministère de l’Économie (Licence Ouverte), names ${OSM_ATTRIBUTION}`,
   territoryCodes: ['FR'],
 
   async readRecords(reader) {

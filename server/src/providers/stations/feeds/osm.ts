@@ -1,3 +1,4 @@
+import { OSM_ATTRIBUTION } from '../../attributions';
 import { readOsmFeatures, type OsmTags } from '../../read-osm-features';
 import { findChain } from '../brands';
 import { createLabelKey } from '../labels';
@@ -10,7 +11,7 @@ const FORECOURT_RADIUS_KM = 0.06;
 export function createOsmFeed(extractPath: string): StationFeed {
   return {
     name: 'osm',
-    attribution: '© OpenStreetMap contributors (ODbL)',
+    attribution: OSM_ATTRIBUTION,
     territoryCodes: null,
 
     async readRecords() {
