@@ -5,7 +5,7 @@ import { sumEvidence } from '../ranking';
 import { listAmounts, listRowsAboveFooter, type ParsedRow } from '../text/parsed-rows';
 import type { PrintedNumber } from '../text/printed-numbers';
 import { FREE_OF_CHARGE, ROAD_CHARGE_CATEGORIES } from '../vocabulary/categories';
-import { PUMP_NUMBER } from '../vocabulary/fuel-products';
+import { PUMP_LABEL, PUMP_NUMBER } from '../vocabulary/fuel-products';
 import { DISTINCT_BRANDS, STATION_WORD } from '../vocabulary/stations';
 
 /** No single word reaches this score: a pub sells a "Diesel", and a station sells sandwiches. */
@@ -49,10 +49,11 @@ function scoreFuelWords(rows: readonly ParsedRow[], { volume }: FuelSale): numbe
   return sumEvidence([
     [hasFuelCharge || hasFuelName, 2],
     [hasText(PUMP_NUMBER), 2],
+    [!hasText(PUMP_NUMBER) && hasText(PUMP_LABEL), 1],
     [rows.some(({ kind }) => kind === 'fuel-total' || kind === 'prepayment'), 1],
     [isStation, 1],
     // AdBlue comes from a pump too.
-    [!volume && !hasFuelCharge && rows.some(({ product }) => product === 'non-fuel'), -3],
+    [!volume && !hasFuelCharge && !hasFuelName && rows.some(({ product }) => product === 'non-fuel'), -3],
   ]);
 }
 

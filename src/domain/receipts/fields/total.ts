@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { rankByScore } from '../ranking';
 import { listAmounts, type ParsedRow } from '../text/parsed-rows';
-import { sumNumbers } from '../text/printed-numbers';
+import { type PrintedNumber, sumNumbers } from '../text/printed-numbers';
 import type { RowKind } from '../vocabulary/row-labels';
 
 /** How strongly a row of each kind suggests that its amount is the total. */
@@ -32,8 +32,17 @@ export function findTotal(rows: readonly ParsedRow[]): Big | null {
 
   const [best, runnerUp] = rankByScore(candidates, ({ score }) => score);
   if (!best || best.score === runnerUp?.score) return null;
-  const isOnlyAmount = !runnerUp && rows.some(({ amount }) => amount?.hasCurrency);
-  return best.score >= MIN_TOTAL_SCORE || isOnlyAmount ? new Big(best.value) : null;
+  return best.score >= MIN_TOTAL_SCORE || isOnlyAmount(rows, best.value) ? new Big(best.value) : null;
+}
+
+/** A parking ticket may print one sum of money, besides its tax, and no label. */
+function isOnlyAmount(rows: readonly ParsedRow[], value: number): boolean {
+  const amounts = listNonZeroAmounts(rows.filter(({ kind }) => kind !== 'tax' && kind !== 'subtotal'));
+  return amounts.every((amount) => amount.value === value) && amounts.some(({ hasCurrency }) => hasCurrency);
+}
+
+function listNonZeroAmounts(rows: readonly ParsedRow[]): PrintedNumber[] {
+  return rows.flatMap(({ amount }) => (amount && amount.value > 0 ? [amount] : []));
 }
 
 function collectKindsByAmount(rows: readonly ParsedRow[]): Map<number, Set<RowKind>> {
@@ -60,7 +69,7 @@ function computeTotals(rows: readonly ParsedRow[]): number[] {
 
 /** Lists the totals that add up the two amounts above them, such as a bill and its tip. */
 function listRunningSums(rows: readonly ParsedRow[]): Big[] {
-  const amounts = rows.flatMap(({ amount }) => (amount && amount.value > 0 ? [amount] : []));
+  const amounts = listNonZeroAmounts(rows);
   return amounts.slice(2).flatMap((amount, index) => {
     if (rows[amount.rowIndex]?.kind !== 'total') return [];
     const sum = sumNumbers(amounts.slice(index, index + 2));

@@ -71,7 +71,7 @@ function listAmountCandidates({ rows, total }: SaleEvidence, rowIndex: number): 
 function canPair(volume: Reading, price: Reading, rows: readonly ParsedRow[]): boolean {
   // Any single item satisfies 1 × price = amount.
   if (volume.value === 1 || isSameToken(volume, price)) return false;
-  if (price.value === 1 && price.role !== 'price') return false;
+  if (price.value === 1 && volume.role !== 'volume') return false;
   if (Math.abs(volume.rowIndex - price.rowIndex) > MAX_ROW_DISTANCE) return false;
   const followsFuelName = [volume.rowIndex, volume.rowIndex - 1].some(
     (index) => rows[index]?.product === 'fuel',

@@ -17,7 +17,7 @@ const MAX_PRICE_ROW_DISTANCE = 3;
 
 /** Reads a sale that arithmetic cannot confirm, from labels alone. Contradicted numbers are left out. */
 export function readLabelledSale(evidence: SaleEvidence): SaleNumbers {
-  const { rows, conventions, total } = evidence;
+  const { rows, conventions } = evidence;
   const volume = findLabelledVolume(evidence);
   const price = findLabelledPrice(evidence, volume);
   const grossAmount = findPrintedAmount(evidence);
@@ -27,18 +27,23 @@ export function readLabelledSale(evidence: SaleEvidence): SaleNumbers {
     return { volume: isVolumeTooLarge ? null : volume, price, grossAmount };
   }
 
-  // The gross amount is not printed if there is no amount, or only the total after a discount.
   const computedAmount = new Big(volume.digits).times(price.digits).round(2);
-  const isDiscounted = listAmounts(rows, 'discount').some(({ digits }) =>
-    total?.plus(digits).eq(computedAmount),
-  );
-  if (!grossAmount || isDiscounted) return { volume, price, grossAmount: computedAmount };
+  if (!grossAmount || explainsTotal(computedAmount, evidence)) {
+    return { volume, price, grossAmount: computedAmount.gt(0) ? computedAmount : null };
+  }
 
   // One of the three is wrong. An amount that is printed twice is trusted, and then a price ending in 9.
   if (!isAmountRepeated(rows, grossAmount.toNumber())) return { volume, price, grossAmount: null };
   return endsInNineTenths(price)
     ? { volume: null, price, grossAmount }
     : { volume, price: null, grossAmount };
+}
+
+/** Whether `fuelAmount` differs from the total by exactly one printed discount or shop item. */
+function explainsTotal(fuelAmount: Big, { rows, total }: SaleEvidence): boolean {
+  if (!total) return false;
+  const adjustments = listAmounts(rows, total.lt(fuelAmount) ? 'discount' : 'unlabelled');
+  return adjustments.some(({ digits }) => total.minus(fuelAmount).abs().eq(digits));
 }
 
 function findLabelledVolume({ rows, volumes }: SaleEvidence): Reading | null {

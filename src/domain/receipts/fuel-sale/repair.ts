@@ -21,6 +21,8 @@ const LOOKALIKES_BY_DIGIT: Record<string, string> = {
 const MISREAD_CURRENCY_SIGN = /^[3458](?=[1-9])/;
 /** A label on the volume or the price, and a usual format. */
 const MIN_REPAIR_PAIR_SCORE = 5;
+/** A label, or a typical value with three decimals. */
+const MIN_REPAIR_PRICE_SCORE = 3;
 const MAX_EQUATION_COUNT = 20;
 
 /**
@@ -34,7 +36,8 @@ export function findRepair(
 ): SaleEquation | null {
   const minScore = Math.max(MIN_REPAIR_PAIR_SCORE, ...equations.map((equation) => scorePair(equation) - 1));
   const repairs = equations
-    .filter((equation) => scorePair(equation) >= minScore && isSaleAmount(equation.amount, rows))
+    .filter((equation) => scorePair(equation) >= minScore && equation.price.score >= MIN_REPAIR_PRICE_SCORE)
+    .filter(({ amount }) => isSaleAmount(amount, rows))
     .slice(0, MAX_EQUATION_COUNT)
     .flatMap(listRepairs);
 

@@ -124,7 +124,8 @@ const ROW_END = new RegExp(`^ ?${CURRENCY.source}?$`);
 
 /** Most integers are identifiers, so only "TOLL $5" and "40 L X 1.459" count. */
 function isQuantityInteger(before: string, after: string, hasCurrency: boolean): boolean {
-  if (hasCurrency) return ROW_END.test(after);
+  // "EURO 95" is a fuel.
+  if (hasCurrency) return ROW_END.test(after) && !before.trimEnd().endsWith('EURO');
   return (before === '' || before.endsWith(' ')) && INTEGER_VOLUME_SUFFIX.test(after);
 }
 

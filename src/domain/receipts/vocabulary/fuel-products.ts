@@ -11,6 +11,7 @@ const UNGRADED_FUEL_NAMES = `
 const PETROL_NAMES = `
   unleaded, unlead, unld, unl, no lead, ulp, u91, regunl, unlreg, ereg, petrol, gasoline, fuelsave, primax,
   ron 95, ron 97, ron 98, benzin, superbenzin, bleifrei, eurosuper, euro 95, euro 98,
+  super e5, super e10, super 95, super 98,
   sans plomb, sp 95, sp 98, essence, ordinaire, gasolina, sin plomo, s/plomo, efitec, magna, nafta,
   benzina, senza piombo, senza pb, s.piombo, ssp`;
 
