@@ -68,7 +68,15 @@ function restrictImports(files, patterns) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['**/.expo', '.cache', 'android', 'ios', 'dist', 'test-results']),
+  globalIgnores([
+    '**/.expo',
+    '.cache',
+    'android',
+    'ios',
+    'dist',
+    'test-results',
+    'src/domain/vehicles/catalog-data',
+  ]),
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },

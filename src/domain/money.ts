@@ -1,6 +1,7 @@
 import Big from 'big.js';
 
 export const MONEY_DECIMAL_PLACES = 2;
+export const UNIT_PRICE_DECIMAL_PLACES = 3;
 
 export interface Money {
   amount: Big;

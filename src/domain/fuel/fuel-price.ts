@@ -6,7 +6,8 @@ export const FUEL_PRICE_SOURCES = ['manual', 'station', 'expense'] as const;
 
 /** One entry of the price history of a grade. */
 export interface FuelPrice {
-  id: string;
+  /** Increases with each insert, which orders prices with the same `effectiveAt`. */
+  id: number;
   grade: FuelGrade;
   pricePerLitre: Big;
   currency: string;

@@ -5,6 +5,8 @@ import type { FuelGrade } from '../fuel/grades';
 export const PURPOSES = ['business', 'personal'] as const;
 export type Purpose = (typeof PURPOSES)[number];
 
+export const PURPOSE_LABELS: Record<Purpose, string> = { business: 'Business', personal: 'Personal' };
+
 export const TRIP_SOURCES = ['obd', 'gps', 'manual'] as const;
 
 /** `measured`: the car's fuel rate. `estimated`: airflow or load. `rated`: distance × rated consumption. */

@@ -1,0 +1,75 @@
+/** The rules of the inputs that several forms share. Each schema takes the typed text. */
+import type Big from 'big.js';
+import { z } from 'zod';
+import type { CalendarDate } from './calendar-date';
+import { parseDecimalInput, type ThreeDigitRule } from './decimal-input';
+import { MONEY_DECIMAL_PLACES, UNIT_PRICE_DECIMAL_PLACES } from './money';
+
+const AMOUNT_LIMIT = 100_000;
+const ODOMETER_LIMIT = 10_000_000;
+
+/** Pumps quote these currencies in pence or cents, or no fuel costs this many of them per litre or gallon. */
+const MINOR_UNIT_PRICE_THRESHOLD = 50;
+const HIGH_VALUE_CURRENCIES = ['AUD', 'CAD', 'CHF', 'EUR', 'GBP', 'NZD', 'USD'];
+
+function describeInvalidNumber(text: string): string {
+  if (text === '') return 'Enter a number';
+  return /^[-−]/.test(text) ? 'Can’t be negative' : 'Use digits only, like 12.5';
+}
+
+/** A non-negative number. Add the field's own range with `refine`. */
+export function createDecimalField(threeDigitRule: ThreeDigitRule) {
+  return z
+    .string()
+    .trim()
+    .transform((text, context): Big => {
+      const input = parseDecimalInput(text, threeDigitRule);
+      if (input.kind === 'parsed') return input.value;
+      const message =
+        input.kind === 'ambiguous'
+          ? `${text} could mean thousands or decimals. Type ${text.replace(/\D/g, '')}, or use fewer decimals`
+          : describeInvalidNumber(text);
+      context.addIssue({ code: 'custom', message });
+      return z.NEVER;
+    });
+}
+
+/** Gives null for blank text and applies `field` to any other. */
+export function makeOptional<Value>(field: z.ZodType<Value, string>) {
+  return z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(field.nullable());
+}
+
+export function createTextField(maxLength: number) {
+  return z.string().trim().min(1, 'Fill this in').max(maxLength, `Use at most ${maxLength} characters`);
+}
+
+export function createPastDateField(today: CalendarDate) {
+  return z.iso.date('Choose a date').refine((date) => date <= today, 'The date can’t be in the future');
+}
+
+function createAmountField(threeDigitRule: ThreeDigitRule, decimalPlaces: number) {
+  return createDecimalField(threeDigitRule)
+    .transform((amount) => amount.round(decimalPlaces))
+    .refine((amount) => amount.gt(0), 'Must be more than 0')
+    .refine((amount) => amount.lt(AMOUNT_LIMIT), 'Must be less than 100,000');
+}
+
+export const amountField = createAmountField('ambiguous', MONEY_DECIMAL_PLACES);
+
+/** A price per litre or gallon, in major units of `currency`. */
+export function createUnitPriceField(currency: string) {
+  return createAmountField('decimals', UNIT_PRICE_DECIMAL_PLACES).superRefine((price, context) => {
+    if (!HIGH_VALUE_CURRENCIES.includes(currency) || price.lt(MINOR_UNIT_PRICE_THRESHOLD)) return;
+    const minorUnit = currency === 'GBP' ? 'pence' : 'cents';
+    const message = `That looks like ${minorUnit}. Enter it as ${price.div(100).toFixed(UNIT_PRICE_DECIMAL_PLACES)}`;
+    context.addIssue({ code: 'custom', message });
+  });
+}
+
+export const odometerField = createDecimalField('thousands').refine(
+  (reading) => reading.lt(ODOMETER_LIMIT),
+  'Must be less than 10,000,000',
+);

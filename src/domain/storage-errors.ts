@@ -1,0 +1,6 @@
+/** The messages of SQLite, Android and iOS. */
+const DISK_FULL_MESSAGE = /database or disk is full|ENOSPC|no space left|out of space|enough space/i;
+
+export function isDiskFullError(error: unknown): boolean {
+  return error instanceof Error && (DISK_FULL_MESSAGE.test(error.message) || isDiskFullError(error.cause));
+}
