@@ -1,0 +1,59 @@
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { FUEL_GRADES } from '../../domain/fuel/grades';
+import { FUEL_METHODS, PURPOSES, REVIEW_STATES, TRIP_SOURCES } from '../../domain/trips/trip';
+import { decimal, multiplyDecimalColumns } from '../decimal';
+import { vehicles } from './vehicles';
+
+export const trips = sqliteTable(
+  'trips',
+  {
+    id: text().primaryKey(),
+    vehicleId: text()
+      .notNull()
+      .references(() => vehicles.id, { onDelete: 'cascade' }),
+    startAt: integer().notNull(),
+    endAt: integer().notNull(),
+    date: text().notNull(),
+    source: text({ enum: TRIP_SOURCES }).notNull(),
+    reviewState: text({ enum: REVIEW_STATES }).notNull(),
+    purpose: text({ enum: PURPOSES }).notNull(),
+    reason: text(),
+    notes: text(),
+
+    distanceKm: decimal().notNull(),
+    startOdometerKm: decimal(),
+    endOdometerKm: decimal(),
+    startLat: real(),
+    startLng: real(),
+    endLat: real(),
+    endLng: real(),
+    startLabel: text(),
+    endLabel: text(),
+
+    fuelL: decimal().notNull(),
+    fuelMethod: text({ enum: FUEL_METHODS }).notNull(),
+    uncorrectedAirflowFuelL: decimal().notNull(),
+    airflowFuelL: decimal().notNull(),
+    fuelGrade: text({ enum: FUEL_GRADES }).notNull(),
+    ratedLPer100: decimal().notNull(),
+    baselineFuelL: decimal().notNull(),
+    co2Kg: decimal().notNull(),
+    engineOnSeconds: integer().notNull(),
+    greenBandSeconds: integer().notNull(),
+
+    pricePerLitre: decimal(),
+    currency: text(),
+    // Generated, so that repricing any number of trips is one UPDATE of the price.
+    cost: decimal().generatedAlwaysAs(multiplyDecimalColumns('fuel_l', 'price_per_litre'), {
+      mode: 'stored',
+    }),
+    baselineCost: decimal().generatedAlwaysAs(multiplyDecimalColumns('baseline_fuel_l', 'price_per_litre'), {
+      mode: 'stored',
+    }),
+  },
+  (table) => [
+    index('trips_by_date').on(table.date, table.startAt, table.id),
+    index('trips_by_vehicle').on(table.vehicleId, table.date),
+    index('trips_by_grade').on(table.fuelGrade, table.startAt),
+  ],
+);
