@@ -1,0 +1,28 @@
+import type { Clock } from '../../src/ports/clock';
+import { createFakeBackgroundExecution } from './background-execution';
+import { createFakeBluetooth } from './bluetooth';
+import { createFakeConnectivity } from './connectivity';
+import { createFakeCrashReporter } from './crash-reporter';
+import { createFakeCurrentPosition } from './current-position';
+import { createFakeFileStore } from './file-store';
+import { createFakeKeepAwake } from './keep-awake';
+import { createFakeLinking } from './linking';
+import { createFakeLocationTracker } from './location-tracker';
+import { createFakeSharing } from './sharing';
+
+/** The ports that need a phone. `logEvent` receives what the phone would have shown or sent. */
+export function createFakeHardware(clock: Clock, logEvent: (message: string) => void = () => undefined) {
+  return {
+    backgroundExecution: createFakeBackgroundExecution(),
+    bluetooth: createFakeBluetooth(clock),
+    cacheFiles: createFakeFileStore(),
+    connectivity: createFakeConnectivity(),
+    crashReporter: createFakeCrashReporter(logEvent),
+    currentPosition: createFakeCurrentPosition(),
+    documentFiles: createFakeFileStore(),
+    keepAwake: createFakeKeepAwake(),
+    linking: createFakeLinking(logEvent),
+    locationTracker: createFakeLocationTracker(),
+    sharing: createFakeSharing(logEvent),
+  };
+}

@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Never throws. */
+  reportError(error: unknown): void;
+}

@@ -1,0 +1,8 @@
+import type { DeviceLocale } from '../domain/regions';
+import type { OperatingSystem } from '../domain/routes/navigation-apps';
+
+export interface Device {
+  locale: DeviceLocale;
+  operatingSystem: OperatingSystem;
+  appVersion: string;
+}
