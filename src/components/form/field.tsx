@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { Text } from '../text';
+import { CORNER_RADIUS, MIN_TOUCH_TARGET, SPACING, useAppTheme } from '../theme';
+
+interface Props {
+  label: string;
+  hint?: string;
+  error?: string;
+  children: ReactNode;
+}
+
+/** The label above an input, and its error or hint below. */
+export function Field({ label, hint, error, children }: Props) {
+  return (
+    <View style={styles.field}>
+      <Text variant="label" tone="muted">
+        {label}
+      </Text>
+      {children}
+      {error !== undefined && (
+        <Text role="alert" aria-live="polite" variant="secondary" tone="error">
+          {error}
+        </Text>
+      )}
+      {error === undefined && hint !== undefined && (
+        <Text variant="caption" tone="muted">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function useInputBoxStyle(hasError: boolean): ViewStyle {
+  const { colors } = useAppTheme();
+  return {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingHorizontal: SPACING.md,
+    borderRadius: CORNER_RADIUS,
+    borderWidth: 1,
+    borderColor: hasError ? colors.error : colors.outline,
+    backgroundColor: colors.surface,
+  };
+}
+
+const styles = StyleSheet.create({ field: { gap: SPACING.xs } });

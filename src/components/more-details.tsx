@@ -1,0 +1,26 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from './button';
+
+interface Props {
+  /** Shows the content without a tap, for example because a field in it has an error. */
+  isForcedOpen?: boolean;
+  children: ReactNode;
+}
+
+export function MoreDetails({ isForcedOpen = false, children }: Props) {
+  const [isOpen, setIsOpen] = useState(isForcedOpen);
+  if (isForcedOpen && !isOpen) setIsOpen(true);
+  if (isOpen) return children;
+  return (
+    <Button
+      label="More details"
+      variant="text"
+      icon="chevron-down"
+      style={styles.button}
+      onPress={() => setIsOpen(true)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ button: { alignSelf: 'flex-start', paddingLeft: 0 } });

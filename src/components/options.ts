@@ -1,0 +1,9 @@
+import { FUEL_GRADES, GRADE_LABELS } from '../domain/fuel/grades';
+import { PURPOSE_LABELS, PURPOSES } from '../domain/trips/trip';
+
+export const GRADE_OPTIONS = FUEL_GRADES.map((grade) => ({ value: grade, label: GRADE_LABELS[grade] }));
+
+export const PURPOSE_OPTIONS = PURPOSES.map((purpose) => ({
+  value: purpose,
+  label: PURPOSE_LABELS[purpose],
+}));

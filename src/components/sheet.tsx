@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+import { CORNER_RADIUS, SPACING, useAppTheme } from './theme';
+
+interface Props {
+  title: string;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet, open while it is mounted. The backdrop, Close and Android's back button dismiss it. */
+export function Sheet({ title, onDismiss, children }: Props) {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.fill}>
+          <Modal
+            visible
+            onDismiss={onDismiss}
+            overlayAccessibilityLabel="Dismiss"
+            style={styles.modal}
+            contentContainerStyle={[
+              styles.sheet,
+              { backgroundColor: colors.background, paddingBottom: insets.bottom },
+            ]}
+          >
+            <View style={styles.header}>
+              <Text role="heading" variant="title" style={styles.fill}>
+                {title}
+              </Text>
+              <IconButton icon="close" accessibilityLabel="Close" onPress={onDismiss} />
+            </View>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          </Modal>
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  modal: { justifyContent: 'flex-end', marginBottom: 0 },
+  sheet: { flexShrink: 1, borderTopLeftRadius: 2 * CORNER_RADIUS, borderTopRightRadius: 2 * CORNER_RADIUS },
+  header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm, paddingLeft: SPACING.md },
+  content: { gap: SPACING.md, padding: SPACING.md, paddingTop: 0 },
+});
