@@ -1,0 +1,1 @@
+export { FuelPricesScreen as default } from '../screens/fuel-prices/fuel-prices-screen';
