@@ -1,0 +1,116 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { EmptyState } from '../../components/empty-state';
+import { ListRow } from '../../components/list-row';
+import { QueryView } from '../../components/query-view';
+import { SearchModal } from '../../components/search-modal';
+import { Section } from '../../components/section';
+import { SPACING } from '../../components/theme';
+import type { Coordinates } from '../../domain/coordinates';
+import type { NamedLocation } from '../../domain/routes/route';
+import { useServices } from '../../hooks/use-services';
+
+const TYPING_DEBOUNCE_MS = 300;
+const MIN_QUERY_LENGTH = 2;
+
+const FAILURE_TITLES = {
+  offline: 'Route planning needs a connection',
+  unavailable: 'Search unavailable, try later',
+};
+
+interface ResultsProps {
+  /** Results near this position come first. */
+  bias: Coordinates | null;
+  onSelect: (location: NamedLocation) => void;
+}
+
+function SearchResults({ query, bias, onSelect }: ResultsProps & { query: string }) {
+  const { routes } = useServices();
+  const search = useQuery({
+    queryKey: ['location-search', query, bias],
+    queryFn: () => routes.searchLocations(query, bias),
+    placeholderData: keepPreviousData,
+  });
+
+  return (
+    <QueryView query={search}>
+      {(result) => {
+        if (result.kind !== 'answered') {
+          const retry = { label: 'Try again', onPress: () => void search.refetch() };
+          return <EmptyState icon="cloud-off-outline" title={FAILURE_TITLES[result.kind]} action={retry} />;
+        }
+        if (result.reply.results.length === 0) {
+          return (
+            <EmptyState
+              icon="magnify"
+              title="No places found"
+              message="Check the spelling, or add the town."
+            />
+          );
+        }
+        return (
+          <Section footnote={result.reply.attribution}>
+            {result.reply.results.map((location) => {
+              const [name = '', ...address] = location.label.split(', ');
+              return (
+                <ListRow
+                  key={location.label}
+                  icon="map-marker-outline"
+                  title={name}
+                  description={address.join(', ')}
+                  trailing={null}
+                  onPress={() => onSelect(location)}
+                />
+              );
+            })}
+          </Section>
+        );
+      }}
+    </QueryView>
+  );
+}
+
+interface Props extends ResultsProps {
+  title: string;
+  onSelectCurrentPosition?: () => void;
+  onDismiss: () => void;
+}
+
+export function LocationSearch({ title, onSelectCurrentPosition, onDismiss, ...resultsProps }: Props) {
+  const [text, setText] = useState('');
+  const [query, setQuery] = useState('');
+  useEffect(() => {
+    const timer = setTimeout(() => setQuery(text.trim()), TYPING_DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+
+  return (
+    <SearchModal
+      title={title}
+      query={text}
+      placeholder="Address or place"
+      shouldFocusSearch
+      onQueryChange={setText}
+      onDismiss={onDismiss}
+    >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {onSelectCurrentPosition && (
+          <Section>
+            <ListRow
+              icon="crosshairs-gps"
+              title="Current location"
+              trailing={null}
+              onPress={onSelectCurrentPosition}
+            />
+          </Section>
+        )}
+        {query.length >= MIN_QUERY_LENGTH && <SearchResults query={query} {...resultsProps} />}
+      </ScrollView>
+    </SearchModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.md, paddingTop: 0 },
+});
