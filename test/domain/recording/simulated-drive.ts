@@ -1,0 +1,116 @@
+import { KM_PER_LATITUDE_DEGREE } from '../../../dev/fakes/car';
+import type { ObdSample, ObdValues } from '../../../src/domain/obd/sample';
+import {
+  advanceTrip,
+  INITIAL_RECORDING_STATE,
+  type RecordingEvent,
+} from '../../../src/domain/recording/advance-trip';
+import type { GpsFix } from '../../../src/domain/recording/gps-fix';
+import type { AdapterSearch } from '../../../src/domain/recording/live-trip';
+import { toRecordingVehicle } from '../../../src/domain/recording/recording-vehicle';
+import { buildVehicle } from '../../support/builders';
+
+export const START_AT = Date.parse('2026-03-18T12:00:00Z');
+export const PETROL_VEHICLE = toRecordingVehicle(buildVehicle());
+
+const FIX_INTERVAL_SECONDS = 5;
+
+export function buildSample(values: Partial<ObdSample>): ObdSample {
+  return {
+    recordedAt: START_AT,
+    rpm: 2000,
+    speedKmh: null,
+    fuelRateLph: null,
+    fuelRateGramsPerSecond: null,
+    airflowGramsPerSecond: null,
+    absoluteLoadPercent: null,
+    odometerKm: null,
+    ...values,
+  };
+}
+
+export function shiftFix(fix: GpsFix, northKm: number, eastKm = 0): GpsFix {
+  return {
+    ...fix,
+    lat: fix.lat + northKm / KM_PER_LATITUDE_DEGREE,
+    lng: fix.lng + eastKm / KM_PER_LATITUDE_DEGREE,
+  };
+}
+
+interface Leg {
+  speedKmh: number;
+  seconds: number;
+  /** The values that the adapter gives every second besides the speed. Without them there are no samples. */
+  obd?: Partial<ObdValues>;
+  /** Replaces each true fix with the batch that the phone delivers. */
+  mapFix?: (fix: GpsFix) => GpsFix[];
+}
+
+/** A vehicle that heads north from latitude 0, longitude 10, with a fix every 5 s. */
+export function createSimulatedDrive(adapterSearch: AdapterSearch = 'none') {
+  let state = INITIAL_RECORDING_STATE;
+  let vehicle = PETROL_VEHICLE;
+  let now = START_AT;
+  let positionKm = 0;
+
+  function sendEvent(event: RecordingEvent) {
+    state = advanceTrip(state, event, now);
+  }
+
+  function sendFixes(fixes: GpsFix[]) {
+    if (fixes.length > 0) sendEvent({ kind: 'fixes', fixes, vehicle: PETROL_VEHICLE, adapterSearch });
+  }
+
+  function buildFix(speedKmh: number): GpsFix {
+    return shiftFix({ lat: 0, lng: 10, recordedAt: now, accuracyMeters: 5, speedKmh }, positionKm);
+  }
+
+  function waitSeconds(seconds: number) {
+    now += seconds * 1000;
+    sendEvent({ kind: 'tick' });
+  }
+
+  sendFixes([buildFix(0)]);
+
+  return {
+    sendEvent,
+    sendFixes,
+    waitSeconds,
+    getState: () => state,
+    getPhaseKind: () => state.phase.kind,
+    getNow: () => now,
+
+    /** Later samples come from the adapter of this vehicle. */
+    setAdapterVehicle(changes: Partial<typeof vehicle>) {
+      vehicle = { ...PETROL_VEHICLE, ...changes };
+    },
+
+    playLeg({ speedKmh, seconds, obd, mapFix = (fix) => [fix] }: Leg) {
+      const sendSample = () =>
+        obd &&
+        sendEvent({ kind: 'sample', vehicle, sample: buildSample({ recordedAt: now, speedKmh, ...obd }) });
+      sendSample();
+      for (let second = 1; second <= seconds; second += 1) {
+        now += 1000;
+        positionKm += speedKmh / 3600;
+        sendSample();
+        if (second % FIX_INTERVAL_SECONDS === 0) sendFixes(mapFix(buildFix(speedKmh)));
+      }
+    },
+
+    /** Waits until any live trip has timed out, and returns all trips. */
+    finishTrips() {
+      waitSeconds(600);
+      return state.finishedTrips;
+    },
+  };
+}
+
+/** The trips that `legs` give. */
+export function recordLegs(...legs: Leg[]) {
+  const drive = createSimulatedDrive();
+  legs.forEach(drive.playLeg);
+  return drive.finishTrips();
+}
+
+export const dropFix = () => [];
