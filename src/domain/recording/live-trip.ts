@@ -92,7 +92,7 @@ export function addObdSample(trip: LiveTrip, sample: ObdSample, vehicle: Recordi
 export function addGpsStep(trip: LiveTrip, step: GpsStep, adapterSearch: AdapterSearch): LiveTrip {
   const distance = addGpsDistance(trip.distance, step);
   const isBeforeReconnect = step.startAt < distance.obdCoverageStartAt;
-  const isMoving = step.distanceKm > 0;
+  const isGpsOnlyMovement = trip.sampledAt === null && step.distanceKm > 0;
   const isStopSeenByObd = (distance.obdSpeed?.recordedAt ?? 0) >= (distance.movement?.endAt ?? 0);
   const totalDistance = { recordedAt: step.endAt, value: distance.totalKm };
   return {
@@ -103,7 +103,7 @@ export function addGpsStep(trip: LiveTrip, step: GpsStep, adapterSearch: Adapter
     fuel: isBeforeReconnect
       ? addEarlierDistance(trip.fuel, distance.totalKm - trip.distance.totalKm)
       : trip.fuel,
-    peakSpeed: isMoving ? advancePeakSpeed(trip.peakSpeed, totalDistance) : trip.peakSpeed,
+    peakSpeed: isGpsOnlyMovement ? advancePeakSpeed(trip.peakSpeed, totalDistance) : trip.peakSpeed,
     gpsSpeed: { recordedAt: step.endAt, value: step.speedKmh },
     crawledAt: isStopSeenByObd ? null : step.crawledAt,
   };

@@ -38,6 +38,7 @@ export function summarizeTrip(trip: LiveTrip): RecordedTrip | null {
     end: getEndPosition(distance),
     ...summarizeOdometers(trip),
     ...summarizeFuel(fuel, distance.totalKm, vehicle.ratedLPer100),
+    fuelSignalKm: fuel.signalKm,
     uncorrectedAirflowFuelL: fuel.uncorrectedAirflowL,
     airflowFuelL: fuel.airflowL,
     engineOnSeconds: Math.round(engine.runningMs / MS_PER_SECOND),
