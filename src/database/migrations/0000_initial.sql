@@ -32,6 +32,16 @@ CREATE TABLE `expenses` (
 CREATE INDEX `expenses_by_date` ON `expenses` (`date`,`created_at`,`id`);--> statement-breakpoint
 CREATE INDEX `expenses_by_vehicle` ON `expenses` (`vehicle_id`,`category`,`date`);--> statement-breakpoint
 CREATE INDEX `expenses_by_trip` ON `expenses` (`trip_id`);--> statement-breakpoint
+CREATE TABLE `favourite_brands` (
+	`brand` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `favourite_stations` (
+	`station_id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`brand` text
+);
+--> statement-breakpoint
 CREATE TABLE `fuel_prices` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`grade` text NOT NULL,
@@ -46,6 +56,17 @@ CREATE TABLE `fuel_prices` (
 --> statement-breakpoint
 CREATE INDEX `fuel_prices_by_grade` ON `fuel_prices` (`grade`,`effective_at`);--> statement-breakpoint
 CREATE INDEX `fuel_prices_by_expense` ON `fuel_prices` (`expense_id`);--> statement-breakpoint
+CREATE TABLE `mileage_rates` (
+	`start_date` text PRIMARY KEY NOT NULL,
+	`tax_year_start` text NOT NULL,
+	`amount_per_unit` integer NOT NULL,
+	`unit` text NOT NULL,
+	`currency` text NOT NULL,
+	`tier_threshold` integer,
+	`tier_amount_per_unit` integer,
+	`tier_scope` text
+);
+--> statement-breakpoint
 CREATE TABLE `planned_routes` (
 	`handed_off_at` integer PRIMARY KEY NOT NULL,
 	`destination_label` text NOT NULL,
@@ -68,6 +89,14 @@ CREATE TABLE `trip_samples` (
 	`fuel_rate_lph` real
 );
 --> statement-breakpoint
+CREATE TABLE `saved_locations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`lat` real NOT NULL,
+	`lng` real NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `saved_locations_by_position` ON `saved_locations` (`lat`,`lng`);--> statement-breakpoint
 CREATE TABLE `settings` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`units` text NOT NULL,
@@ -102,6 +131,7 @@ CREATE TABLE `trips` (
 	`end_label` text,
 	`fuel_l` integer NOT NULL,
 	`fuel_method` text NOT NULL,
+	`fuel_signal_km` integer DEFAULT 0 NOT NULL,
 	`uncorrected_airflow_fuel_l` integer NOT NULL,
 	`airflow_fuel_l` integer NOT NULL,
 	`fuel_grade` text NOT NULL,
@@ -110,6 +140,8 @@ CREATE TABLE `trips` (
 	`co2_kg` integer NOT NULL,
 	`engine_on_seconds` integer NOT NULL,
 	`green_band_seconds` integer NOT NULL,
+	`planned_toll_price` integer,
+	`planned_toll_currency` text,
 	`price_per_litre` integer,
 	`currency` text,
 	`cost` integer GENERATED ALWAYS AS (fuel_l * (price_per_litre / 1000000) + (fuel_l * (price_per_litre % 1000000) + 500000) / 1000000) STORED,
@@ -120,6 +152,11 @@ CREATE TABLE `trips` (
 CREATE INDEX `trips_by_date` ON `trips` (`date`,`start_at`,`id`);--> statement-breakpoint
 CREATE INDEX `trips_by_vehicle` ON `trips` (`vehicle_id`,`date`);--> statement-breakpoint
 CREATE INDEX `trips_by_grade` ON `trips` (`fuel_grade`,`start_at`);--> statement-breakpoint
+CREATE INDEX `trips_by_purpose` ON `trips` (`purpose`,`date`,`start_at`,`id`);--> statement-breakpoint
+CREATE INDEX `trips_to_review` ON `trips` (`date`,`start_at`,`id`) WHERE trips.review_state <> 'reviewed';--> statement-breakpoint
+CREATE INDEX `trips_incomplete` ON `trips` (`purpose`,`date`,`start_at`,`id`) WHERE (trips.purpose = 'business' and trips.review_state <> 'unconfirmed' and (trips.review_state <> 'reviewed' or trips.end_label is null or trips.reason is null));--> statement-breakpoint
+CREATE INDEX `trips_by_start` ON `trips` (`start_lat`,`start_lng`);--> statement-breakpoint
+CREATE INDEX `trips_by_end` ON `trips` (`end_lat`,`end_lng`,`start_lat`,`start_lng`);--> statement-breakpoint
 CREATE TABLE `vehicles` (
 	`id` text PRIMARY KEY NOT NULL,
 	`nickname` text NOT NULL,

@@ -1,0 +1,3 @@
+import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+export const favouriteBrands = sqliteTable('favourite_brands', { brand: text().primaryKey() });
