@@ -1,0 +1,112 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'app.fuelrouteplanner';
+const BRAND_COLOR = '#0B5D3B';
+
+const config: ExpoConfig = {
+  name: 'Fuel Route Planner',
+  slug: 'fuel-route-planner',
+  scheme: 'fuelrouteplanner',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  primaryColor: BRAND_COLOR,
+  icon: './assets/icon.png',
+
+  // Read by src/platform/app-configuration.ts.
+  extra: {
+    backendUrl: process.env.BACKEND_URL,
+    bugsnagApiKey: process.env.BUGSNAG_API_KEY || undefined,
+    storeUrl: process.env.STORE_URL || undefined,
+  },
+
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/icon-foreground.png',
+      monochromeImage: './assets/icon-foreground.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    permissions: ['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED'],
+    // Libraries and the project template declare these, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'android.permission.VIBRATE',
+    ],
+  },
+
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    '@maplibre/maplibre-react-native',
+    [
+      'expo-splash-screen',
+      { image: './assets/icon-foreground.png', imageWidth: 200, backgroundColor: BRAND_COLOR },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Shows where you are, finds routes and fuel nearby, and measures your trips.',
+        locationAlwaysAndWhenInUsePermission:
+          'Records your drives automatically while the app is closed. Your trips stay on this phone.',
+        locationAlwaysPermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    [
+      'react-native-notify-kit',
+      {
+        android: {
+          foregroundService: { types: ['location', 'connectedDevice'] },
+          icons: [{ name: 'notification_icon', path: './assets/notification-icon.png', type: 'small' }],
+        },
+      },
+    ],
+    [
+      // `neverForLocation` would cap the location permissions at Android 11, and `isBackgroundEnabled`
+      // only marks Bluetooth hardware as required.
+      'react-native-ble-plx',
+      {
+        modes: ['central'],
+        bluetoothAlwaysPermission: 'Connects to your OBD-II adapter to read engine speed and fuel use.',
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Photographs your receipts. They are read on this phone and stay on it.',
+        photosPermission: 'Lets you choose a photo of a receipt. It is read on this phone and stays on it.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      './plugins/with-navigation-app-queries',
+      { ios: ['comgooglemaps', 'maps', 'waze', 'lyft'], android: ['google.navigation', 'waze', 'lyft'] },
+    ],
+  ],
+};
+
+// A release build embeds the URL, so a missing one must fail the build instead of the installed app.
+if (
+  process.env.EAS_BUILD_PROFILE &&
+  process.env.EAS_BUILD_PROFILE !== 'development' &&
+  !process.env.BACKEND_URL
+) {
+  throw new Error(`BACKEND_URL must be set for EAS_BUILD_PROFILE ${process.env.EAS_BUILD_PROFILE}`);
+}
+
+export default config;
