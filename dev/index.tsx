@@ -1,19 +1,25 @@
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
+import { ServicesContext } from '../src/hooks/use-services';
 import { createBackendClient } from '../src/platform/backend-client';
 import { createBackendPorts } from '../src/platform/backend-ports';
-import { systemClock } from '../src/platform/clock';
 import { readDevice } from '../src/platform/device';
 import { openDeviceSqlite } from '../src/platform/sqlite';
+import { AppProviders } from '../src/screens/root/app-providers';
 import { createApp } from '../src/start-app';
 import { getDevBackendUrl } from './backend-url';
 import { createFakeHardware } from './fakes/hardware';
+import { createSimulator } from './simulator/simulator';
+import { SimulatorPanel } from './simulator/simulator-panel';
+import { createSkippableClock } from './simulator/skippable-clock';
 import { devViews } from './views/dev-views';
 
-const clock = systemClock;
+const clock = createSkippableClock();
 const hardware = createFakeHardware(clock, console.info);
 
-const App = createApp(
+const simulator = createSimulator({ ...hardware, clock });
+
+const { App, services } = createApp(
   {
     ...hardware,
     ...createBackendPorts(createBackendClient(getDevBackendUrl())),
@@ -25,4 +31,15 @@ const App = createApp(
   devViews,
 );
 
-registerRootComponent(App);
+function DevApp() {
+  return (
+    <ServicesContext value={services}>
+      <AppProviders>
+        <App />
+        <SimulatorPanel simulator={simulator} />
+      </AppProviders>
+    </ServicesContext>
+  );
+}
+
+registerRootComponent(DevApp);

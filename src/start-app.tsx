@@ -1,7 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import type { ComponentType } from 'react';
 import { NativeViewsContext } from './hooks/use-native-views';
 import { ServicesContext } from './hooks/use-services';
 import type { NativeViews } from './ports/native-views';
@@ -10,12 +9,12 @@ import { createServices, startServices } from './services/create-services';
 import { createServiceContext } from './services/service-context';
 
 /** Starts the services at once, because a background launch loads the bundle and mounts no component. */
-export function createApp(ports: Ports, views: NativeViews): ComponentType {
+export function createApp(ports: Ports, views: NativeViews) {
   void preventAutoHideAsync();
   const services = createServices(createServiceContext(ports));
   void startServices(services);
 
-  return function App() {
+  function App() {
     return (
       <ServicesContext value={services}>
         <NativeViewsContext value={views}>
@@ -23,9 +22,11 @@ export function createApp(ports: Ports, views: NativeViews): ComponentType {
         </NativeViewsContext>
       </ServicesContext>
     );
-  };
+  }
+
+  return { App, services };
 }
 
 export function startApp(ports: Ports, views: NativeViews): void {
-  registerRootComponent(createApp(ports, views));
+  registerRootComponent(createApp(ports, views).App);
 }

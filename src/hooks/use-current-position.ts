@@ -2,14 +2,17 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
 import { useServices } from './use-services';
 
-/** Reads the position once per mount. Following it would let map tile requests trace a drive. */
-export function useCurrentPosition() {
+/**
+ * Reads the position on mount, and with `isReadOnEachOpen` whenever the user returns to the app. It never
+ * follows the position, because map tile requests would then trace a drive.
+ */
+export function useCurrentPosition({ isReadOnEachOpen = false } = {}) {
   const { currentPosition, linking } = useServices();
   const { data: result, refetch } = useQuery({
     queryKey: ['current-position', useId()],
     queryFn: () => currentPosition.getPosition(),
     // The user may have granted the permission in the system settings.
-    refetchOnWindowFocus: (query) => query.state.data?.kind !== 'found',
+    refetchOnWindowFocus: (query) => isReadOnEachOpen || query.state.data?.kind !== 'found',
   });
 
   const { mutate } = useMutation({
