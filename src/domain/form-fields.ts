@@ -8,9 +8,13 @@ import { MONEY_DECIMAL_PLACES, UNIT_PRICE_DECIMAL_PLACES } from './money';
 const AMOUNT_LIMIT = 100_000;
 const ODOMETER_LIMIT = 10_000_000;
 
-/** Pumps quote these currencies in pence or cents, or no fuel costs this many of them per litre or gallon. */
-const MINOR_UNIT_PRICE_THRESHOLD = 50;
+/** In these currencies, a unit price from the threshold up was typed in pence or cents, as pumps show it. */
 const HIGH_VALUE_CURRENCIES = ['AUD', 'CAD', 'CHF', 'EUR', 'GBP', 'NZD', 'USD'];
+const MINOR_UNIT_PRICE_THRESHOLD = 50;
+
+/** In these currencies a litre costs a thousand or more, so `1,650` has a thousands separator. */
+const LOW_VALUE_CURRENCIES =
+  'ARS BIF CDF CLP COP GNF IDR IRR KHR KRW LAK LBP MGA MMK MNT MWK NGN PYG RWF TZS UGX UZS VND'.split(' ');
 
 function describeInvalidNumber(text: string): string {
   if (text === '') return 'Enter a number';
@@ -59,14 +63,22 @@ function createAmountField(threeDigitRule: ThreeDigitRule, decimalPlaces: number
 
 export const amountField = createAmountField('ambiguous', MONEY_DECIMAL_PLACES);
 
-/** A price per litre or gallon, in major units of `currency`. */
-export function createUnitPriceField(currency: string) {
-  return createAmountField('decimals', UNIT_PRICE_DECIMAL_PLACES).superRefine((price, context) => {
-    if (!HIGH_VALUE_CURRENCIES.includes(currency) || price.lt(MINOR_UNIT_PRICE_THRESHOLD)) return;
+/** Refuses a price of `threshold` or more in a high-value currency, which was typed in pence or cents. */
+export function createMinorUnitCheck(currency: string, threshold: number) {
+  return (price: Big, context: z.RefinementCtx) => {
+    if (!HIGH_VALUE_CURRENCIES.includes(currency) || price.lt(threshold)) return;
     const minorUnit = currency === 'GBP' ? 'pence' : 'cents';
     const message = `That looks like ${minorUnit}. Enter it as ${price.div(100).toFixed(UNIT_PRICE_DECIMAL_PLACES)}`;
     context.addIssue({ code: 'custom', message });
-  });
+  };
+}
+
+/** A price per litre or gallon, in major units of `currency`. */
+export function createUnitPriceField(currency: string) {
+  const threeDigitRule = LOW_VALUE_CURRENCIES.includes(currency) ? 'thousands' : 'decimals';
+  return createAmountField(threeDigitRule, UNIT_PRICE_DECIMAL_PLACES).superRefine(
+    createMinorUnitCheck(currency, MINOR_UNIT_PRICE_THRESHOLD),
+  );
 }
 
 export const odometerField = createDecimalField('thousands').refine(

@@ -57,8 +57,8 @@ export function createFormatter(options: FormatterOptions) {
   }
 
   const formatNumber = (value: Big, decimalPlaces: number) => formatDecimal(value, decimalPlaces);
-  const formatMoney = (amount: Big, currency = homeCurrency) =>
-    formatDecimal(amount, MONEY_DECIMAL_PLACES, currency);
+  const formatMoney = (amount: Big, currency = homeCurrency, decimalPlaces = MONEY_DECIMAL_PLACES) =>
+    formatDecimal(amount, decimalPlaces, currency);
 
   return {
     units,

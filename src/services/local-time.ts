@@ -14,5 +14,7 @@ export function getDayStart(clock: Clock, date: CalendarDate): number {
   const utcMidnight = Date.parse(`${date}T00:00:00Z`);
   // The offset at local midnight differs from the one at UTC midnight if the clocks change between them.
   const estimate = utcMidnight - clock.getUtcOffsetMinutes(utcMidnight) * MS_PER_MINUTE;
-  return utcMidnight - clock.getUtcOffsetMinutes(estimate) * MS_PER_MINUTE;
+  const midnight = utcMidnight - clock.getUtcOffsetMinutes(estimate) * MS_PER_MINUTE;
+  // Where the clocks skip midnight, the day starts at the change.
+  return getLocalDate(clock, midnight) === date ? midnight : estimate;
 }

@@ -62,6 +62,7 @@ export function buildTrip(overrides: Partial<TripRow> = {}): TripRow {
     distanceKm,
     fuelL,
     fuelMethod: 'rated',
+    fuelSignalKm: overrides.fuelL ? distanceKm : new Big(0),
     uncorrectedAirflowFuelL: new Big(0),
     airflowFuelL: new Big(0),
     fuelGrade,

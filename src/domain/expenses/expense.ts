@@ -6,8 +6,8 @@ import type { Purpose } from '../trips/trip';
 export const EXPENSE_CATEGORIES = ['fuel', 'toll', 'parking', 'other'] as const;
 export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
 
-/** `plan` marks a toll that was taken from a handed-off route. */
-export const EXPENSE_SOURCES = ['manual', 'scan', 'plan'] as const;
+/** `plan` marks a toll that was taken from a handed-off route, and `trip` one that was typed on its trip. */
+export const EXPENSE_SOURCES = ['manual', 'scan', 'plan', 'trip'] as const;
 
 export interface Expense {
   id: string;
