@@ -62,6 +62,8 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission:
           'Records your drives automatically while the app is closed. Your trips stay on this phone.',
         locationAlwaysPermission: false,
+        // Never requested, but the module links CoreMotion, so App Store validation needs the text.
+        motionUsagePermission: 'The location library can use motion to tell driving from walking.',
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,

@@ -17,6 +17,11 @@ import { devViews } from './views/dev-views';
 const clock = createSkippableClock();
 const hardware = createFakeHardware(clock, console.info);
 
+const [lat, lng] = process.env.EXPO_PUBLIC_POSITION?.split(',').map(Number) ?? [];
+if (lat !== undefined && lng !== undefined) {
+  hardware.currentPosition.setResult({ kind: 'found', position: { lat, lng } });
+}
+
 const simulator = createSimulator({ ...hardware, clock });
 
 const { App, services } = createApp(
