@@ -36,7 +36,10 @@ function getEditionRange({ listId, year }: CatalogScope): EditionRange {
 
 export function listModels(scope: CatalogScope, make: string): CatalogModel[] {
   if (scope.year < FIRST_CATALOG_YEAR) return [];
-  return selectModels(VEHICLE_LISTS[scope.listId].loadIndex()[make] ?? [], getEditionRange(scope));
+  const index = VEHICLE_LISTS[scope.listId].loadIndex();
+  // `make` can be typed text, which may name a property of Object.prototype.
+  const modelRecords = Object.hasOwn(index, make) ? index[make] : undefined;
+  return selectModels(modelRecords ?? [], getEditionRange(scope));
 }
 
 export function listMakes(scope: CatalogScope): string[] {

@@ -1,4 +1,7 @@
-/** Splits `text` into lower-case runs of unaccented letters and decimal numbers. "+" is a word, as in Ka+. */
+/** A run of letters of any alphabet, a decimal number, or one character of a script without spaces (CJK). */
+const TOKEN_PATTERN = /[a-z\u00c0-\u1fff]+|\d+(\.\d+)?|[\u3040-\uffff]/g;
+
+/** Splits `text` into lower-case, unaccented tokens. "+" is a word, as in Ka+. */
 function splitTokens(text: string): string[] {
   const plainText = text
     .normalize('NFD')
@@ -6,7 +9,7 @@ function splitTokens(text: string): string[] {
     .replace(/(\d),(\d)/g, '$1.$2')
     .replace(/\+/g, ' plus ')
     .toLowerCase();
-  return plainText.match(/[a-z]+|\d+(\.\d+)?/g) ?? [];
+  return plainText.match(TOKEN_PATTERN) ?? [];
 }
 
 /** Equal for names that differ only in case, accents, spacing or punctuation. */
@@ -21,5 +24,5 @@ export function matchesSearch(name: string, query: string): boolean {
   return query
     .split(' ')
     .map(normalizeForSearch)
-    .every((word) => suffixes.some((suffix) => suffix.startsWith(word)));
+    .every((word) => word === '' || suffixes.some((suffix) => suffix.startsWith(word)));
 }

@@ -5,6 +5,8 @@ import type { Purpose } from '../trips/trip';
 /** Archived vehicles do not count. */
 export const MAX_VEHICLE_COUNT = 20;
 
+export const VEHICLE_LIMIT_MESSAGE = `You can have up to ${MAX_VEHICLE_COUNT} vehicles. Archive or delete one first.`;
+
 export interface Vehicle {
   id: string;
   nickname: string;
@@ -30,6 +32,22 @@ export interface Vehicle {
   createdAt: number;
 }
 
+/** The fields that the user enters in the vehicle form. */
+export type VehicleDetails = Pick<
+  Vehicle,
+  | 'nickname'
+  | 'year'
+  | 'make'
+  | 'model'
+  | 'trim'
+  | 'isCustom'
+  | 'fuelGrade'
+  | 'ratedLPer100'
+  | 'tankL'
+  | 'displacementL'
+  | 'defaultPurpose'
+>;
+
 type EngineDefaults = Pick<Vehicle, 'greenMinRpm' | 'greenMaxRpm' | 'fuelCorrectionFactor'>;
 
 export const ENGINE_DEFAULTS: Record<FuelType, EngineDefaults> = {
@@ -37,3 +55,12 @@ export const ENGINE_DEFAULTS: Record<FuelType, EngineDefaults> = {
   // A diesel runs lean, so the stoichiometric airflow formula gives about twice its real consumption.
   diesel: { greenMinRpm: 1200, greenMaxRpm: 2000, fuelCorrectionFactor: new Big('0.5') },
 };
+
+export function isAtVehicleLimit(vehicles: readonly Vehicle[]): boolean {
+  return vehicles.filter((vehicle) => !vehicle.isArchived).length >= MAX_VEHICLE_COUNT;
+}
+
+/** `Toyota Camry`, or `Mazda3` where the model already names its make. */
+export function joinMakeAndModel({ make, model }: Pick<Vehicle, 'make' | 'model'>): string {
+  return model.startsWith(make) ? model : `${make} ${model}`;
+}

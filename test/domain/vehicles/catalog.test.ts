@@ -42,6 +42,10 @@ test('omits a make after its last model year', () => {
   expect(listMakes({ listId: 'us', year: 2011 })).not.toContain('Pontiac');
 });
 
+test.each(['Acme', 'constructor'])('lists no model for the unknown make %s', (make) => {
+  expect(listModels({ listId: 'us', year: 2020 }, make)).toEqual([]);
+});
+
 test('spells each make one way in all lists', () => {
   const makes = VEHICLE_LIST_IDS.flatMap((listId) => Object.keys(VEHICLE_LISTS[listId].loadIndex()));
 

@@ -5,6 +5,10 @@ test.each([
   ['Toyota', ' TOY '],
   ['Škoda', 'skoda'],
   ['Megane', 'mégane'],
+  ['★', ''],
+  ['Белая Лада', 'лад'],
+  ['Φορτηγό', 'φορτηγο'],
+  ['白色货车', '货车'],
   ['CR-V', 'crv'],
   ['CR-V', 'cr v'],
   ['RAV4', 'rav 4'],
@@ -18,6 +22,7 @@ test.each([
 
 test.each([
   ['XLE', 'le'],
+  ['Белая Лада', 'нива'],
   ['Sport, 2.5 L, 6-speed manual', 'manual 2.0'],
 ])('does not find "%s" by "%s"', (name, query) => {
   expect(matchesSearch(name, query)).toBe(false);

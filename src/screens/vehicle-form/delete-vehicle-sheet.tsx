@@ -1,0 +1,68 @@
+import Big from 'big.js';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/button';
+import { QueryView } from '../../components/query-view';
+import { Sheet } from '../../components/sheet';
+import { Text } from '../../components/text';
+import { SPACING, useAppTheme } from '../../components/theme';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
+import { useFormatter } from '../../hooks/use-formatter';
+import { useLocalQuery } from '../../hooks/use-local-query';
+import { useServices } from '../../hooks/use-services';
+
+interface Props {
+  vehicle: Vehicle;
+  /** Null if the vehicle is already archived. */
+  onArchive: (() => void) | null;
+  onDelete: () => void;
+  /** Also called before either action. */
+  onDismiss: () => void;
+}
+
+export function DeleteVehicleSheet({ vehicle, onArchive, onDelete, onDismiss }: Props) {
+  const { vehicles } = useServices();
+  const { formatNumber } = useFormatter();
+  const { colors } = useAppTheme();
+  const counts = useLocalQuery(['vehicle-record-counts', vehicle.id], () =>
+    vehicles.countRecords(vehicle.id),
+  );
+
+  const formatCount = (count: number, noun: string) =>
+    `${formatNumber(new Big(count), 0)} ${noun}${count === 1 ? '' : 's'}`;
+
+  function runAction(action: () => void) {
+    onDismiss();
+    action();
+  }
+
+  return (
+    <Sheet title={`Delete ${vehicle.nickname}?`} onDismiss={onDismiss}>
+      <QueryView query={counts}>
+        {({ tripCount, expenseCount }) => (
+          <>
+            <Text>
+              {tripCount + expenseCount === 0
+                ? 'It has no trips or expenses.'
+                : `This also deletes its ${formatCount(tripCount, 'trip')} and ${formatCount(expenseCount, 'expense')}, with any receipt photos. It can’t be undone.`}
+            </Text>
+            {onArchive && tripCount + expenseCount > 0 && (
+              <Text>Archive it instead to keep them in your reports.</Text>
+            )}
+            <View style={styles.actions}>
+              {onArchive && <Button label="Archive" onPress={() => runAction(onArchive)} />}
+              <Button
+                label="Delete"
+                variant="destructive"
+                style={{ backgroundColor: colors.errorContainer }}
+                onPress={() => runAction(onDelete)}
+              />
+              <Button label="Cancel" variant="text" onPress={onDismiss} />
+            </View>
+          </>
+        )}
+      </QueryView>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { gap: SPACING.sm } });

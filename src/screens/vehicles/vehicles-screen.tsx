@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import { Button } from '../../components/button';
+import { ListRow } from '../../components/list-row';
+import { NoVehicleState } from '../../components/no-vehicle-state';
+import { Screen } from '../../components/screen';
+import { Section } from '../../components/section';
+import { joinMakeAndModel, type Vehicle } from '../../domain/vehicles/vehicle';
+import { useFormatter } from '../../hooks/use-formatter';
+import { useActiveVehicle, useVehicles } from '../../hooks/use-vehicles';
+
+function VehicleRow({ vehicle }: { vehicle: Vehicle }) {
+  const { formatConsumption, formatFuel } = useFormatter();
+  const isActive = useActiveVehicle()?.id === vehicle.id;
+  const makeAndModel = joinMakeAndModel(vehicle);
+  const yearAndModel = vehicle.nickname.includes(makeAndModel)
+    ? vehicle.year
+    : `${vehicle.year} ${makeAndModel}`;
+  return (
+    <ListRow
+      title={vehicle.nickname}
+      description={`${yearAndModel} · ${formatFuel(vehicle.fuelGrade)}`}
+      value={formatConsumption(vehicle.ratedLPer100)}
+      valueCaption={isActive ? 'Active' : undefined}
+      valueCaptionTone="accent"
+      onPress={() => router.push({ pathname: '/vehicles/[id]', params: { id: vehicle.id } })}
+    />
+  );
+}
+
+export function VehiclesScreen() {
+  const vehicles = useVehicles();
+  const currentVehicles = vehicles.filter((vehicle) => !vehicle.isArchived);
+  const archivedVehicles = vehicles.filter((vehicle) => vehicle.isArchived);
+  const hasCurrentVehicle = currentVehicles.length > 0;
+  const renderRow = (vehicle: Vehicle) => <VehicleRow key={vehicle.id} vehicle={vehicle} />;
+
+  return (
+    <Screen
+      title="Vehicles"
+      footer={
+        hasCurrentVehicle && <Button label="Add vehicle" onPress={() => router.push('/vehicles/new')} />
+      }
+    >
+      {hasCurrentVehicle ? <Section>{currentVehicles.map(renderRow)}</Section> : <NoVehicleState />}
+      {archivedVehicles.length > 0 && (
+        <Section title="Archived" footnote="Their trips and expenses stay in your reports.">
+          {archivedVehicles.map(renderRow)}
+        </Section>
+      )}
+    </Screen>
+  );
+}
