@@ -54,6 +54,8 @@ describe('the total of another receipt', () => {
     ['TOTAL 1,204.50', '1204.50'],
     ['SUMME 1.204,50', '1204.50'],
     ["TOTAL CHF 1'204.50", '1204.50'],
+    ['Ekmek 4,00\nToplam 12,00\nKredi 12,00', '12.00'],
+    ['BREAD 2.00\nCASH 7.43', '7.43'],
     ['TOTAL 12.00\nTOTAL 17.00', null],
     ['BREAD 2.00\nCASH 20.00', null],
     ['TOTAL -12.00', null],

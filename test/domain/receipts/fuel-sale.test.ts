@@ -56,6 +56,12 @@ describe('arithmetic', () => {
     expect(parseFields(text, 'US')).toMatchObject({ pricePerGallon: '2.999', amount: '23.99' });
   });
 
+  test('does not repair the first digit of an amount that is printed twice', () => {
+    const text = `${createPumpSlip('11.460', '3.499', '340.10')}\nCREDIT 340.10`;
+
+    expect(parseFields(text, 'US').amount).toBe('340.10');
+  });
+
   test('computes an amount that is torn off', () => {
     expect(parseFields(createPumpSlip('11.460', '3.499', ''), 'US').amount).toBe('40.10');
   });

@@ -15,6 +15,7 @@ test.each([
   ['V-Power Diesel', 'GB', 'diesel'],
   ['SP95-E10', 'FR', 'regular'],
   ['SP98-E5', 'FR', 'premium'],
+  ['xDiesel', 'DE', 'diesel'],
   ['B7', 'FR', 'diesel'],
   ['Gasóleo A', 'ES', 'diesel'],
   ['Superéthanol E85', 'FR', null],
@@ -33,4 +34,8 @@ test('takes no grade from a shop item', () => {
 
 test('takes no octane number from a tax code', () => {
   expect(parseFields('REGULAR PUMP 2 $20.00 99\nTOTAL $20.00', 'US').grade).toBe('regular');
+});
+
+test('does not read a registration number as regular', () => {
+  expect(parseFields('VAT REG NO 000\n30.00 L\nTOTAL 54.00', 'GB').grade).toBeNull();
 });

@@ -1,5 +1,5 @@
 import type { ExpenseCategory } from '../../expenses/expense';
-import { foldText } from '../text/keywords';
+import { compileKeywords, foldText } from '../text/keywords';
 import { isTotalRow, type ParsedRow } from '../text/parsed-rows';
 import { PUMP_LABEL } from '../vocabulary/fuel-products';
 import {
@@ -13,8 +13,10 @@ import {
 const MAX_STATION_LENGTH = 60;
 const MAX_HEADER_ROW_COUNT = 5;
 
-/** "12 HIGH", "75007 PARIS", "OH 43055" */
-const ADDRESS_NUMBER = /^\d{1,5},? ?[A-Z]|\b[A-Z]{2}[ .]?\d{5}\b/;
+/** "12 HIGH", "75007 PARIS", "OH 45402", "DAYTON, OH" */
+const ADDRESS_NUMBER = /^\d{1,5},? ?[A-Z]|\b[A-Z]{2}[ .]?\d{5}\b|, ?[A-Z]{2}$/;
+/** A terminal or a site: "QT004512". */
+const IDENTIFIER = /[A-Z]\d{5}/;
 /** Words only, one of four letters or more, and at most a store number: "BOB'S GAS & GO #12". */
 const MERCHANT_NAME = /^(?=.*[A-Z]{4})[A-Z][A-Z &'’.,()/-]+(?:#? ?\d{1,5})?$/;
 /** Everything up to the end of the last greeting: "THANK YOU FOR CHOOSING". */
@@ -34,7 +36,10 @@ export function findStation(rows: readonly ParsedRow[], category: ExpenseCategor
   const fuelRows = rows.filter(({ product }) => product === 'fuel' || product === 'grade');
   return (
     findBrand(headerRows, DISTINCT_BRANDS) ??
-    findBrand(headerRows, AMBIGUOUS_BRANDS) ??
+    findBrand(
+      headerRows.filter(({ text }) => !IDENTIFIER.test(text)),
+      AMBIGUOUS_BRANDS,
+    ) ??
     findBrand([...merchantRows, ...fuelRows], DISTINCT_BRANDS) ??
     findMerchantName(headerRows)
   );
@@ -53,15 +58,15 @@ function isAddressRow({ text }: ParsedRow): boolean {
 
 function isSaleRow({ text, numbers, kind }: ParsedRow, nextRow: ParsedRow | undefined): boolean {
   const isTotalHeading = kind === 'total' && nextRow !== undefined && isTotalRow(nextRow);
-  return numbers.length > 0 || isTotalHeading || PUMP_LABEL.test(text);
+  return numbers.some(({ decimalCount }) => decimalCount > 0) || isTotalHeading || PUMP_LABEL.test(text);
 }
 
 function findBrand(
   rows: readonly ParsedRow[],
-  { brands, anyBrand }: typeof DISTINCT_BRANDS,
+  { names, anyBrand }: typeof DISTINCT_BRANDS,
 ): string | undefined {
   const row = rows.find(({ text }) => anyBrand.test(text));
-  return row && brands.find(({ pattern }) => pattern.test(row.text))?.name;
+  return row && names.find((name) => compileKeywords(name).test(row.text));
 }
 
 function findMerchantName(headerRows: readonly ParsedRow[]): string | null {

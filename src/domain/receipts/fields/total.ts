@@ -1,6 +1,6 @@
 import Big from 'big.js';
-import { rankByScore } from '../ranking';
-import { listAmounts, type ParsedRow } from '../text/parsed-rows';
+import { rankByScore, sumEvidence } from '../ranking';
+import { isAmountRepeated, listAmounts, type ParsedRow } from '../text/parsed-rows';
 import { type PrintedNumber, sumNumbers } from '../text/printed-numbers';
 import type { RowKind } from '../vocabulary/row-labels';
 
@@ -17,22 +17,31 @@ const WEIGHT_BY_KIND: Partial<Record<RowKind, number>> = {
   unlabelled: 1,
 };
 
-/** Added if a sum on the receipt results in the amount. */
-const ARITHMETIC_WEIGHT = 3;
 const MIN_TOTAL_SCORE = 3;
 
 /** Returns the final payment: the amount with the most evidence, or null if two amounts tie. */
 export function findTotal(rows: readonly ParsedRow[]): Big | null {
-  const kindsByAmount = collectKindsByAmount(rows);
-  const computedTotals = new Set(computeTotals(rows));
-  const candidates = Array.from(kindsByAmount, ([value, kinds]) => {
-    const labelScore = [...kinds].reduce((sum, kind) => sum + (WEIGHT_BY_KIND[kind] ?? 0), 0);
-    return { value, score: labelScore + (computedTotals.has(value) ? ARITHMETIC_WEIGHT : 0) };
-  }).filter(({ score }) => score > 0);
-
-  const [best, runnerUp] = rankByScore(candidates, ({ score }) => score);
+  const [best, runnerUp] = rankByScore(scoreAmounts(rows), ({ score }) => score);
   if (!best || best.score === runnerUp?.score) return null;
   return best.score >= MIN_TOTAL_SCORE || isOnlyAmount(rows, best.value) ? new Big(best.value) : null;
+}
+
+function scoreAmounts(rows: readonly ParsedRow[]): { value: number; score: number }[] {
+  const kindsByAmount = collectKindsByAmount(rows);
+  const computedTotals = new Set(computeTotals(rows));
+  const hasChange = listAmounts(rows, 'change').some(({ value }) => value > 0);
+  const largestValue = Math.max(0, ...kindsByAmount.keys());
+  return Array.from(kindsByAmount, ([value, kinds]) => {
+    const labelScore = [...kinds].reduce((sum, kind) => sum + (WEIGHT_BY_KIND[kind] ?? 0), 0);
+    const supportScore = sumEvidence([
+      [computedTotals.has(value), 3],
+      // Where the labels are illegible or in another language, the total is repeated by its payment.
+      [value === largestValue && kinds.has('unlabelled') && isAmountRepeated(rows, value), 2],
+      // Cash that is not a round sum was the exact amount.
+      [kinds.has('cash') && !hasChange && !new Big(value).mod('0.5').eq(0), 2],
+    ]);
+    return { value, score: labelScore === 0 ? 0 : labelScore + supportScore };
+  }).filter(({ score }) => score > 0);
 }
 
 /** A parking ticket may print one sum of money, besides its tax, and no label. */

@@ -15,9 +15,7 @@ const MINOR_UNIT_PRICE = { min: 50, max: 400 };
 
 export function readAsVolume(number: PrintedNumber, conventions: CountryConventions): Reading[] {
   if (number.value > MAX_VOLUME) return [];
-  const volume = endsWithMisreadUnit(number, conventions)
-    ? replaceDigits(number, number.digits.slice(0, -1))
-    : number;
+  const volume = endsWithMisreadUnit(number, conventions) ? restoreUnit(number, conventions) : number;
   const score = sumEvidence([
     [volume.role === 'volume', 4],
     [volume.role === 'price', -4],
@@ -63,4 +61,11 @@ export function replaceDigits<Source extends PrintedNumber>(number: Source, digi
 function endsWithMisreadUnit(number: PrintedNumber, conventions: CountryConventions): boolean {
   if (number.decimalCount !== conventions.volumeDecimalCount + 1) return false;
   return conventions.volumeUnit === 'gal' || (number.unit === null && number.digits.endsWith('1'));
+}
+
+function restoreUnit(number: PrintedNumber, { volumeUnit }: CountryConventions): PrintedNumber {
+  // In litres the evidence is too weak for a label: "1,591" can be a price.
+  const isGallonSuffix = volumeUnit === 'gal' && !number.hasCurrency;
+  const role = number.role ?? (isGallonSuffix ? 'volume' : null);
+  return { ...replaceDigits(number, number.digits.slice(0, -1)), role };
 }

@@ -19,6 +19,8 @@ const LOOKALIKES_BY_DIGIT: Record<string, string> = {
 };
 /** A currency sign that was read as a digit: "$3.499" as "53.499". */
 const MISREAD_CURRENCY_SIGN = /^[3458](?=[1-9])/;
+/** The same digit can be misread twice, but a repeated amount is not overruled by more than this fraction. */
+const MAX_REPEATED_AMOUNT_CHANGE = 0.25;
 /** A label on the volume or the price, and a usual format. */
 const MIN_REPAIR_PAIR_SCORE = 5;
 /** A label, or a typical value with three decimals. */
@@ -39,7 +41,7 @@ export function findRepair(
     .filter((equation) => scorePair(equation) >= minScore && equation.price.score >= MIN_REPAIR_PRICE_SCORE)
     .filter(({ amount }) => isSaleAmount(amount, rows))
     .slice(0, MAX_EQUATION_COUNT)
-    .flatMap(listRepairs);
+    .flatMap((equation) => listRepairs(equation, rows));
 
   const [best, ...others] = rankByScore(repairs, (repair) => scoreRepair(repair, rows));
   if (!best) return null;
@@ -60,14 +62,18 @@ export function listCorrections<Source extends PrintedNumber>(number: Source): S
   return corrections.map((correction) => replaceDigits(number, correction)).filter(({ value }) => value > 0);
 }
 
-function listRepairs(equation: SaleEquation): SaleEquation[] {
+function listRepairs(equation: SaleEquation, rows: readonly ParsedRow[]): SaleEquation[] {
   const { volume, price, amount } = equation;
   // A repair must not spoil a price that already has the usual ending.
   const prices = listCorrections(price).filter(
     (other) => endsInNineTenths(other) || !endsInNineTenths(price),
   );
+  const maxChange = isAmountRepeated(rows, amount.value)
+    ? amount.value * MAX_REPEATED_AMOUNT_CHANGE
+    : Infinity;
+  const amounts = listCorrections(amount).filter(({ value }) => Math.abs(value - amount.value) <= maxChange);
   return [
-    ...listCorrections(amount).map((correction) => ({ ...equation, amount: correction })),
+    ...amounts.map((correction) => ({ ...equation, amount: correction })),
     ...prices.map((correction) => ({ ...equation, price: correction })),
     ...listCorrections(volume).map((correction) => ({ ...equation, volume: correction })),
   ].filter(isBalanced);

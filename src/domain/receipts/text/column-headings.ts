@@ -1,8 +1,10 @@
 import { AMOUNT_LABEL, CURRENCY, PRICE_LABEL, VOLUME_LABEL, VOLUME_UNIT } from '../vocabulary/quantities';
 import { findVolumeUnit, type NumberLabel, type PrintedNumber } from './printed-numbers';
 
-/** "PRICE", "PRICE/GAL", "$/G" */
-const PRICE_HEADING = `(?:${PRICE_LABEL.source} ?)?${CURRENCY.source}? ?/ ?${VOLUME_UNIT.source}|${PRICE_LABEL.source}`;
+/** "/GAL", "$/G" */
+const PER_UNIT = `${CURRENCY.source}? ?/ ?${VOLUME_UNIT.source}`;
+/** "PRICE/GAL", "$/G", "PRICE" */
+const PRICE_HEADING = `(?:${PRICE_LABEL.source} ?)?${PER_UNIT}|${PRICE_LABEL.source}`;
 /** "GALLONS", "QTY (L)" */
 const VOLUME_HEADING = `${VOLUME_LABEL.source}(?: ?\\(${VOLUME_UNIT.source}\\))?`;
 const HEADING = new RegExp(`(${PRICE_HEADING})|(${VOLUME_HEADING})|${AMOUNT_LABEL.source}`, 'g');

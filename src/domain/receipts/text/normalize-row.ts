@@ -7,6 +7,9 @@ const DIGIT_BY_LETTER: Record<string, string> = { O: '0', I: '1', L: '1', S: '5'
 const NUMBER_WITH_LETTERS =
   /(?<!\d)(?:\d|(?<![A-Z])[OI])[\dOILSB]{0,3}(?:[.,/-][\dOILSB]{0,3}(?:\d|O(?![A-Z]))){1,2}/g;
 
+/** German tills mark fuel with an asterisk: "xDiesel". */
+const MISREAD_ASTERISK = /^x(?=[A-Z])/;
+
 const QUANTITY_LABEL = `(?:${AMOUNT_LABEL.source}|${VOLUME_LABEL.source}|${PRICE_LABEL.source})`;
 
 /** Applied in order. */
@@ -44,11 +47,10 @@ const REPAIRS = [
 
 /** Folds a printed row and repairs the damage that text recognition does to its numbers. */
 export function normalizeRow(printedText: string): string {
-  const text = foldText(printedText).replace(NUMBER_WITH_LETTERS, restoreDigits);
-  return REPAIRS.reduce(
-    (result, { pattern, replacement }) => result.replace(pattern, replacement),
-    text,
-  ).trim();
+  const foldedText = foldText(printedText.replace(MISREAD_ASTERISK, '*'));
+  let text = foldedText.replace(NUMBER_WITH_LETTERS, restoreDigits);
+  for (const { pattern, replacement } of REPAIRS) text = text.replace(pattern, replacement);
+  return text.trim();
 }
 
 function restoreDigits(token: string): string {

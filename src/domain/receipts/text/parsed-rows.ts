@@ -11,12 +11,14 @@ export interface ParsedRow {
   /** Upper case, without accents, with numbers repaired. The vocabulary matches this form. */
   text: string;
   kind: RowKind;
-  product: ProductKind | null;
+  product: ProductKind;
   numbers: PrintedNumber[];
   /** The sum of money that the row states, if any. */
   amount: PrintedNumber | null;
 }
 
+/** A receipt with this many different item amounts is from a shop, whatever else it mentions. */
+const MIN_SHOP_ITEM_COUNT = 3;
 const LINE_BREAK = /[\r\n\u2028\u2029]/;
 const LETTER_OR_DIGIT = /[A-Za-z\d]/;
 const WORD = /[A-Z]{3}/;
@@ -38,9 +40,14 @@ export function listAmounts(rows: readonly ParsedRow[], kind: RowKind): PrintedN
   return rows.flatMap((row) => (row.kind === kind && row.amount ? [row.amount] : []));
 }
 
-/** The footer, below the last total, holds advertisements and legal notes about things that were not bought. */
+/** The footer, below the last total, advertises things that were not bought. */
 export function listRowsAboveFooter(rows: readonly ParsedRow[]): ParsedRow[] {
   return rows.slice(0, (rows.filter(isTotalRow).pop()?.index ?? rows.length) + 1);
+}
+
+export function isShopReceipt(rows: readonly ParsedRow[]): boolean {
+  const itemValues = listAmounts(rows, 'unlabelled').map(({ value }) => value);
+  return new Set(itemValues.filter((value) => value > 0)).size >= MIN_SHOP_ITEM_COUNT;
 }
 
 export function isTotalRow({ kind, amount }: ParsedRow): boolean {

@@ -46,8 +46,8 @@ const PREFIXES = [
     role: 'price',
     pattern: new RegExp(`(?:${PER}|${PRICE_LABEL.source}) ?${VOLUME_UNIT.source}${LABEL_END}`),
   },
-  // "PRIX UNIT. =", "@ $"
-  { role: 'price', pattern: new RegExp(`(?:@|${PRICE_LABEL.source})${LABEL_END}`) },
+  // "PRIX UNIT. =", "@ $", and "PRICE/CAL" with a misread unit
+  { role: 'price', pattern: new RegExp(`(?:@|${PRICE_LABEL.source}(?:/[A-Z]{1,3})?)${LABEL_END}`) },
   // "GALLONS:", "MENGE"
   { role: 'volume', pattern: new RegExp(`${VOLUME_LABEL.source}[^A-Z\\d$€£]{0,6}$`) },
 ] as const;
@@ -62,6 +62,8 @@ const SUFFIXES = [
   { role: 'price', pattern: /^ ?(?:PPL|CPL|¢)|^P(?![A-Z])/ },
   // " LITRES", "G"
   { role: 'volume', pattern: new RegExp(`^ ?(?:ℓ|${VOLUME_UNIT.source})`) },
+  // A misread litre sign before the price: "40,25 | 1,659"
+  { role: 'volume', pattern: /^ ?[I|\]](?= \d{1,3}[.,]\d)/ },
 ] as const;
 
 /** " %", " KG", "/LB" */

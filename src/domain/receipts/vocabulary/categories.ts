@@ -17,6 +17,8 @@ export const ROAD_CHARGE_CATEGORIES = [
       compileKeywords('garage, park, parc, lot, valet, meter, space, bay, stall'),
       compileKeywords('duration, length of stay, parked, elapsed, dauer, durée, duración, estancia, durata'),
       compileKeywords('entry time, time in, entered, arrival, einfahrt, entrée, entrada, ingresso'),
+      // "OUT: 05/06/24"
+      /\bOUT ?: ?\d/,
     ],
   },
   {
@@ -25,7 +27,7 @@ export const ROAD_CHARGE_CATEGORIES = [
       toll, tolls, tollway, toll road, m6toll, e-zpass, sunpass, fastrak, dart charge, linkt, eflow,
       maut, mautstelle, streckenmaut, vignette, asfinag, péage, télépéage, autoroutes, aprr, sanef, sapn,
       cofiroute, escota, asf, peaje, autopistas, caseta, capufe, plaza de cobro, pedaggio, autostrade,
-      casello, esattore, attestato di transito`),
+      casello, esattore, attestato di transito, portagem, cestarina, cestnina, dars, mýto, bompenger`),
     hints: [
       compileKeywords(`
         turnpike, thruway, expressway, motorway, bridge, tunnel, crossing, plaza,

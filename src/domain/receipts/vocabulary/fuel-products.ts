@@ -12,8 +12,8 @@ const PETROL_NAMES = `
   unleaded, unlead, unld, unl, no lead, ulp, u91, regunl, unlreg, ereg, petrol, gasoline, fuelsave, primax,
   ron 95, ron 97, ron 98, benzin, superbenzin, bleifrei, eurosuper, euro 95, euro 98,
   super e5, super e10, super 95, super 98,
-  sans plomb, sp 95, sp 98, essence, ordinaire, gasolina, sin plomo, s/plomo, efitec, magna, nafta,
-  benzina, senza piombo, senza pb, s.piombo, ssp`;
+  sans plomb, sp 95, sp 98, gasolina, sin plomo, s/plomo, efitec,
+  benzina, senza piombo, senza pb, s.piombo`;
 
 /** Pump labels of blends. They also occur as parking bays and in chip data. */
 const DIESEL_CODES = 'b7, b10, b20';
@@ -26,7 +26,8 @@ const PREMIUM_NAMES = `
 const MIDGRADE_NAMES = 'mid grade, mid, midunl, intermédiaire';
 const NORTH_AMERICAN_MIDGRADE_NAMES = 'plus, pls, unlplus, eplus, extra, special, silver';
 const REGULAR_NAMES = `
-  regular, regular ca, regular cr, regulr, reg, rul, régulier, bronze, normal, super, verde, ${PETROL_CODES}`;
+  regular, regular ca, regular cr, regulr, reg, rul, bronze, normal, super,
+  régulier, ordinaire, essence, magna, nafta, verde, ssp, ${PETROL_CODES}`;
 
 /** Names that mean a motor fuel wherever they stand. */
 const FUEL_NAME = compileKeywords(`${DIESEL_NAMES}, ${UNGRADED_FUEL_NAMES}, ${PETROL_NAMES}, v-power`);
@@ -46,10 +47,10 @@ export const FUEL_LABEL = compileKeywords(
   'fuel, gas, kraftstoff, treibstoff, carburant, combustible, carburante',
 );
 
-/** Products that sell by volume and are not motor fuel. */
+/** Products that sell by volume or have a fuel in their name, and are not motor fuel. */
 const NON_FUEL_PRODUCT = compileKeywords(`
   ad blue, def, exhaust fluid, urea, propane, kerosene, paraffin, engine oil, motor oil, screen wash, washer,
-  coolant, antifreeze, additive, cleaner, treatment, milk,
+  coolant, antifreeze, additive, cleaner, treatment, filter, injector, milk,
   motoröl, heizöl, scheibenklar, frostschutz, milch,
   lave glace, huile, fioul, lait, aceite, aditivo, limpiaparabrisas, leche, olio, additivo, lavavetri`);
 
@@ -57,6 +58,8 @@ const NON_FUEL_PRODUCT = compileKeywords(`
 export const PRODUCT_NAMES = [
   { kind: 'non-fuel', pattern: NON_FUEL_PRODUCT },
   { kind: 'fuel', pattern: FUEL_NAME },
+  // A register or a registration: "REG# 2", "VAT REG. NO"
+  { kind: null, pattern: /\bREG[ .]{0,2}(?:[#:]|NO\b|NUM|\d{3})/ },
   { kind: 'grade', pattern: GRADE_NAME },
 ] as const;
 
@@ -65,7 +68,7 @@ export type ProductKind = (typeof PRODUCT_NAMES)[number]['kind'];
 export const PUMP_LABEL = compileKeywords(`
   pump, pmp, punp, puhp, pumph, pump no, dispenser, nozzle, hose,
   säule, säulen, säulennummer, zapfsäule, zapfpunkt, zp,
-  pompe, pistolet, surtidor, bomba, dispensario, manguera, pompa, erogatore`);
+  pompe, pistolet, surtidor, bomba, dispensario, manguera, pompa, erogatore, pomp`);
 
 /** "PUMP# 07", "POMPE N° 3" and "PREPAY CA #04", but not the item "BIKE PUMP 12.99" */
 export const PUMP_NUMBER = new RegExp(

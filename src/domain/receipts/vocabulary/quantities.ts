@@ -22,7 +22,7 @@ export const AMOUNT_LABEL = compileKeywords(
 );
 
 const CURRENCY_CODE = compileKeywords(
-  'eur, euro, euros, usd, cad, aud, nzd, gbp, chf, fr, mxn, rm, php, zar',
+  'eur, euro, euros, usd, cad, aud, nzd, gbp, chf, fr, mxn, rm, php, zar, kr, kn, kuna, pln, czk',
 );
 
 /** "€", "EUR" */

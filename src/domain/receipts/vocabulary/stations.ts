@@ -22,8 +22,7 @@ const AMBIGUOUS_BRAND_NAMES = `
   Puma, star, HEM, bft, Westfalen, Avanti, Leclerc, Casino, Elan, IP, INA, MOL`;
 
 function compileBrands(list: string) {
-  const brands = splitList(list).map((name) => ({ name, pattern: compileKeywords(name) }));
-  return { brands, anyBrand: compileKeywords(list) };
+  return { names: splitList(list), anyBrand: compileKeywords(list) };
 }
 
 /** Recognized anywhere on a receipt. */
