@@ -1,53 +1,52 @@
-import Big from 'big.js';
-import type { Statement } from '../database/database';
-import { repriceTrip } from '../database/fuel-prices';
-import { trips } from '../database/schema/trips';
+import type { Database, Statement } from '../database/database';
+import { deletePlannedRoute, selectPlannedRoute } from '../database/planned-routes';
+import { selectJourneyPurpose, selectJourneyReason } from '../database/trip-endpoints';
+import { insertTrip } from '../database/trips';
 import { selectVehicle } from '../database/vehicles';
-import { calculateCo2Kg, calculateRatedFuelL } from '../domain/fuel/consumption';
-import { getFuelType } from '../domain/fuel/grades';
+import { getJourney } from '../domain/trips/journey';
+import { createRecordedTrip } from '../domain/trips/new-trip';
+import { applyPlannedRoute, hasReachedDestination } from '../domain/trips/planned-trip';
 import type { RecordedTrip } from '../domain/trips/recorded-trip';
+import type { UnpricedTrip } from '../domain/trips/trip';
 import { getLocalDate } from './local-time';
+import { buildNewLocationStatements, findEndpointLocation } from './saved-locations';
 import type { ServiceContext } from './service-context';
+import { buildPlannedTollStatements } from './trip-tolls';
 
-/** The statements that store and price a finished drive. There are none if its vehicle was deleted. */
+async function applySavedLocations(database: Database, trip: UnpricedTrip): Promise<UnpricedTrip> {
+  const startLocation = await findEndpointLocation(database, trip, 'start');
+  const endLocation = await findEndpointLocation(database, trip, 'end');
+  return { ...trip, startLabel: startLocation?.name ?? null, endLabel: endLocation?.name ?? null };
+}
+
+async function applyJourneyHistory(database: Database, trip: UnpricedTrip): Promise<UnpricedTrip> {
+  const journey = getJourney(trip);
+  const purpose = journey && (await selectJourneyPurpose(database, journey));
+  if (!journey || !purpose) return trip;
+  return { ...trip, purpose, reason: await selectJourneyReason(database, journey, purpose) };
+}
+
+/** The statements that store, name and price a finished drive. There are none if its vehicle was deleted. */
 export async function buildRecordedTripStatements(
-  { database, ports }: ServiceContext,
+  context: ServiceContext,
   recordedTrip: RecordedTrip,
 ): Promise<Statement[]> {
+  const { database, ports } = context;
   const vehicle = await selectVehicle(database, recordedTrip.vehicleId);
   if (!vehicle) return [];
 
-  const id = ports.createId();
-  const distanceKm = new Big(recordedTrip.distanceKm).round(3);
-  const baselineFuelL = calculateRatedFuelL(distanceKm, vehicle.ratedLPer100);
-  const fuelL = recordedTrip.fuelMethod === 'rated' ? baselineFuelL : new Big(recordedTrip.fuelL);
-  const insertStatement = database.insert(trips).values({
-    id,
-    vehicleId: vehicle.id,
-    startAt: recordedTrip.startAt,
-    endAt: recordedTrip.endAt,
-    date: getLocalDate(ports.clock, recordedTrip.startAt),
-    source: recordedTrip.source,
-    reviewState: recordedTrip.isConfirmed ? 'unreviewed' : 'unconfirmed',
-    purpose: vehicle.defaultPurpose,
-    notes: recordedTrip.isMixed ? 'Mixed: part of this trip was recorded by GPS only.' : null,
-    distanceKm,
-    startOdometerKm: recordedTrip.startOdometerKm === null ? null : new Big(recordedTrip.startOdometerKm),
-    endOdometerKm: recordedTrip.endOdometerKm === null ? null : new Big(recordedTrip.endOdometerKm),
-    startLat: recordedTrip.start?.lat,
-    startLng: recordedTrip.start?.lng,
-    endLat: recordedTrip.end?.lat,
-    endLng: recordedTrip.end?.lng,
-    fuelL,
-    fuelMethod: recordedTrip.fuelMethod,
-    uncorrectedAirflowFuelL: new Big(recordedTrip.uncorrectedAirflowFuelL),
-    airflowFuelL: new Big(recordedTrip.airflowFuelL),
-    fuelGrade: vehicle.fuelGrade,
-    ratedLPer100: vehicle.ratedLPer100,
-    baselineFuelL,
-    co2Kg: calculateCo2Kg(fuelL, getFuelType(vehicle.fuelGrade)),
-    engineOnSeconds: Math.round(recordedTrip.engineOnSeconds),
-    greenBandSeconds: Math.round(recordedTrip.greenBandSeconds),
-  });
-  return [insertStatement, repriceTrip(database, id)];
+  const date = getLocalDate(ports.clock, recordedTrip.startAt);
+  const unnamedTrip = createRecordedTrip(recordedTrip, vehicle, { id: ports.createId(), date });
+  const trip = await applyJourneyHistory(database, await applySavedLocations(database, unnamedTrip));
+
+  const route = await selectPlannedRoute(database);
+  if (!route || !hasReachedDestination(trip, route)) return insertTrip(database, trip);
+
+  const plannedTrip = applyPlannedRoute(trip, route);
+  return [
+    ...insertTrip(database, plannedTrip),
+    ...(await buildNewLocationStatements(context, trip, plannedTrip)),
+    ...(recordedTrip.isConfirmed ? await buildPlannedTollStatements(context, plannedTrip) : []),
+    deletePlannedRoute(database),
+  ];
 }

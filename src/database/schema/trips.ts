@@ -1,8 +1,19 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { FUEL_GRADES } from '../../domain/fuel/grades';
 import { FUEL_METHODS, PURPOSES, REVIEW_STATES, TRIP_SOURCES } from '../../domain/trips/trip';
 import { decimal, multiplyDecimalColumns } from '../decimal';
 import { vehicles } from './vehicles';
+
+// These conditions hold literals, because SQLite uses a partial index only for a query that repeats its condition.
+
+/** Every total and report applies this condition. */
+export const isConfirmedTrip = sql`trips.review_state <> 'unconfirmed'`;
+
+export const isTripToReview = sql`trips.review_state <> 'reviewed'`;
+
+/** A confirmed business trip that is unreviewed, or lacks the destination or reason that a tax log needs. */
+export const isIncompleteBusinessTrip = sql`(trips.purpose = 'business' and ${isConfirmedTrip} and (${isTripToReview} or trips.end_label is null or trips.reason is null))`;
 
 export const trips = sqliteTable(
   'trips',
@@ -32,6 +43,9 @@ export const trips = sqliteTable(
 
     fuelL: decimal().notNull(),
     fuelMethod: text({ enum: FUEL_METHODS }).notNull(),
+    fuelSignalKm: decimal()
+      .notNull()
+      .default(sql`0`),
     uncorrectedAirflowFuelL: decimal().notNull(),
     airflowFuelL: decimal().notNull(),
     fuelGrade: text({ enum: FUEL_GRADES }).notNull(),
@@ -40,6 +54,9 @@ export const trips = sqliteTable(
     co2Kg: decimal().notNull(),
     engineOnSeconds: integer().notNull(),
     greenBandSeconds: integer().notNull(),
+
+    plannedTollPrice: decimal(),
+    plannedTollCurrency: text(),
 
     pricePerLitre: decimal(),
     currency: text(),
@@ -55,5 +72,12 @@ export const trips = sqliteTable(
     index('trips_by_date').on(table.date, table.startAt, table.id),
     index('trips_by_vehicle').on(table.vehicleId, table.date),
     index('trips_by_grade').on(table.fuelGrade, table.startAt),
+    index('trips_by_purpose').on(table.purpose, table.date, table.startAt, table.id),
+    index('trips_to_review').on(table.date, table.startAt, table.id).where(isTripToReview),
+    index('trips_incomplete')
+      .on(table.purpose, table.date, table.startAt, table.id)
+      .where(isIncompleteBusinessTrip),
+    index('trips_by_start').on(table.startLat, table.startLng),
+    index('trips_by_end').on(table.endLat, table.endLng, table.startLat, table.startLng),
   ],
 );

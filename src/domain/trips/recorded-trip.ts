@@ -9,7 +9,7 @@ export interface RecordedTrip {
   /** Epoch ms of the last movement. */
   endAt: number;
   source: 'obd' | 'gps';
-  /** Whether the adapter dropped and part of the trip was recorded by GPS. */
+  /** Whether part of an `obd` trip was recorded by GPS, because the adapter dropped or connected late. */
   isMixed: boolean;
   isConfirmed: boolean;
   distanceKm: number;
@@ -20,6 +20,8 @@ export interface RecordedTrip {
   /** All fuel of the trip, including the rated fuel of any distance that had no fuel signal. */
   fuelL: number;
   fuelMethod: FuelMethod;
+  /** The part of `distanceKm` that had a fuel signal. */
+  fuelSignalKm: number;
   /** The part of `fuelL` that was estimated from airflow, before the vehicle's correction factor. */
   uncorrectedAirflowFuelL: number;
   /** The same part after the correction factor. */

@@ -1,5 +1,6 @@
 import type Big from 'big.js';
 import type { CalendarDate } from '../calendar-date';
+import type { Coordinates } from '../coordinates';
 import type { FuelGrade } from '../fuel/grades';
 
 export const PURPOSES = ['business', 'personal'] as const;
@@ -44,6 +45,8 @@ export interface Trip {
 
   fuelL: Big;
   fuelMethod: FuelMethod;
+  /** The distance that was recorded with a fuel signal. Any other distance uses `ratedLPer100`. */
+  fuelSignalKm: Big;
   /** The part of `fuelL` that was estimated from airflow, before the vehicle's correction factor. */
   uncorrectedAirflowFuelL: Big;
   /** The same part after the correction factor. */
@@ -56,9 +59,28 @@ export interface Trip {
   engineOnSeconds: number;
   greenBandSeconds: number;
 
+  /** The toll of the route that the trip followed. It counts only as the linked expense of a confirmed trip. */
+  plannedTollPrice: Big | null;
+  plannedTollCurrency: string | null;
+
   /** These four are null until a price of `fuelGrade` exists. Savings are `baselineCost` − `cost`. */
   pricePerLitre: Big | null;
   currency: string | null;
   cost: Big | null;
   baselineCost: Big | null;
+}
+
+/** A trip before the database has priced it. */
+export type UnpricedTrip = Omit<Trip, 'pricePerLitre' | 'currency' | 'cost' | 'baselineCost'>;
+
+export type TripDistance = Pick<Trip, 'distanceKm' | 'startOdometerKm' | 'endOdometerKm'>;
+
+export const TRIP_ENDPOINTS = ['start', 'end'] as const;
+export type TripEndpoint = (typeof TRIP_ENDPOINTS)[number];
+
+/** Returns null for a manual trip, and for a recorded one that had no GPS fix. */
+export function getEndpointPosition(trip: UnpricedTrip, endpoint: TripEndpoint): Coordinates | null {
+  const lat = trip[`${endpoint}Lat`];
+  const lng = trip[`${endpoint}Lng`];
+  return lat === null || lng === null ? null : { lat, lng };
 }
