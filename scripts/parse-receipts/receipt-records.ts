@@ -14,10 +14,10 @@ const recordSchema = z
   .looseObject({
     id: z.string(),
     country: z.string(),
-    text: z.string().optional(),
+    text: z.string().nullish(),
     lines: z.array(lineSchema).nullish(),
   })
-  .refine(({ text, lines }) => text !== undefined || lines, 'text or lines is required');
+  .refine(({ text, lines }) => typeof text === 'string' || lines, 'text or lines is required');
 
 type ReceiptRecord = z.infer<typeof recordSchema>;
 
@@ -36,8 +36,8 @@ export function readReceiptRecords(path: string): ReceiptRecord[] {
 }
 
 /** Runs the production parser on the record's `lines` if it has any, else on its `text`. */
-export function parseReceiptRecord({ id, country, text = '', lines }: ReceiptRecord) {
-  const result = parseReceipt(lines?.length ? buildReceiptRows(lines).join('\n') : text, { country });
+export function parseReceiptRecord({ id, country, text, lines }: ReceiptRecord) {
+  const result = parseReceipt(lines?.length ? buildReceiptRows(lines).join('\n') : (text ?? ''), { country });
   const fields = result.kind === 'parsed' ? result.fields : null;
   return {
     id,

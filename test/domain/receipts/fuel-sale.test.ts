@@ -62,6 +62,18 @@ describe('arithmetic', () => {
     expect(parseFields(text, 'US').amount).toBe('340.10');
   });
 
+  test('ignores a discount per gallon that multiplies out', () => {
+    const text = `${createPumpSlip('11.460', '3.499', '48.10')}\nYOU SAVED 0.100/GAL 1.15`;
+
+    expect(parseFields(text, 'US')).toMatchObject({ pricePerGallon: '3.499', amount: '40.10' });
+  });
+
+  test('computes an illegible fuel amount that a shop item completes to the total', () => {
+    const text = `${createPumpSlip('11.460', '3.499', '?')}\nCAR WASH 12.25\nTOTAL 52.35`;
+
+    expect(parseFields(text, 'US').amount).toBe('40.10');
+  });
+
   test('computes an amount that is torn off', () => {
     expect(parseFields(createPumpSlip('11.460', '3.499', ''), 'US').amount).toBe('40.10');
   });

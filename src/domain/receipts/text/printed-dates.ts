@@ -10,7 +10,7 @@ export interface DateReading {
   order: DateOrder | null;
 }
 
-export interface PrintedDate {
+interface PrintedDate {
   /** Each existing date that the text can mean. Never empty. */
   readings: DateReading[];
   columnIndex: number;
