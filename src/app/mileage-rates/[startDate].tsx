@@ -1,0 +1,1 @@
+export { EditRateScreen as default } from '../../screens/mileage-rates/edit-rate-screen';

@@ -1,0 +1,1 @@
+export { MileageRatesScreen as default } from '../../screens/mileage-rates/mileage-rates-screen';

@@ -1,0 +1,1 @@
+export { NewRateScreen as default } from '../../screens/mileage-rates/new-rate-screen';

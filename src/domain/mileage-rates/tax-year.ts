@@ -1,0 +1,41 @@
+import { addCalendarDays, addCalendarMonths, type CalendarDate } from '../calendar-date';
+
+/** Both dates are inclusive. */
+export interface DateRange {
+  startDate: CalendarDate;
+  endDate: CalendarDate;
+}
+
+/** A day of any year, as `MM-DD`. */
+export type MonthDay = string;
+
+/** The starts that the user can choose from. */
+export const TAX_YEAR_STARTS: MonthDay[] = ['01-01', '03-01', '04-01', '04-06', '07-01', '10-01'];
+
+/** Every other country gets the calendar year, until the user saves a rate with another start. */
+const STARTS_BY_COUNTRY: Record<string, MonthDay> = {
+  AU: '07-01',
+  GB: '04-06',
+  IN: '04-01',
+  NZ: '04-01',
+  ZA: '03-01',
+};
+
+export function getCountryTaxYearStart(country: string): MonthDay {
+  return STARTS_BY_COUNTRY[country] ?? '01-01';
+}
+
+/** Returns the tax year that contains `date`. */
+export function getTaxYear(date: CalendarDate, taxYearStart: MonthDay): DateRange {
+  const startInSameYear = `${date.slice(0, 4)}-${taxYearStart}`;
+  const startDate = startInSameYear <= date ? startInSameYear : addCalendarMonths(startInSameYear, -12);
+  return createMonthRange(startDate, 12);
+}
+
+export function createMonthRange(startDate: CalendarDate, monthCount: number): DateRange {
+  return { startDate, endDate: addCalendarDays(addCalendarMonths(startDate, monthCount), -1) };
+}
+
+export function containsDate({ startDate, endDate }: DateRange, date: CalendarDate): boolean {
+  return startDate <= date && date <= endDate;
+}

@@ -1,0 +1,59 @@
+import Big from 'big.js';
+import { formatCount } from '../../format-count';
+import type { Formatter } from '../../formatter';
+import { calculateCo2Kg, CO2_KG_PER_LITRE } from '../../fuel/consumption';
+import type { FuelType } from '../../fuel/grades';
+import { convertToLitres, type VolumeUnit } from '../../units';
+import type { Emissions, VehicleEmissions } from '../emissions';
+import type { Report } from '../report';
+import { formatTotal } from './print-format';
+import { layOutTable, type Column, type TableLayout } from './table';
+
+function formatFactor(fuelType: FuelType, unit: VolumeUnit): string {
+  const factorPerLitre = `${CO2_KG_PER_LITRE[fuelType].toFixed(2)} kg/L`;
+  if (unit === 'L') return factorPerLitre;
+  return `${factorPerLitre} (${calculateCo2Kg(convertToLitres(new Big(1), unit), fuelType).toFixed(3)} kg/US gal)`;
+}
+
+export function layOutEmissions(report: Report, formatter: Formatter, widthPt: number): TableLayout {
+  const { emissions, units, missingVolumeCount } = report;
+  const createColumn = (
+    heading: string,
+    measure: keyof Emissions,
+    figure: 'volume' | 'co2Kg',
+  ): Column<VehicleEmissions> => ({
+    heading,
+    widthPt: 84,
+    isNumeric: true,
+    getCell: (entry) => formatTotal(entry[measure][figure], 2),
+    total: formatTotal(emissions[measure][figure], 2),
+  });
+
+  return layOutTable(
+    {
+      title: 'Scope 1 emissions',
+      rows: report.vehicleEmissions,
+      columns: [
+        { heading: 'Vehicle', getCell: (entry) => entry.vehicle.nickname, total: 'Total' },
+        { heading: 'Fuel', widthPt: 54, getCell: (entry) => formatter.formatFuelType(entry.fuelType) },
+        {
+          heading: 'CO2 factor',
+          widthPt: 130,
+          getCell: (entry) => formatFactor(entry.fuelType, units.volume),
+        },
+        createColumn(`Fuel used\non trips (${units.volume})`, 'burned', 'volume'),
+        createColumn('CO2 from\nfuel used (kg)', 'burned', 'co2Kg'),
+        createColumn(`Fuel\nbought (${units.volume})`, 'bought', 'volume'),
+        createColumn('CO2 from\nfuel bought (kg)', 'bought', 'co2Kg'),
+      ],
+      warnings:
+        missingVolumeCount > 0
+          ? [`Fuel bought leaves out ${formatCount(missingVolumeCount, 'fuel expense')} with no volume.`]
+          : [],
+      notes: [
+        'Fuel used and fuel bought are two measures of the same emissions: do not add them. Each trip and fill-up is multiplied by the factor before it is rounded.',
+      ],
+    },
+    widthPt,
+  );
+}
