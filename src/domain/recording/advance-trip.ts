@@ -34,6 +34,8 @@ export interface RecordingState {
   departureWatch: DepartureWatch;
   /** Trips that the caller has yet to store and remove from this list, oldest first. */
   finishedTrips: RecordedTrip[];
+  /** Epoch ms at which the last trip ended. A late fix from before then belongs to that trip. */
+  countedUntil: number;
   /** Epoch ms of the last event other than a tick. */
   updatedAt: number;
 }
@@ -53,6 +55,7 @@ export const INITIAL_RECORDING_STATE: RecordingState = {
   gpsFilter: null,
   departureWatch: INITIAL_DEPARTURE_WATCH,
   finishedTrips: [],
+  countedUntil: 0,
   updatedAt: 0,
 };
 
@@ -71,6 +74,7 @@ function applyTransition(state: RecordingState, { phase, closedTrip }: PhaseTran
     gpsFilter: parkedPosition ? state.gpsFilter : null,
     departureWatch: { ...state.departureWatch, parkedPosition, verifyUntil: null },
     finishedTrips: recordedTrip ? [...state.finishedTrips, recordedTrip] : state.finishedTrips,
+    countedUntil: recordedTrip?.endAt ?? state.countedUntil,
   };
 }
 
@@ -93,12 +97,17 @@ function applyFix(state: RecordingState, fix: GpsFix, context: GpsContext): Reco
   const { filter, steps } = filterFix(state.gpsFilter, fix, getMaxWakeUpKm(departureWatch));
   const hasWalkedAway =
     phase.kind === 'parked' && !isAccurateFix(fix) && classifyDisplacement(departureWatch, fix) === 'slow';
-  return {
+  const trackedState = {
     ...state,
-    phase: steps.reduce((nextPhase, step) => applyGpsStep(nextPhase, step, context), phase),
     gpsFilter: hasWalkedAway ? null : filter,
     departureWatch: advanceDepartureWatch(departureWatch, fix),
   };
+  return steps
+    .filter((step) => step.endAt > state.countedUntil)
+    .reduce(
+      (nextState, step) => applyTransition(nextState, applyGpsStep(nextState.phase, step, context)),
+      trackedState,
+    );
 }
 
 /** Applies each fix at its own time, so that a late batch gives the same trips as prompt fixes. */
@@ -127,7 +136,12 @@ function applyEvent(previousState: RecordingState, event: RecordingEvent, now: n
     case 'geofence-exit':
       return { ...state, departureWatch: startVerification(state.departureWatch, now) };
     case 'user-start':
-      return { ...state, phase: applyUserStart(state.phase, event.vehicle, now) };
+      return {
+        ...state,
+        phase: applyUserStart(state.phase, event.vehicle, now),
+        // GPS may have been off, so the last fix is not where this trip starts.
+        gpsFilter: state.phase.kind === 'parked' ? null : state.gpsFilter,
+      };
     case 'user-stop':
       return applyTransition(state, applyUserStop(state.phase, now));
     case 'vehicle-removed':

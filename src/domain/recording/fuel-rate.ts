@@ -8,7 +8,7 @@ export interface FuelRate extends Reading {
   isEstimate: boolean;
 }
 
-const FUEL_PROPERTIES: Record<FuelType, { airFuelRatio: number; gramsPerLitre: number }> = {
+export const FUEL_PROPERTIES: Record<FuelType, { airFuelRatio: number; gramsPerLitre: number }> = {
   petrol: { airFuelRatio: 14.7, gramsPerLitre: 745 },
   diesel: { airFuelRatio: 14.5, gramsPerLitre: 832 },
 };

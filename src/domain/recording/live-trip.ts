@@ -7,7 +7,13 @@ import { advancePeakSpeed, INITIAL_PEAK_SPEED, type PeakSpeed } from './peak-spe
 import { isContinuous, type Reading } from './reading';
 import type { RecordingVehicle } from './recording-vehicle';
 import { classifyRpm } from './rpm-zone';
-import { addGpsDistance, addObdSpeed, INITIAL_TRIP_DISTANCE, type TripDistance } from './trip-distance';
+import {
+  addGpsDistance,
+  addObdSpeed,
+  INITIAL_TRIP_DISTANCE,
+  isStopSeenByObd,
+  type TripDistance,
+} from './trip-distance';
 
 /** `none`: the vehicle has no paired adapter, or Bluetooth is unavailable. */
 export type AdapterSearch = 'none' | 'searching' | 'found';
@@ -93,7 +99,6 @@ export function addGpsStep(trip: LiveTrip, step: GpsStep, adapterSearch: Adapter
   const distance = addGpsDistance(trip.distance, step);
   const isBeforeReconnect = step.startAt < distance.obdCoverageStartAt;
   const isGpsOnlyMovement = trip.sampledAt === null && step.distanceKm > 0;
-  const isStopSeenByObd = (distance.obdSpeed?.recordedAt ?? 0) >= (distance.movement?.endAt ?? 0);
   const totalDistance = { recordedAt: step.endAt, value: distance.totalKm };
   return {
     ...trip,
@@ -105,7 +110,7 @@ export function addGpsStep(trip: LiveTrip, step: GpsStep, adapterSearch: Adapter
       : trip.fuel,
     peakSpeed: isGpsOnlyMovement ? advancePeakSpeed(trip.peakSpeed, totalDistance) : trip.peakSpeed,
     gpsSpeed: { recordedAt: step.endAt, value: step.speedKmh },
-    crawledAt: isStopSeenByObd ? null : step.crawledAt,
+    crawledAt: isStopSeenByObd(distance) ? null : step.crawledAt,
   };
 }
 

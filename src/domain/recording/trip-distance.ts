@@ -85,6 +85,11 @@ export function addGpsDistance(distance: TripDistance, step: GpsStep): TripDista
   return { ...commitPendingGps(moved), movement: extendMovement(distance, step.startAt, step.endAt) };
 }
 
+/** Whether the adapter was still answering when the vehicle last moved. */
+export function isStopSeenByObd({ obdSpeed, movement }: TripDistance): boolean {
+  return obdSpeed !== null && obdSpeed.recordedAt >= (movement?.endAt ?? 0);
+}
+
 export function getEndPosition({ lastPosition, obdKmSincePosition }: TripDistance): Coordinates | null {
   return obdKmSincePosition <= MAX_ENDPOINT_OFFSET_KM ? lastPosition : null;
 }

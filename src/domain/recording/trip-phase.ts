@@ -12,6 +12,7 @@ import {
   type AdapterSearch,
   type LiveTrip,
 } from './live-trip';
+import { isContinuous } from './reading';
 import type { RecordingVehicle } from './recording-vehicle';
 import {
   advanceStartDetection,
@@ -19,6 +20,7 @@ import {
   isStartDetected,
   type StartDetection,
 } from './start-detection';
+import { isStopSeenByObd } from './trip-distance';
 
 export type TripPhase =
   | { kind: 'parked' }
@@ -42,7 +44,6 @@ export interface GpsContext {
 export const PARKED_PHASE: TripPhase = { kind: 'parked' };
 
 const MAX_DETECTION_MS = 10 * MS_PER_MINUTE;
-/** An adapter that answers this soon after GPS movement is in the vehicle that made the movement. */
 const MAX_IDENTIFICATION_DELAY_MS = MS_PER_MINUTE;
 
 export function getLiveTrip(phase: TripPhase): LiveTrip | null {
@@ -60,6 +61,11 @@ export function isPhaseExpired(phase: TripPhase, now: number): boolean {
   return now - lastActivityAt >= PARKED_TIMEOUT_MS;
 }
 
+/** Whether an adapter that first answers at `now` is in the vehicle that makes the GPS trip. */
+function isAwaitingAdapter({ sampledAt, distance }: LiveTrip, now: number): boolean {
+  return sampledAt === null && now - (distance.movement?.endAt ?? now) <= MAX_IDENTIFICATION_DELAY_MS;
+}
+
 export function applyObdSample(
   phase: TripPhase,
   sample: ObdSample,
@@ -67,35 +73,40 @@ export function applyObdSample(
 ): PhaseTransition {
   const now = sample.recordedAt;
   const isMoving = (sample.speedKmh ?? 0) > 0;
-  const isInUse = isMoving || (sample.rpm ?? 0) > 0;
   const continueTrip = (trip: LiveTrip): TripPhase => ({
     kind: 'live',
     trip: addObdSample(trip, sample, vehicle),
   });
 
-  if (phase.kind === 'live' && phase.trip.vehicle.id === vehicle.id)
-    return { phase: continueTrip(phase.trip) };
-  if (!isInUse) return { phase };
+  if (phase.kind === 'live' && phase.trip.sampledAt !== null) {
+    if (phase.trip.vehicle.id === vehicle.id) return { phase: continueTrip(phase.trip) };
+    const isOwnAdapterResponding = getCurrentValue(phase.trip.engine.rpm, 'obd', now) !== null;
+    if (isOwnAdapterResponding) return { phase };
+  }
+  if (!isMoving && !sample.rpm) return { phase };
   if (phase.kind === 'suppressed' && (phase.activity === 'driving' || !isMoving)) {
     return { phase: { ...phase, lastActivityAt: isMoving ? now : phase.lastActivityAt } };
   }
-  if (phase.kind === 'parked' || phase.kind === 'suppressed') {
-    return { phase: continueTrip(createLiveTrip(vehicle, now)) };
-  }
-
-  const { trip } = phase;
-  const isSameDrive = trip.sampledAt === null && now - getLastActivityAt(trip) <= MAX_IDENTIFICATION_DELAY_MS;
-  if (isSameDrive) return { phase: continueTrip(trip) };
-  const isOwnAdapterResponding = getCurrentValue(trip.engine.rpm, 'obd', now) !== null;
-  if (isOwnAdapterResponding) return { phase };
+  if ('trip' in phase && isAwaitingAdapter(phase.trip, now)) return { phase: continueTrip(phase.trip) };
   return { ...closePhase(phase), phase: continueTrip(createLiveTrip(vehicle, now)) };
 }
 
-export function applyGpsStep(phase: TripPhase, step: GpsStep, context: GpsContext): TripPhase {
-  if (phase.kind === 'live') return { ...phase, trip: addGpsStep(phase.trip, step, context.adapterSearch) };
-  if (phase.kind !== 'detecting' && step.distanceKm === 0) return phase;
-  if (phase.kind === 'suppressed' && phase.activity === 'driving')
-    return { ...phase, lastActivityAt: step.endAt };
+/** The adapter fell silent at a standstill and the driver walked off, so `step` is on a bus or a train. */
+function hasLeftVehicle({ distance }: LiveTrip, step: GpsStep): boolean {
+  const { obdSpeed } = distance;
+  const isParked = obdSpeed?.value === 0 && isStopSeenByObd(distance) && !isContinuous(obdSpeed, step.endAt);
+  return isParked && step.crawledAt !== null && step.distanceKm > 0;
+}
+
+export function applyGpsStep(phase: TripPhase, step: GpsStep, context: GpsContext): PhaseTransition {
+  if (phase.kind === 'live') {
+    if (hasLeftVehicle(phase.trip, step)) return closePhase(phase);
+    return { phase: { kind: 'live', trip: addGpsStep(phase.trip, step, context.adapterSearch) } };
+  }
+  if (phase.kind !== 'detecting' && step.distanceKm === 0) return { phase };
+  if (phase.kind === 'suppressed' && phase.activity === 'driving') {
+    return { phase: { ...phase, lastActivityAt: step.endAt } };
+  }
 
   const candidate =
     phase.kind === 'detecting'
@@ -103,9 +114,8 @@ export function applyGpsStep(phase: TripPhase, step: GpsStep, context: GpsContex
       : { trip: createLiveTrip(context.vehicle, step.endAt), detection: INITIAL_START_DETECTION };
   const trip = addGpsStep(candidate.trip, step, context.adapterSearch);
   const detection = advanceStartDetection(candidate.detection, step);
-  return isStartDetected(detection, step.endAt)
-    ? { kind: 'live', trip }
-    : { kind: 'detecting', trip, detection };
+  if (isStartDetected(detection, step.endAt)) return { phase: { kind: 'live', trip } };
+  return { phase: { kind: 'detecting', trip, detection } };
 }
 
 export function applyUserStart(phase: TripPhase, vehicle: RecordingVehicle, now: number): TripPhase {

@@ -1,4 +1,4 @@
-import { createSimulatedDrive, dropFix, recordLegs } from './simulated-drive';
+import { createFixBuffer, createSimulatedDrive, dropFix, recordLegs } from './simulated-drive';
 
 const GPS_KM = { speedKmh: 60, seconds: 60 };
 const OBD_KM = { ...GPS_KM, obd: { fuelRateLph: 3 } };
@@ -39,6 +39,37 @@ test('takes distance from GPS and fuel from a car that gives no speed', () => {
   const trips = recordLegs({ speedKmh: 60, seconds: 600, obd }, { speedKmh: 0, seconds: 1, obd });
 
   expect(trips).toMatchObject([{ distanceKm: expect.closeTo(10), fuelL: expect.closeTo(0.5) }]);
+});
+
+test('fixes that arrive after their adapter trip has finished do not repeat it', () => {
+  const drive = createSimulatedDrive();
+  const { heldFixes, holdFix } = createFixBuffer();
+  drive.playLeg({ ...OBD_KM, mapFix: holdFix });
+  drive.waitSeconds(300);
+
+  drive.sendFixes(heldFixes);
+
+  expect(drive.finishTrips()).toHaveLength(1);
+});
+
+describe('park and ride', () => {
+  const WALK = [
+    { speedKmh: 0, seconds: 10 },
+    { speedKmh: 5, seconds: 120 },
+  ];
+  const TRAIN = { speedKmh: 100, seconds: 360 };
+
+  test('keeps a train ride out of the drive before it', () => {
+    const trips = recordLegs(OBD_KM, { speedKmh: 0, seconds: 5, obd: {} }, ...WALK, TRAIN);
+
+    expect(trips).toMatchObject([{ source: 'obd', distanceKm: expect.closeTo(1) }, { source: 'gps' }]);
+  });
+
+  test('keeps a train ride out of the drive after it', () => {
+    const trips = recordLegs(TRAIN, ...WALK, { speedKmh: 0, seconds: 5, obd: {} }, OBD_KM);
+
+    expect(trips).toMatchObject([{ source: 'gps' }, { source: 'obd', distanceKm: expect.closeTo(1) }]);
+  });
 });
 
 describe('the adapter of another vehicle', () => {

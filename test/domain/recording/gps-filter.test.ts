@@ -1,5 +1,12 @@
 import fc from 'fast-check';
-import { createSimulatedDrive, dropFix, recordLegs, shiftFix, START_AT } from './simulated-drive';
+import {
+  createFixBuffer,
+  createSimulatedDrive,
+  dropFix,
+  recordLegs,
+  shiftFix,
+  START_AT,
+} from './simulated-drive';
 
 const ONE_KM = { speedKmh: 60, seconds: 60 };
 const sumDistanceKm = (trips) => trips.reduce((totalKm, trip) => totalKm + trip.distanceKm, 0);
@@ -73,14 +80,10 @@ test('parked drift of up to 20 m each way adds no distance', () => {
 test('one late batch in reverse order gives the same trips as prompt fixes', () => {
   const legs = [ONE_KM, { speedKmh: 0, seconds: 400 }, ONE_KM];
   const drive = createSimulatedDrive();
-  const batch = [];
-  const holdFix = (fix) => {
-    batch.unshift(fix);
-    return [];
-  };
+  const { heldFixes, holdFix } = createFixBuffer();
   legs.forEach((leg) => drive.playLeg({ ...leg, mapFix: holdFix }));
 
-  drive.sendFixes(batch);
+  drive.sendFixes(heldFixes.reverse());
 
   expect(drive.finishTrips()).toEqual(recordLegs(...legs));
 });

@@ -114,3 +114,12 @@ export function recordLegs(...legs: Leg[]) {
 }
 
 export const dropFix = () => [];
+
+export function createFixBuffer() {
+  const heldFixes: GpsFix[] = [];
+  function holdFix(fix: GpsFix) {
+    heldFixes.push(fix);
+    return [];
+  }
+  return { heldFixes, holdFix };
+}

@@ -101,3 +101,14 @@ test('Start makes a parked vehicle live', () => {
 
   expect(drive.getPhaseKind()).toBe('live');
 });
+
+test('Start does not count a distance covered while GPS was off', () => {
+  const drive = createSimulatedDrive();
+  drive.playLeg({ speedKmh: 4, seconds: 360, mapFix: dropFix });
+
+  drive.sendEvent({ kind: 'user-start', vehicle: PETROL_VEHICLE });
+  drive.playLeg({ speedKmh: 0, seconds: 5 });
+  drive.playLeg({ speedKmh: 60, seconds: 60 });
+
+  expect(drive.finishTrips()[0].distanceKm).toBeCloseTo(1);
+});
