@@ -54,8 +54,15 @@ export function createRecorderLoop(
     await hardware.applyState(state, setup);
   }
 
+  async function saveChanges() {
+    await store.saveChanges();
+    if (store.hasWriteFailed() !== (snapshot.problem === 'storage-failed')) onTickDue();
+  }
+
+  /** Does not wait for the write, so that a busy database never delays the overlay. */
   async function handleEvent(event: RecordingEvent, now: number) {
-    await store.applyEvent(event, now);
+    store.applyEvent(event, now);
+    void saveChanges();
     await publishState(now);
   }
 
@@ -63,6 +70,7 @@ export function createRecorderLoop(
     getSnapshot: () => snapshot,
     subscribe: snapshotChanges.subscribe,
     loadCheckpoint: () => store.loadCheckpoint(),
+    saveChanges,
     handleTick: (now: number) => handleEvent({ kind: 'tick' }, now),
 
     async handleAdapterEvent(event: AdapterEvent, now: number) {
@@ -105,6 +113,7 @@ export function createRecorderLoop(
     async stopTrip(now: number): Promise<'saved' | 'too-short' | 'not-saved'> {
       const trip = getLiveTrip(store.getState().phase);
       await handleEvent({ kind: 'user-stop' }, now);
+      await saveChanges();
       if (!trip || store.hasWriteFailed()) return 'not-saved';
       return summarizeTrip(trip) ? 'saved' : 'too-short';
     },

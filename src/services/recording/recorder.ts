@@ -1,5 +1,6 @@
 import type { RecordingProblem } from '../../domain/recording/recording-problem';
 import { createSerialQueue } from '../../domain/serial-queue';
+import type { LocationEvent } from '../../ports/location-tracker';
 import type { AdapterSupervisor } from '../adapter/adapter-supervisor';
 import type { ServiceContext } from '../service-context';
 import { openProblemFix } from './open-problem-fix';
@@ -39,10 +40,15 @@ export function createRecorder(context: ServiceContext, supervisor: AdapterSuper
     });
   }
 
+  async function receiveLocationEvent(event: LocationEvent) {
+    await enqueueInput((now) => loop.handleLocationEvent(event, now));
+    await loop.saveChanges();
+  }
+
   async function loadAndSubscribe() {
     if (unsubscribeFunctions) return;
     // The fixes that woke the process are queued here, ahead of the first check for a timeout.
-    ports.locationTracker.setListener((event) => enqueueInput((now) => loop.handleLocationEvent(event, now)));
+    ports.locationTracker.setListener(receiveLocationEvent);
     await loop.loadCheckpoint();
     await loop.reloadSetup();
     unsubscribeFunctions = [
@@ -64,6 +70,7 @@ export function createRecorder(context: ServiceContext, supervisor: AdapterSuper
     async activate() {
       await enqueueOperation(loadAndSubscribe);
       await enqueueInput((now) => loop.applySetup(now));
+      await loop.saveChanges();
     },
 
     /** Stops all hardware, and discards the live trip and every stored position. If it rejects, recording goes on. */

@@ -1,75 +1,98 @@
-import { runBatch, type Statement } from '../../database/database';
+import { runBatch } from '../../database/database';
 import { deleteCheckpoint, selectCheckpoint, upsertCheckpoint } from '../../database/recorder-checkpoints';
-import { deleteTripSamples, insertTripSample } from '../../database/trip-samples';
+import { deleteTripSamples, insertTripSample, type TripSample } from '../../database/trip-samples';
 import {
   advanceTrip,
   INITIAL_RECORDING_STATE,
   type RecordingEvent,
+  type RecordingState,
 } from '../../domain/recording/advance-trip';
 import { calculateFuelRate } from '../../domain/recording/fuel-rate';
+import { createSerialQueue } from '../../domain/serial-queue';
 import { buildRecordedTripStatements } from '../recorded-trips';
 import type { ServiceContext } from '../service-context';
 
+function removeOldestTrip(state: RecordingState): RecordingState {
+  return { ...state, finishedTrips: state.finishedTrips.slice(1) };
+}
+
 /**
- * Holds the recording state and stores each change in one transaction, so that a process that is killed
- * at any point neither loses nor repeats a trip. Calls must not overlap.
+ * Holds the recording state. Every write includes the checkpoint in its transaction, so a process that is
+ * killed at any point neither loses nor repeats a trip.
  */
 export function createRecordingStore(context: ServiceContext) {
   const { database } = context;
+  const enqueueWrite = createSerialQueue();
   let state = INITIAL_RECORDING_STATE;
   let savedState = state;
+  let unsavedSamples: TripSample[] = [];
+  let hasWriteFailed = false;
 
-  function buildSampleStatements(event: RecordingEvent): Statement[] {
-    if (state.phase.kind !== 'live')
-      return savedState.phase.kind === 'live' ? [deleteTripSamples(database)] : [];
-    if (event.kind !== 'sample') return [];
-    const { recordedAt, rpm, speedKmh } = event.sample;
-    const fuelRateLph = calculateFuelRate(event.sample, event.vehicle)?.value ?? null;
-    return [insertTripSample(database, { recordedAt, rpm, speedKmh, fuelRateLph })];
-  }
-
-  async function saveFinishedTrips() {
+  async function writeFinishedTrips() {
     // One transaction a trip, because a trip's purpose and toll depend on the trips stored before it.
     for (const trip of state.finishedTrips) {
-      const nextState = { ...state, finishedTrips: state.finishedTrips.slice(1) };
-      const tripStatements = await buildRecordedTripStatements(context, trip);
       await context.write([
-        ...tripStatements,
+        ...(await buildRecordedTripStatements(context, trip)),
         deleteTripSamples(database),
-        upsertCheckpoint(database, nextState),
+        upsertCheckpoint(database, removeOldestTrip(state)),
       ]);
-      state = nextState;
+      state = removeOldestTrip(state);
+    }
+  }
+
+  async function writeCheckpoint() {
+    const checkpoint = state;
+    const sampleStatements = unsavedSamples.splice(0).map((sample) => insertTripSample(database, sample));
+    const hasTripEnded = savedState.phase.kind === 'live' && checkpoint.phase.kind !== 'live';
+    // Not `context.write`, which would reload every screen each second.
+    await runBatch(database, [
+      ...(hasTripEnded ? [deleteTripSamples(database)] : sampleStatements),
+      upsertCheckpoint(database, checkpoint),
+    ]);
+    savedState = checkpoint;
+  }
+
+  async function writeChanges() {
+    if (state === savedState) return;
+    try {
+      await writeFinishedTrips();
+      await writeCheckpoint();
+      hasWriteFailed = false;
+    } catch (error) {
+      if (!hasWriteFailed) context.reportError(error);
+      hasWriteFailed = true;
+      unsavedSamples = [];
     }
   }
 
   return {
     getState: () => state,
-    hasWriteFailed: () => state !== savedState,
+    hasWriteFailed: () => hasWriteFailed,
 
     async loadCheckpoint() {
       savedState = (await selectCheckpoint(database)) ?? INITIAL_RECORDING_STATE;
       state = savedState;
     },
 
-    /** If the write fails, recording goes on in memory and the next event writes again. */
-    async applyEvent(event: RecordingEvent, now: number) {
-      const wasSaved = state === savedState;
+    applyEvent(event: RecordingEvent, now: number) {
       state = advanceTrip(state, event, now);
-      if (state === savedState) return;
-      try {
-        await saveFinishedTrips();
-        // Not `context.write`, which would reload every screen each second.
-        await runBatch(database, [...buildSampleStatements(event), upsertCheckpoint(database, state)]);
-        savedState = state;
-      } catch (error) {
-        if (wasSaved) context.reportError(error);
+      if (state.phase.kind !== 'live') {
+        unsavedSamples = [];
+      } else if (event.kind === 'sample') {
+        const fuelRateLph = calculateFuelRate(event.sample, event.vehicle)?.value ?? null;
+        unsavedSamples.push({ ...event.sample, fuelRateLph });
       }
     },
 
-    async discardState() {
-      await runBatch(database, [deleteTripSamples(database), deleteCheckpoint(database)]);
-      savedState = INITIAL_RECORDING_STATE;
-      state = savedState;
-    },
+    /** Events that arrive during a write share the next one. Never rejects: after a failure the state stays in memory. */
+    saveChanges: () => enqueueWrite(writeChanges),
+
+    discardState: () =>
+      enqueueWrite(async () => {
+        await runBatch(database, [deleteTripSamples(database), deleteCheckpoint(database)]);
+        savedState = INITIAL_RECORDING_STATE;
+        state = savedState;
+        hasWriteFailed = false;
+      }),
   };
 }

@@ -1,5 +1,5 @@
 import { createTestPorts } from '../../support/test-ports';
-import { PAIRED_VEHICLE, selectStoredTrips, startRecordingApp } from './recording-app';
+import { PAIRED_VEHICLE, selectStoredTrips, startRecordingApp } from '../../support/recording-app';
 
 function startWithAccess(access, data = {}) {
   const ports = createTestPorts();

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { buildVehicle } from '../../support/builders';
 import { createEmptyApp, createTestApp } from '../../support/test-app';
-import { createDriver, PAIRED_VEHICLE, selectStoredTrips } from './recording-app';
+import { createDriver, PAIRED_VEHICLE, selectStoredTrips } from '../../support/recording-app';
 
 const KM_PER_SECOND = 0.025;
 const DRIVE_SECONDS = 40;

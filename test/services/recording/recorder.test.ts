@@ -3,7 +3,7 @@ import { tripSamples } from '../../../src/database/schema/recording';
 import { vehicles } from '../../../src/database/schema/vehicles';
 import { updateVehicle } from '../../../src/database/vehicles';
 import { buildVehicle, VEHICLE_ID } from '../../support/builders';
-import { PAIRED_VEHICLE, selectStoredTrips, startRecordingApp } from './recording-app';
+import { PAIRED_VEHICLE, selectStoredTrips, startRecordingApp } from '../../support/recording-app';
 
 const ONE_KM = expect.closeTo(1, 1);
 const startPairedApp = () => startRecordingApp({ vehicles: [PAIRED_VEHICLE] });
@@ -128,6 +128,16 @@ test('records again once it is reactivated', async () => {
   await app.parkCar(300);
 
   expect(await selectStoredTrips(app)).toMatchObject([{ source: 'obd', distanceKm: ONE_KM }]);
+});
+
+test('keeps the live trip current while the database is busy', async () => {
+  const app = await startPairedApp();
+  await app.driveCar(5);
+  jest.spyOn(await app.ports.openSqlite(), 'execute').mockReturnValue(new Promise(() => undefined));
+
+  await app.driveCar(35);
+
+  expect(app.recorder.getSnapshot().liveTrip.distance.totalKm).toEqual(ONE_KM);
 });
 
 describe('while writes fail', () => {

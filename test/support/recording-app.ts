@@ -1,11 +1,11 @@
-import { FAKE_ADAPTER_ID } from '../../../dev/fakes/bluetooth';
-import { createFakeCar } from '../../../dev/fakes/car';
-import { DEFAULT_POSITION } from '../../../dev/fakes/locations';
-import { trips } from '../../../src/database/schema/trips';
-import type { ObdValues } from '../../../src/domain/obd/sample';
-import { buildVehicle } from '../../support/builders';
-import { createTestApp, type TestApp, type TestData } from '../../support/test-app';
-import { createTestPorts, type TestPorts } from '../../support/test-ports';
+import { FAKE_ADAPTER_ID } from '../../dev/fakes/bluetooth';
+import { createFakeCar } from '../../dev/fakes/car';
+import { DEFAULT_POSITION } from '../../dev/fakes/locations';
+import { trips } from '../../src/database/schema/trips';
+import type { ObdValues } from '../../src/domain/obd/sample';
+import { buildVehicle } from './builders';
+import { createTestApp, type TestApp, type TestData } from './test-app';
+import { createTestPorts, type TestPorts } from './test-ports';
 
 export const PAIRED_VEHICLE = buildVehicle({ adapterId: FAKE_ADAPTER_ID });
 
