@@ -79,7 +79,7 @@ export function SimulatorPanel({ simulator }: { simulator: Simulator }) {
 const styles = StyleSheet.create({
   handle: {
     position: 'absolute',
-    top: '36%',
+    top: '24%',
     right: 0,
     width: 32,
     borderTopRightRadius: 0,

@@ -24,4 +24,4 @@ export function LiveFigure({ label, value, tone }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ figure: { flexGrow: 1, minWidth: '30%' } });
+const styles = StyleSheet.create({ figure: { minWidth: '30%' } });

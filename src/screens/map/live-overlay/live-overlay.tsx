@@ -1,11 +1,9 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
-import { Button } from '../../../components/button';
+import { useCallback } from 'react';
 import { Card } from '../../../components/card';
-import { FuelPriceSheet } from '../../../components/fuel-price-sheet';
+import { MissingPriceNotice } from '../../../components/missing-price-notice';
 import type { FuelGrade } from '../../../domain/fuel/grades';
-import { useFormatter } from '../../../hooks/use-formatter';
-import { useLocalQuery } from '../../../hooks/use-local-query';
+import { useCurrentFuelPrice } from '../../../hooks/use-current-fuel-price';
 import { useServices } from '../../../hooks/use-services';
 import { useRecorderSnapshot } from '../recording/use-recorder-status';
 import { LiveReadout } from './live-readout';
@@ -13,31 +11,16 @@ import { StopTripButton } from './stop-trip-button';
 
 function LiveTripCard({ fuelGrade }: { fuelGrade: FuelGrade }) {
   const { fuelPrices, keepAwake } = useServices();
-  const { formatFuel } = useFormatter();
-  const { data: price } = useLocalQuery(['current-price', fuelGrade], () =>
-    fuelPrices.getCurrentPrice(fuelGrade),
-  );
-  const [isPriceSheetOpen, setIsPriceSheetOpen] = useState(false);
+  const price = useCurrentFuelPrice(fuelGrade);
   useFocusEffect(useCallback(() => keepAwake.acquireLock(), [keepAwake]));
 
   return (
-    <Card>
-      <LiveReadout pricePerLitre={price?.pricePerLitre ?? null} action={<StopTripButton />} />
-      {price === null && (
-        <Button
-          label="Enter a fuel price to see costs"
-          variant="text"
-          onPress={() => setIsPriceSheetOpen(true)}
-        />
-      )}
-      {isPriceSheetOpen && (
-        <FuelPriceSheet
-          title={formatFuel(fuelGrade)}
-          onSave={(pricePerLitre) => fuelPrices.addPrice(fuelGrade, pricePerLitre)}
-          onDismiss={() => setIsPriceSheetOpen(false)}
-        />
-      )}
-    </Card>
+    <>
+      {price === null && <MissingPriceNotice grade={fuelGrade} onSave={fuelPrices.addPrice} />}
+      <Card>
+        <LiveReadout pricePerLitre={price?.pricePerLitre ?? null} action={<StopTripButton />} />
+      </Card>
+    </>
   );
 }
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/text';
 import { SPACING } from '../../../components/theme';
+import { MONEY_DECIMAL_PLACES } from '../../../domain/money';
 import {
   calculateLiveFigures,
   type LiveConsumption,
@@ -54,7 +55,7 @@ export function LiveReadout({ pricePerLitre, action }: { pricePerLitre: Big | nu
         <LiveFigure
           label="Saved"
           value={savings && formatMoney(savings)}
-          tone={savings?.gt(0) ? 'accent' : 'default'}
+          tone={savings?.round(MONEY_DECIMAL_PLACES).gt(0) ? 'accent' : 'default'}
         />
         <ConsumptionFigure consumption={consumption} />
         <LiveFigure label="Per minute" value={costPerMinute && formatMoney(costPerMinute)} />
@@ -75,7 +76,7 @@ export function LiveReadout({ pricePerLitre, action }: { pricePerLitre: Big | nu
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.sm },
   footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   description: { flex: 1 },
 });

@@ -37,20 +37,22 @@ export function RpmGauge({ rpm, band }: { rpm: number | null; band: RpmBand }) {
   return (
     <View accessible aria-label={`${rpmText} rpm, ${label}`}>
       <View style={styles.header}>
-        <Text variant="figure" maxFontSizeMultiplier={1.1} style={[styles.value, { color }]}>
+        <Text variant="figure" maxFontSizeMultiplier={1.1} style={{ color }}>
           {rpmText}
           <Text tone="muted"> rpm</Text>
         </Text>
-        <Icon source={icon} size={24} color={color} />
-        <Text variant="title" maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.zone, { color }]}>
-          {label}
-        </Text>
+        <View style={styles.zone}>
+          <Icon source={icon} size={24} color={color} />
+          <Text variant="title" maxFontSizeMultiplier={MAX_FONT_SCALE} style={{ color }}>
+            {label}
+          </Text>
+        </View>
       </View>
       <View style={styles.scale}>
         <View style={styles.zones}>
           <View style={{ flex: band.minRpm, backgroundColor: colors.outlineVariant }} />
           <View style={{ flex: band.maxRpm - band.minRpm, backgroundColor: colors.primary }} />
-          <View style={{ flex: AMBER_MARGIN_RPM, backgroundColor: colors.warning }} />
+          <View style={{ flex: AMBER_MARGIN_RPM, backgroundColor: colors.warningFill }} />
           <View style={{ flex: RED_SCALE_RPM, backgroundColor: colors.error }} />
         </View>
         {rpm !== null && (
@@ -68,9 +70,8 @@ export function RpmGauge({ rpm, band }: { rpm: number | null; band: RpmBand }) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  value: { flexGrow: 1 },
-  zone: { flexShrink: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  zone: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   scale: { height: 28, justifyContent: 'center' },
   zones: { flexDirection: 'row', gap: 2, height: 12, borderRadius: 6, overflow: 'hidden' },
   needle: {

@@ -1,12 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { Button } from '../../../components/button';
 import { useConfirmation } from '../../../components/confirmation';
+import { useAppTheme } from '../../../components/theme';
 import { useToast } from '../../../components/toast';
 import { useServices } from '../../../hooks/use-services';
 import { useRecorderSnapshot } from './use-recorder-status';
 
 export function StartTripButton() {
   const { recorder } = useServices();
+  const { colors } = useAppTheme();
   const askConfirmation = useConfirmation();
   const showToast = useToast();
   const canStart = useRecorderSnapshot(({ hasVehicle, liveTrip }) => hasVehicle && liveTrip === null);
@@ -28,6 +30,12 @@ export function StartTripButton() {
 
   if (!canStart) return null;
   return (
-    <Button label="Start trip" icon="record-circle-outline" variant="secondary" onPress={startTrip.mutate} />
+    <Button
+      label="Start trip"
+      icon="record-circle-outline"
+      variant="secondary"
+      style={{ backgroundColor: colors.surface }}
+      onPress={startTrip.mutate}
+    />
   );
 }
