@@ -22,6 +22,7 @@ async function showServiceNotification(usesBluetooth: boolean): Promise<void> {
     name: 'Drive recording',
     importance: AndroidImportance.LOW,
     badge: false,
+    vibration: false,
   });
   await notifee.displayNotification({
     id: 'recording',
