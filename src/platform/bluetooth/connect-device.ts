@@ -1,0 +1,61 @@
+import type { BleManager, Subscription } from 'react-native-ble-plx';
+import type { BluetoothConnection, ConnectionListener } from '../../ports/bluetooth';
+import { findSerialChannel, writeText, type SerialChannel } from './serial-channel';
+
+export function connectDevice(
+  manager: BleManager,
+  deviceId: string,
+  listener: ConnectionListener,
+): BluetoothConnection {
+  let channel: SerialChannel | null = null;
+  let subscriptions: Subscription[] = [];
+  let isClosed = false;
+
+  function cancelNativeConnection() {
+    // Rejects if the device is already disconnected, and on iOS also after cancelling a pending request.
+    manager.cancelDeviceConnection(deviceId).catch(() => undefined);
+  }
+
+  function close() {
+    if (isClosed) return;
+    isClosed = true;
+    subscriptions.forEach((subscription) => subscription.remove());
+    cancelNativeConnection();
+  }
+
+  function closeAndNotify(reason: Parameters<ConnectionListener['onClosed']>[0]) {
+    if (isClosed) return;
+    close();
+    listener.onClosed(reason);
+  }
+
+  async function openChannel() {
+    // `autoConnect` makes Android wait without limit. iOS does so whenever no timeout is given.
+    const device = await manager.connectToDevice(deviceId, { autoConnect: true });
+    // On Android ble-plx awaits another call before it connects, so an early `close` cancels nothing.
+    if (isClosed) return cancelNativeConnection();
+
+    channel = await findSerialChannel(device);
+    if (isClosed) return;
+    if (!channel) return closeAndNotify('incompatible');
+
+    subscriptions = [
+      manager.onDeviceDisconnected(deviceId, () => closeAndNotify('disconnected')),
+      channel.notifyCharacteristic.monitor((error, characteristic) => {
+        if (error) closeAndNotify('disconnected');
+        else if (characteristic?.value && !isClosed) listener.onData(atob(characteristic.value));
+      }),
+    ];
+    listener.onConnected();
+  }
+
+  openChannel().catch(() => closeAndNotify('disconnected'));
+
+  return {
+    close,
+    async write(text) {
+      if (!channel || isClosed) throw new Error('The Bluetooth connection is not open');
+      await writeText(channel, text);
+    },
+  };
+}
