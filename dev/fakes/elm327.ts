@@ -14,7 +14,6 @@ interface FakeElm327Options {
   protocol: FakeProtocol;
   /** At 0 a reply arrives in a microtask, with no timer. */
   latencyMs: number;
-  /** The last three are the ways in which clones fail. */
   multiPid: 'supported' | 'first-pid-only' | 'rejected' | 'hangs';
   /** Acknowledges ATE, ATS and ATH without applying them, as some clones do. */
   ignoresSettings: boolean;

@@ -52,7 +52,7 @@ export function parseTextReply(lines: readonly string[]): TextReply {
 
 /** Parses the answer to ATRV, such as "12.6V". */
 export function parseVoltage(text: string): number | null {
-  return /^\d+(\.\d+)? ?V?$/i.test(text) ? parseFloat(text) : null;
+  return /^\d+\.\d+ ?V?$/i.test(text) ? parseFloat(text) : null;
 }
 
 /** Parses the answer to ATDPN: a protocol digit, after an "A" if it was found by search. 0 is none. */

@@ -20,7 +20,7 @@ interface Discovery {
 /** Reset, echo off, spaces off, headers on. The answers are unchecked: the parser needs none of them. */
 export async function initializeAdapter(client: Elm327Client, protocol: string): Promise<void> {
   for (const command of ['ATZ', 'ATE0', 'ATS0', 'ATH1', `ATSP${protocol}`]) {
-    await client.sendAtCommand(command);
+    await client.sendCommand(command);
   }
 }
 

@@ -59,6 +59,7 @@ export function createElm327Client(write: (text: string) => Promise<void>, clock
 
   return {
     close,
+    sendCommand,
 
     receiveChunk(chunk: string) {
       const { replies, remainder } = splitReplies(received + chunk);

@@ -4,7 +4,7 @@ import { parseVoltage } from '../../domain/obd/elm327-text';
 import type { PairedAdapter } from './adapter-events';
 import { discoverProfile, initializeAdapter } from './discover-profile';
 import type { Elm327Client } from './elm327-client';
-import { pollEngine, type PollingContext } from './poll-engine';
+import { pollEngine, type PollingContext, type PollingOutcome } from './poll-engine';
 
 const VOLTAGE_INTERVAL_MS = 2000;
 /** A rise, not a level, because the voltmeter of a clone is uncalibrated. */
@@ -13,6 +13,8 @@ const ENGINE_START_RISE_VOLTS = 0.5;
 const MAX_VOLTAGE_WATCH_MS = 24 * 60 * 60 * 1000;
 /** The voltage rises only once, and the ECU may still be booting then. */
 const VOLTAGE_RISE_RETRY_COUNT = 2;
+/** A car that went silent in motion is still running, so no voltage rise will follow. */
+const INTERRUPTION_RETRY_COUNT = 10;
 const PROBE_RETRY_DELAY_MS = 3000;
 const MIN_MOVEMENT_PROBE_INTERVAL_MS = 10_000;
 
@@ -32,19 +34,19 @@ async function readVoltage(client: Elm327Client): Promise<number | null> {
   return parseVoltage(await client.sendAtCommand('ATRV'));
 }
 
-/** Asks the car once and, if it answers, polls until it is parked. Resolves to whether it answered. */
-async function probeAndPoll(context: MonitorContext, trigger: ProbeTrigger): Promise<boolean> {
+/** Asks the car once and, if it answers, keeps polling. */
+async function probeAndPoll(context: MonitorContext, trigger: ProbeTrigger): Promise<PollingOutcome> {
   const { client, database, adapter } = context;
   const cachedProfile = await selectAdapterProfile(database, adapter.vehicleId);
   if (cachedProfile) {
     await initializeAdapter(client, cachedProfile.protocol);
-    if (await pollEngine(context, cachedProfile)) return true;
+    const outcome = await pollEngine(context, cachedProfile);
     // Only the silence of a moving car suggests that the profile is out of date.
-    if (trigger !== 'movement') return false;
+    if (outcome !== 'unanswered' || trigger !== 'movement') return outcome;
   }
 
   const discovery = await discoverProfile(client);
-  if (!discovery) return false;
+  if (!discovery) return 'unanswered';
   if (discovery.isComplete) {
     await runBatch(database, [upsertAdapterProfile(database, adapter.vehicleId, discovery.profile)]);
   }
@@ -53,7 +55,10 @@ async function probeAndPoll(context: MonitorContext, trigger: ProbeTrigger): Pro
 
 async function probeWithRetries(context: MonitorContext, trigger: ProbeTrigger): Promise<void> {
   let remainingRetryCount = trigger === 'voltage-rise' ? VOLTAGE_RISE_RETRY_COUNT : 0;
-  while (!(await probeAndPoll(context, trigger)) && remainingRetryCount > 0) {
+  while (true) {
+    const outcome = await probeAndPoll(context, trigger);
+    if (outcome === 'interrupted') remainingRetryCount = INTERRUPTION_RETRY_COUNT;
+    if (outcome === 'parked' || remainingRetryCount === 0) return;
     remainingRetryCount -= 1;
     await context.client.waitIdle(PROBE_RETRY_DELAY_MS);
   }

@@ -13,6 +13,9 @@ const MAX_STANDSTILL_MS = 330_000;
 /** Without multi-PID requests the odometer costs a round trip of its own. */
 const SAMPLES_PER_ODOMETER_REQUEST = 10;
 
+/** `interrupted`: the car stopped answering while it was moving. */
+export type PollingOutcome = 'unanswered' | 'interrupted' | 'parked';
+
 export interface PollingContext {
   client: Elm327Client;
   clock: Clock;
@@ -43,17 +46,15 @@ async function requestPidsSingly(
   return readings;
 }
 
-/**
- * Emits one sample a second until the car is parked, and resolves to whether it emitted any.
- * A car that does not answer the first poll gets no second one.
- */
+/** Emits one sample a second. A car that does not answer the first poll gets no second one. */
 export async function pollEngine(
   { client, clock, onSample }: PollingContext,
   { supportedPids, supportsMultiPid }: AdapterProfile,
-): Promise<boolean> {
+): Promise<PollingOutcome> {
   const samplePids = selectSamplePids(supportedPids);
   let sampleCount = 0;
   let unansweredPollCount = 0;
+  let isMoving = false;
   let lastActiveAt = clock.getNow();
 
   while (true) {
@@ -65,15 +66,16 @@ export async function pollEngine(
 
     if (sample.rpm === null && sample.speedKmh === null) {
       unansweredPollCount += 1;
-      if (sampleCount === 0 || unansweredPollCount === MAX_UNANSWERED_POLL_COUNT) return sampleCount > 0;
+      if (sampleCount === 0) return 'unanswered';
+      if (unansweredPollCount === MAX_UNANSWERED_POLL_COUNT) return isMoving ? 'interrupted' : 'parked';
     } else {
       unansweredPollCount = 0;
       sampleCount += 1;
+      isMoving = (sample.speedKmh ?? 0) > 0;
+      if (isMoving || (sample.rpm ?? 0) > 0) lastActiveAt = sample.recordedAt;
       onSample(sample);
     }
-
-    if ((sample.rpm ?? 0) > 0 || (sample.speedKmh ?? 0) > 0) lastActiveAt = sample.recordedAt;
-    if (sample.recordedAt - lastActiveAt >= MAX_STANDSTILL_MS) return true;
+    if (sample.recordedAt - lastActiveAt >= MAX_STANDSTILL_MS) return 'parked';
 
     // The elapsed time is negative if the device's clock was set back.
     const elapsedMs = Math.max(0, clock.getNow() - requestedAt);
