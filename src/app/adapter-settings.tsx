@@ -1,0 +1,1 @@
+export { AdapterSettingsScreen as default } from '../screens/adapter-settings/adapter-settings-screen';
