@@ -5,7 +5,8 @@ export interface Favourites {
   brands: string[];
 }
 
-export type StationFilter = 'all' | 'favourite-stations' | 'favourite-brands';
+export const STATION_FILTERS = ['all', 'favourite-stations', 'favourite-brands'] as const;
+export type StationFilter = (typeof STATION_FILTERS)[number];
 
 export function matchesFilter(station: Station, filter: StationFilter, favourites: Favourites): boolean {
   if (filter === 'favourite-stations') return favourites.stationIds.includes(station.id);

@@ -7,7 +7,7 @@ import { FeedStore } from './refresh/feed-store';
 import type { StationProvider } from './station-provider';
 
 /** Inside the app's timeout of 8 s. */
-const HERE_TIMEOUT_MS = 6500;
+const HERE_TIMEOUT_MS = 6000;
 
 /**
  * Resolves once the cached feeds are loaded, and refreshes them in the background from then on.

@@ -1,0 +1,1 @@
+export { FuelFinderScreen as default } from '../screens/fuel-finder/fuel-finder-screen';

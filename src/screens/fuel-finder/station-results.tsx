@@ -1,0 +1,111 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../components/empty-state';
+import { Notice } from '../../components/notice';
+import { Text } from '../../components/text';
+import { SPACING } from '../../components/theme';
+import { calculateTypicalFillL, type StationOffer } from '../../domain/stations/compare-stations';
+import type { Favourites } from '../../domain/stations/favourites';
+import type { Station } from '../../domain/stations/station';
+import type { Vehicle } from '../../domain/vehicles/vehicle';
+import { useFormatter } from '../../hooks/use-formatter';
+import { useServices } from '../../hooks/use-services';
+import type { FoundStations } from '../../services/stations';
+import { ListControls } from './list-controls';
+import { NavigateButton } from './navigate-button';
+import { StationMap } from './station-map';
+import { StationRow } from './station-row';
+import { useStationOffers } from './use-station-offers';
+
+interface Props {
+  result: FoundStations;
+  favourites: Favourites;
+  vehicle: Vehicle;
+}
+
+export function StationResults({ result, favourites, vehicle }: Props) {
+  const services = useServices();
+  const { formatVolume } = useFormatter();
+  const { offers, bestValue, options, changeOptions, selectedOffer, selectStation } = useStationOffers(
+    result.stations,
+    vehicle,
+    favourites,
+  );
+  const listRef = useRef<FlashListRef<StationOffer>>(null);
+
+  const isFavourite = (station: Station) => favourites.stationIds.includes(station.id);
+  const toggleFavourite = useMutation({
+    mutationFn: (station: Station) => services.stations.setStationFavourite(station, !isFavourite(station)),
+  });
+
+  function selectAndScrollToStation(stationId: string) {
+    selectStation(stationId);
+    void listRef.current?.scrollToIndex({
+      index: offers.findIndex(({ station }) => station.id === stationId),
+    });
+  }
+
+  return (
+    <>
+      <StationMap
+        position={result.position}
+        offers={offers}
+        selectedOffer={selectedOffer}
+        onSelect={selectAndScrollToStation}
+      />
+      <FlashList
+        ref={listRef}
+        data={offers}
+        keyExtractor={({ station }) => station.id}
+        renderItem={({ item: offer }) => (
+          <StationRow
+            offer={offer}
+            bestValue={offer === bestValue?.offer ? bestValue : null}
+            isSelected={offer === selectedOffer}
+            isFavourite={isFavourite(offer.station)}
+            onSelect={() => selectStation(offer.station.id)}
+            onToggleFavourite={() => toggleFavourite.mutate(offer.station)}
+          />
+        )}
+        // Anchoring would follow the previous first row when the order changes.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <ListControls
+              options={options}
+              stations={result.stations}
+              favouriteBrands={favourites.brands}
+              onChange={changeOptions}
+            />
+            {!result.hasCoverage && (
+              <Notice message="No station data for this area. These stations are across the border." />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="star-outline"
+            title="No favourites nearby"
+            message="Tap the star on a station or a brand to add it."
+            action={{ label: 'Show all stations', onPress: () => changeOptions({ filter: 'all' }) }}
+          />
+        }
+        ListFooterComponent={
+          <Text variant="caption" tone="muted" style={styles.footnote}>
+            {`Best value counts a fill of ${formatVolume(calculateTypicalFillL(vehicle.tankL))} and the drive there and back. Distances are in a straight line.\n${result.attribution}`}
+          </Text>
+        }
+      />
+      {selectedOffer && <NavigateButton offer={selectedOffer} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACING.md },
+  header: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  footnote: { paddingVertical: SPACING.sm },
+});

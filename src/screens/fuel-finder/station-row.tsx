@@ -1,0 +1,115 @@
+import Big from 'big.js';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/icon-button';
+import { Text } from '../../components/text';
+import { CORNER_RADIUS, SPACING, useAppTheme } from '../../components/theme';
+import type { Formatter } from '../../domain/formatter';
+import type { BestValue, StationOffer } from '../../domain/stations/compare-stations';
+import { formatPriceAge, OLD_PRICE_AGE_MS } from '../../domain/stations/price-age';
+import type { NearbyStation, StationPrice } from '../../domain/stations/station';
+import { useFormatter } from '../../hooks/use-formatter';
+import { useServices } from '../../hooks/use-services';
+
+interface Props {
+  offer: StationOffer;
+  /** Set on the row that is the best value. */
+  bestValue: BestValue | null;
+  isSelected: boolean;
+  isFavourite: boolean;
+  onSelect: () => void;
+  onToggleFavourite: () => void;
+}
+
+function describeLocation({ name, brand, address, distanceKm }: NearbyStation, formatter: Formatter): string {
+  const isBrandInName = name.toLowerCase().includes(brand?.toLowerCase() ?? '');
+  return [formatter.formatDistance(new Big(distanceKm)), !isBrandInName && brand, address]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function describeComparison({ offer, bestValue }: Props, { formatMoney }: Formatter): string | null {
+  if (offer.kind === 'other-currency') return 'Other currency, not compared';
+  if (offer.kind === 'outdated') return 'Old price, not compared';
+  if (!bestValue) return null;
+  if (offer === bestValue.nearestOffer) return 'Best value and nearest';
+  return `Best value · saves ${formatMoney(bestValue.savings, bestValue.offer.price.currency)} vs nearest`;
+}
+
+function PriceAge({ price }: { price: StationPrice }) {
+  const ageMs = useServices().clock.getNow() - price.updatedAt;
+  return (
+    <Text variant="secondary" tone={ageMs >= OLD_PRICE_AGE_MS ? 'warning' : 'muted'}>
+      {formatPriceAge(ageMs)}
+    </Text>
+  );
+}
+
+export function StationRow(props: Props) {
+  const { offer, bestValue, isSelected, isFavourite } = props;
+  const { station, price } = offer;
+  const formatter = useFormatter();
+  const { colors } = useAppTheme();
+  const comparison = describeComparison(props, formatter);
+
+  return (
+    <View
+      style={[
+        styles.row,
+        { backgroundColor: colors.surface, borderColor: isSelected ? colors.primary : colors.surface },
+      ]}
+    >
+      <Pressable
+        role="radio"
+        aria-checked={isSelected}
+        onPress={props.onSelect}
+        style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
+      >
+        <View style={styles.line}>
+          <Text variant="strong" numberOfLines={2} style={styles.lineStart}>
+            {station.name}
+          </Text>
+          <Text variant={price ? 'strong' : 'body'} tone={offer.kind === 'compared' ? 'default' : 'muted'}>
+            {price ? formatter.formatUnitPrice(price.pricePerLitre, price.currency) : 'no price'}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <Text
+            variant="secondary"
+            tone="muted"
+            numberOfLines={isSelected ? undefined : 1}
+            style={styles.lineStart}
+          >
+            {describeLocation(station, formatter)}
+          </Text>
+          {price && <PriceAge price={price} />}
+        </View>
+        {comparison !== null && (
+          <Text variant="label" tone={bestValue ? 'accent' : 'muted'}>
+            {comparison}
+          </Text>
+        )}
+      </Pressable>
+      <IconButton
+        icon={isFavourite ? 'star' : 'star-outline'}
+        accessibilityLabel={
+          isFavourite ? `Remove ${station.name} from favourites` : `Add ${station.name} to favourites`
+        }
+        onPress={props.onToggleFavourite}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: SPACING.sm,
+    borderRadius: CORNER_RADIUS,
+    borderWidth: 2,
+  },
+  summary: { flex: 1, paddingLeft: SPACING.sm + SPACING.xs, paddingVertical: SPACING.sm },
+  pressed: { opacity: 0.55 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  lineStart: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+});
