@@ -84,6 +84,7 @@ export function SketchMap({
           <View
             style={[
               styles.dot,
+              !isSelected && label === '' && styles.smallDot,
               {
                 backgroundColor: isSelected ? colors.selected : colors.unselected,
                 borderColor: colors.outline,
@@ -100,5 +101,6 @@ const styles = StyleSheet.create({
   map: { overflow: 'hidden' },
   marker: { position: 'absolute', alignItems: 'center', width: 80, marginLeft: -40, marginTop: -24 },
   label: { height: 16, fontSize: 12, fontWeight: '700' },
+  smallDot: { transform: [{ scale: 0.5 }] },
   dot: { width: 16, height: 16, borderRadius: 8, borderWidth: 2 },
 });

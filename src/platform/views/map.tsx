@@ -81,9 +81,10 @@ export function DeviceMap(props: NativeMapProps) {
       >
         <Layer
           type="circle"
+          layout={{ 'circle-sort-key': ['case', ['get', 'isSelected'], 1, 0] }}
           paint={{
             'circle-color': ['case', ['get', 'isSelected'], colors.selected, colors.unselected],
-            'circle-radius': ['case', ['get', 'isSelected'], 9, 6],
+            'circle-radius': ['case', ['get', 'isSelected'], 9, ['==', ['get', 'label'], ''], 3, 6],
             'circle-stroke-color': colors.outline,
             'circle-stroke-width': 2,
           }}
