@@ -8,6 +8,7 @@ import { createFakeFileStore } from './file-store';
 import { createFakeKeepAwake } from './keep-awake';
 import { createFakeLinking } from './linking';
 import { createFakeLocationTracker } from './location-tracker';
+import { createFakePrinter } from './printer';
 import { createFakeSharing } from './sharing';
 
 /** The ports that need a phone. `logEvent` receives what the phone would have shown or sent. */
@@ -23,6 +24,7 @@ export function createFakeHardware(clock: Clock, logEvent: (message: string) => 
     keepAwake: createFakeKeepAwake(),
     linking: createFakeLinking(logEvent),
     locationTracker: createFakeLocationTracker(),
+    printer: createFakePrinter(),
     sharing: createFakeSharing(logEvent),
   };
 }

@@ -68,7 +68,7 @@ export function createMinorUnitCheck(currency: string, threshold: number) {
   return (price: Big, context: z.RefinementCtx) => {
     if (!HIGH_VALUE_CURRENCIES.includes(currency) || price.lt(threshold)) return;
     const minorUnit = currency === 'GBP' ? 'pence' : 'cents';
-    const message = `That looks like ${minorUnit}. Enter it as ${price.div(100).toFixed(UNIT_PRICE_DECIMAL_PLACES)}`;
+    const message = `That looks like ${minorUnit}. Enter it as ${price.div(100).toFixed()}`;
     context.addIssue({ code: 'custom', message });
   };
 }

@@ -37,6 +37,7 @@ export function createFormatter(options: FormatterOptions) {
     new Intl.DateTimeFormat(dateLanguageTag, { ...fields, timeZone: 'UTC' });
   const dateFormat = createDateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
   const shortDateFormat = createDateFormat({ day: 'numeric', month: 'short' });
+  const weekdayDateFormat = createDateFormat({ weekday: 'short', day: 'numeric', month: 'short' });
   const timeFormat = createDateFormat({ hour: 'numeric', minute: '2-digit' });
 
   // Constructing an Intl.NumberFormat costs far more than using one.
@@ -91,6 +92,7 @@ export function createFormatter(options: FormatterOptions) {
 
     formatDate: (date: CalendarDate) => dateFormat.format(Date.parse(date)),
     formatShortDate: (date: CalendarDate) => shortDateFormat.format(Date.parse(date)),
+    formatWeekdayDate: (date: CalendarDate) => weekdayDateFormat.format(Date.parse(date)),
     formatTime: (epochMs: number) =>
       timeFormat.format(epochMs + options.getUtcOffsetMinutes(epochMs) * MS_PER_MINUTE),
 

@@ -9,9 +9,11 @@ import type { FileStore } from './file-store';
 import type { KeepAwake } from './keep-awake';
 import type { Linking } from './linking';
 import type { LocationTracker } from './location-tracker';
+import type { Printer } from './printer';
 import type { RoutingService } from './routing';
 import type { Sharing } from './sharing';
 import type { OpenSqlite } from './sqlite';
+import type { StationService } from './stations';
 
 /** Everything outside the app's own code. The entry point supplies the implementations. */
 export interface Ports {
@@ -29,6 +31,8 @@ export interface Ports {
   linking: Linking;
   locationTracker: LocationTracker;
   openSqlite: OpenSqlite;
+  printer: Printer;
   routing: RoutingService;
   sharing: Sharing;
+  stations: StationService;
 }

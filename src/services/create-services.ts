@@ -1,11 +1,18 @@
 import { createAdapterSettingsService } from './adapter/adapter-settings';
 import { createAdapterSupervisor } from './adapter/adapter-supervisor';
 import { createFuelPriceService } from './fuel-prices';
+import { createMileageRateService } from './mileage-rates';
 import { createNavigationAppService } from './navigation-apps';
 import { createRecorder } from './recording/recorder';
+import { createReportService } from './reports';
 import { createRouteService } from './routes';
+import { createSavedLocationService } from './saved-locations';
 import type { ServiceContext } from './service-context';
 import { createSettingsService } from './settings';
+import { createStationsService } from './stations';
+import { createTripEditingService } from './trip-editing';
+import { createTripReviewService } from './trip-review';
+import { createTripService } from './trips';
 import { createVehicleService } from './vehicles';
 
 export type Services = ReturnType<typeof createServices>;
@@ -28,10 +35,17 @@ export function createServices(context: ServiceContext) {
     adapterSettings: createAdapterSettingsService(context),
     adapterSupervisor,
     fuelPrices: createFuelPriceService(context),
+    mileageRates: createMileageRateService(context),
     navigationApps: createNavigationAppService(context),
     recorder,
+    reports: createReportService(context),
     routes: createRouteService(context),
+    savedLocations: createSavedLocationService(context),
     settings: createSettingsService(context),
+    stations: createStationsService(context),
+    tripEditing: createTripEditingService(context),
+    tripReview: createTripReviewService(context),
+    trips: createTripService(context),
     vehicles: createVehicleService(context),
   };
 }

@@ -7,6 +7,7 @@ import { useActiveVehicle } from '../../hooks/use-vehicles';
 import { HomeMap } from './home-map';
 import { LiveOverlay } from './live-overlay/live-overlay';
 import { useIsTripLive } from './recording/use-recorder-status';
+import { SavingsCard } from './savings-card';
 
 export function MapScreen() {
   const vehicle = useActiveVehicle();
@@ -21,6 +22,7 @@ export function MapScreen() {
         alwaysBounceVertical={false}
       >
         <LiveOverlay />
+        {vehicle && !isTripLive && <SavingsCard vehicle={vehicle} />}
         {vehicle ? (
           <View style={styles.actions}>
             <Button
