@@ -6,6 +6,11 @@ import { parse } from 'papaparse';
 /** Cells by lower-cased header. */
 export type CsvRecord = Partial<Record<string, string>>;
 
+/** Without `stream`, some Node versions decode as Latin-1, which turns dashes and quotes into control codes. */
+function decodeWindows1252(bytes: Uint8Array): string {
+  return new TextDecoder('windows-1252').decode(bytes, { stream: true });
+}
+
 /** Returns the text of each Windows-1252 CSV file in `directory`, zipped or not, in order of file name. */
 export function readCsvFiles(directory: string): string[] {
   return readdirSync(directory)
@@ -15,7 +20,7 @@ export function readCsvFiles(directory: string): string[] {
       return Object.entries(fileName.endsWith('.zip') ? unzipSync(bytes) : { [fileName]: bytes });
     })
     .filter(([fileName]) => fileName.endsWith('.csv'))
-    .map(([, bytes]) => new TextDecoder('windows-1252').decode(bytes));
+    .map(([, bytes]) => decodeWindows1252(bytes));
 }
 
 export function parseCsv(text: string): CsvRecord[] {

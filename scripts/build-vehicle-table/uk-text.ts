@@ -20,7 +20,7 @@ const MODEL_NOISE_PATTERNS = [
 const CHASSIS_CODE_PATTERN = /(?<= )(s\/xDrive )?[EFGR]\d\d(\/[EFG]\d\d)*\b/g;
 
 const WHEEL_DIAMETER = String.raw`(?<![\d.])(?:1[3-9]|2[0-3])`;
-const WHEEL_NOUN = String.raw`${WHEEL_DIAMETER}(?: ?(?:["”]|''|-?inch(?:es)?\b)|in\b)|\b(?:wheels?(?![ -](?:base|drive))|tyres?|alloys?|rims?)\b`;
+const WHEEL_NOUN = String.raw`${WHEEL_DIAMETER}(?: ?(?:"|''|-?inch(?:es)?\b)|in\b)|\b(?:wheels?(?![ -](?:base|drive))|tyres?|alloys?|rims?)\b`;
 const WHEEL_MODIFIER = [
   String.raw`\b\d{3}/\d{2,3}(?: ?Z?R ?\d\d)?\b|\b\d\d5(?= tyre)|\bR\d\d\b|\bx [\d.]+J\b|\bRR [\d.]+|${WHEEL_DIAMETER}\b`,
   String.raw`\b(?:front|rear|all-around|sizes?|only|upgrade|spare|steel|run-?flats?)\b`,
@@ -50,9 +50,17 @@ const DESCRIPTION_NOISE_PATTERNS = [
   /\b(\d+[ -]?(speed|spd)|manual|automatic|auto|[AM]\/?T)\b(?! (stop|start))/gi,
 ];
 
+function normalizePunctuation(text: string): string {
+  return text
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/–/g, '-')
+    .replace(/[\s®^*_]+/g, ' ');
+}
+
 function removeMatches(text: string, patterns: RegExp[]): string {
   return patterns
-    .reduce((remainder, pattern) => remainder.replace(pattern, ' '), text.replace(/\s+/g, ' '))
+    .reduce((remainder, pattern) => remainder.replace(pattern, ' '), normalizePunctuation(text))
     .replace(/[()[\],]|(?<!\w)'|'(?![a-z])|(?<!\d)"/g, ' ')
     .replace(/(?<=^|\s)[-.](?=\s|$)|-(?=\s|$)/g, ' ')
     .replace(/\s+/g, ' ')

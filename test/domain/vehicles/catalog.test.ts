@@ -75,6 +75,14 @@ describe.each(VEHICLE_LIST_IDS)('list %s', (listId) => {
     expect(duplicates).toEqual([]);
   });
 
+  test('has no control code in a trim name', () => {
+    const names = listTrimsByModel()
+      .flat()
+      .map(([name]) => name);
+
+    expect(names.filter((name) => /\p{Cc}/u.test(name))).toEqual([]);
+  });
+
   test('rates every trim between 3 and 30 L/100 km', () => {
     const outliers = listTrimsByModel()
       .flat()

@@ -56,6 +56,7 @@ test.each([
   ["dCi 150 18'' wheels 4WD", 'dCi 150 4WD'],
   ['1.6 16v All Wheel Drive', '1.6 16v All Wheel Drive'],
   ["'GT' 1.4 6-speed manual MY24 (VH)", 'GT 1.4'],
+  ['‘GT’ 2.0 – 19” wheels', 'GT 2.0'],
   ['2.5 Sport / Red Leather (02/23)', '2.5 Sport'],
 ])('reduces the UK description `%s` to "%s"', (sourceText, expectedText) => {
   expect(cleanDescription(sourceText)).toBe(expectedText);
