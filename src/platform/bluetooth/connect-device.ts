@@ -1,4 +1,4 @@
-import type { BleManager, Subscription } from 'react-native-ble-plx';
+import type { BleManager, Device, Subscription } from 'react-native-ble-plx';
 import type { BluetoothConnection, ConnectionListener } from '../../ports/bluetooth';
 import { findSerialChannel, writeText, type SerialChannel } from './serial-channel';
 
@@ -29,9 +29,14 @@ export function connectDevice(
     listener.onClosed(reason);
   }
 
-  async function openChannel() {
-    // `autoConnect` makes Android wait without limit. iOS does so whenever no timeout is given.
-    const device = await manager.connectToDevice(deviceId, { autoConnect: true });
+  /** Cancels nothing: on Android that throws natively for an id that is no MAC address, as from an iOS backup. */
+  function reportFailedRequest() {
+    if (isClosed) return;
+    isClosed = true;
+    listener.onClosed('disconnected');
+  }
+
+  async function openChannel(device: Device) {
     // On Android ble-plx awaits another call before it connects, so an early `close` cancels nothing.
     if (isClosed) return cancelNativeConnection();
 
@@ -49,7 +54,11 @@ export function connectDevice(
     listener.onConnected();
   }
 
-  openChannel().catch(() => closeAndNotify('disconnected'));
+  // `autoConnect` makes Android wait without limit. iOS does so whenever no timeout is given.
+  manager
+    .connectToDevice(deviceId, { autoConnect: true })
+    .then(openChannel, reportFailedRequest)
+    .catch(() => closeAndNotify('disconnected'));
 
   return {
     close,

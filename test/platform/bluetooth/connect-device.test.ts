@@ -120,6 +120,15 @@ test('reports a failed request as a disconnect', async () => {
   expect(listener.onClosed.mock.calls).toEqual([['disconnected']]);
 });
 
+test('does not cancel a request that has failed', async () => {
+  const { connection, manager, resolveConnection } = requestConnection();
+  await resolveConnection(Promise.reject(new Error('Not a valid Bluetooth address')));
+
+  connection.close();
+
+  expect(manager.cancelDeviceConnection).not.toHaveBeenCalled();
+});
+
 test('cancels a pending request without reporting it', async () => {
   const { connection, listener, manager, resolveConnection } = requestConnection();
 
