@@ -14,7 +14,7 @@ export interface PidReading {
   dataHex: string;
 }
 
-export type ObdReply =
+type ObdReply =
   | { kind: 'readings'; readings: PidReading[] }
   | { kind: 'error'; error: Elm327Error | (typeof MESSAGE_ERRORS)[number] };
 

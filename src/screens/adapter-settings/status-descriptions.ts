@@ -1,6 +1,6 @@
 import type { AdapterStatus } from '../../domain/obd/adapter-status';
 
-export interface StatusDescription {
+interface StatusDescription {
   icon: string;
   color: 'primary' | 'warning' | 'onSurfaceVariant';
   title: string;
