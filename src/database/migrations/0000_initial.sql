@@ -30,8 +30,9 @@ CREATE TABLE `expenses` (
 );
 --> statement-breakpoint
 CREATE INDEX `expenses_by_date` ON `expenses` (`date`,`created_at`,`id`);--> statement-breakpoint
-CREATE INDEX `expenses_by_vehicle` ON `expenses` (`vehicle_id`,`category`,`date`);--> statement-breakpoint
+CREATE INDEX `expenses_by_vehicle` ON `expenses` (`vehicle_id`,`category`,`date`,`created_at`);--> statement-breakpoint
 CREATE INDEX `expenses_by_trip` ON `expenses` (`trip_id`);--> statement-breakpoint
+CREATE INDEX `expenses_by_photo` ON `expenses` (`photo_path`);--> statement-breakpoint
 CREATE TABLE `favourite_brands` (
 	`brand` text PRIMARY KEY NOT NULL
 );
@@ -40,6 +41,15 @@ CREATE TABLE `favourite_stations` (
 	`station_id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
 	`brand` text
+);
+--> statement-breakpoint
+CREATE TABLE `feedback` (
+	`id` text PRIMARY KEY NOT NULL,
+	`text` text NOT NULL,
+	`app_version` text NOT NULL,
+	`status` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`sent_at` integer
 );
 --> statement-breakpoint
 CREATE TABLE `fuel_prices` (
@@ -65,6 +75,10 @@ CREATE TABLE `mileage_rates` (
 	`tier_threshold` integer,
 	`tier_amount_per_unit` integer,
 	`tier_scope` text
+);
+--> statement-breakpoint
+CREATE TABLE `pending_photos` (
+	`photo_path` text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `planned_routes` (
@@ -155,6 +169,7 @@ CREATE INDEX `trips_by_grade` ON `trips` (`fuel_grade`,`start_at`);--> statement
 CREATE INDEX `trips_by_purpose` ON `trips` (`purpose`,`date`,`start_at`,`id`);--> statement-breakpoint
 CREATE INDEX `trips_to_review` ON `trips` (`date`,`start_at`,`id`) WHERE trips.review_state <> 'reviewed';--> statement-breakpoint
 CREATE INDEX `trips_incomplete` ON `trips` (`purpose`,`date`,`start_at`,`id`) WHERE (trips.purpose = 'business' and trips.review_state <> 'unconfirmed' and (trips.review_state <> 'reviewed' or trips.end_label is null or trips.reason is null));--> statement-breakpoint
+CREATE INDEX `trips_sums` ON `trips` (`vehicle_id`,`currency`,`review_state`,`fuel_method`,`distance_km`,`fuel_l`,`co2_kg`,`cost`,`baseline_cost`);--> statement-breakpoint
 CREATE INDEX `trips_by_start` ON `trips` (`start_lat`,`start_lng`);--> statement-breakpoint
 CREATE INDEX `trips_by_end` ON `trips` (`end_lat`,`end_lng`,`start_lat`,`start_lng`);--> statement-breakpoint
 CREATE TABLE `vehicles` (

@@ -33,7 +33,8 @@ export const expenses = sqliteTable(
   },
   (table) => [
     index('expenses_by_date').on(table.date, table.createdAt, table.id),
-    index('expenses_by_vehicle').on(table.vehicleId, table.category, table.date),
+    index('expenses_by_vehicle').on(table.vehicleId, table.category, table.date, table.createdAt),
     index('expenses_by_trip').on(table.tripId),
+    index('expenses_by_photo').on(table.photoPath),
   ],
 );

@@ -6,6 +6,13 @@ import type { Purpose } from '../trips/trip';
 export const EXPENSE_CATEGORIES = ['fuel', 'toll', 'parking', 'other'] as const;
 export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
 
+export const CATEGORY_LABELS: Record<ExpenseCategory, string> = {
+  fuel: 'Fuel',
+  toll: 'Toll',
+  parking: 'Parking',
+  other: 'Other',
+};
+
 /** `plan` marks a toll that was taken from a handed-off route, and `trip` one that was typed on its trip. */
 export const EXPENSE_SOURCES = ['manual', 'scan', 'plan', 'trip'] as const;
 
@@ -33,4 +40,16 @@ export interface Expense {
   isFullTank: boolean;
   /** Whether a fill-up since the previous one was not logged. */
   hasMissedFill: boolean;
+}
+
+/** The fields that the user enters in the expense form. */
+export type ExpenseDetails = Omit<Expense, 'id' | 'source' | 'createdAt'>;
+
+export function canLinkToTrip(category: ExpenseCategory): boolean {
+  return category === 'toll' || category === 'parking';
+}
+
+/** The unit price of a fuel expense, or else amount ÷ volume. Null if it has neither. */
+export function getPaidPricePerLitre({ amount, pricePerLitre, volumeL }: ExpenseDetails): Big | null {
+  return pricePerLitre ?? (volumeL && amount.div(volumeL));
 }

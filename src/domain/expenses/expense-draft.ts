@@ -1,0 +1,48 @@
+import type Big from 'big.js';
+import type { CalendarDate } from '../calendar-date';
+import type { ReceiptFields } from '../receipts/parse-receipt';
+import type { Trip } from '../trips/trip';
+import type { Vehicle } from '../vehicles/vehicle';
+import type { ExpenseDetails } from './expense';
+
+/** What the expense form opens with. */
+export type ExpenseDraft = Omit<ExpenseDetails, 'amount'> & { amount: Big | null };
+
+export function createBlankDraft(vehicle: Vehicle, currency: string, today: CalendarDate): ExpenseDraft {
+  return {
+    tripId: null,
+    vehicleId: vehicle.id,
+    purpose: vehicle.defaultPurpose,
+    date: today,
+    category: 'fuel',
+    amount: null,
+    currency,
+    station: null,
+    photoPath: null,
+    volumeL: null,
+    pricePerLitre: null,
+    grade: null,
+    odometerKm: null,
+    // This has no effect without an odometer reading, and the form shows the two together.
+    isFullTank: true,
+    hasMissedFill: false,
+  };
+}
+
+export function applyTripToDraft(draft: ExpenseDraft, { id, vehicleId, purpose, date }: Trip): ExpenseDraft {
+  return { ...draft, tripId: id, vehicleId, purpose, date };
+}
+
+export function applyReceiptToDraft(draft: ExpenseDraft, fields: ReceiptFields): ExpenseDraft {
+  const { amount, volumeL, grade, station } = fields;
+  return {
+    ...draft,
+    amount,
+    volumeL,
+    grade,
+    station,
+    pricePerLitre: fields.unitPrice,
+    date: fields.date ?? draft.date,
+    category: fields.category ?? draft.category,
+  };
+}

@@ -1,0 +1,77 @@
+import Big from 'big.js';
+import type { CalendarDate } from '../calendar-date';
+import type { Expense } from '../expenses/expense';
+import { sumDecimals } from '../money';
+
+export type FillUp = Pick<Expense, 'date' | 'volumeL' | 'odometerKm' | 'isFullTank' | 'hasMissedFill'>;
+
+/** From one full tank to the next, so the fuel bought in it equals the fuel burned. */
+export interface FillUpInterval {
+  startDate: CalendarDate;
+  endDate: CalendarDate;
+  distanceKm: Big;
+  volumeL: Big;
+}
+
+/** Outside this range, an odometer reading or a volume was mistyped. */
+const MIN_L_PER_100 = 1;
+const MAX_L_PER_100 = 50;
+
+export function sumIntervalDistances(intervals: readonly FillUpInterval[]): Big {
+  return sumDecimals(intervals.map((interval) => interval.distanceKm));
+}
+
+/** Total volume over total distance. `intervals` must not be empty. */
+export function calculateLPer100(intervals: readonly FillUpInterval[]): Big {
+  const volumeL = sumDecimals(intervals.map((interval) => interval.volumeL));
+  return volumeL.times(100).div(sumIntervalDistances(intervals));
+}
+
+function isPlausibleInterval({ distanceKm, volumeL }: FillUpInterval): boolean {
+  return (
+    volumeL.gte(distanceKm.times(MIN_L_PER_100 / 100)) && volumeL.lte(distanceKm.times(MAX_L_PER_100 / 100))
+  );
+}
+
+/** The receipts of one date may be entered in any order. Those with an odometer reading are sorted by it. */
+function sortByOdometerWithinDates(fillUps: readonly FillUp[]): FillUp[] {
+  const sortedFillUps = fillUps
+    .filter((fillUp): fillUp is FillUp & { odometerKm: Big } => fillUp.odometerKm !== null)
+    .sort(
+      (first, second) =>
+        Date.parse(first.date) - Date.parse(second.date) || first.odometerKm.cmp(second.odometerKm),
+    );
+  return fillUps.map((fillUp) => (fillUp.odometerKm && sortedFillUps.shift()) ?? fillUp);
+}
+
+/**
+ * `fillUps` are those of one vehicle, oldest first. Only a full tank with an odometer reading bounds an
+ * interval, and any other volume is carried forward. An interval with a missed fill or an unknown volume is dropped.
+ */
+export function findFillUpIntervals(fillUps: readonly FillUp[]): FillUpInterval[] {
+  const intervals: FillUpInterval[] = [];
+  let start: { date: CalendarDate; odometerKm: Big } | null = null;
+  let volumeL = new Big(0);
+
+  for (const fillUp of sortByOdometerWithinDates(fillUps)) {
+    const { date, odometerKm } = fillUp;
+    if (fillUp.hasMissedFill || fillUp.volumeL === null) start = null;
+    else volumeL = volumeL.plus(fillUp.volumeL);
+
+    if (!fillUp.isFullTank || odometerKm === null) continue;
+    // A second payment at the same stop has no distance of its own.
+    if (start?.odometerKm.eq(odometerKm)) continue;
+
+    if (start) {
+      intervals.push({
+        startDate: start.date,
+        endDate: date,
+        distanceKm: odometerKm.minus(start.odometerKm),
+        volumeL,
+      });
+    }
+    start = { date, odometerKm };
+    volumeL = new Big(0);
+  }
+  return intervals.filter(isPlausibleInterval);
+}
