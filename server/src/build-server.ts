@@ -2,13 +2,14 @@ import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { fastify, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import type { ServerConfiguration } from './configuration';
+import { RESPONSE_TIMEOUT_MS, type ServerConfiguration } from './configuration';
 import { registerFeedbackEndpoint } from './endpoints/feedback';
 import { registerGeocodeEndpoint } from './endpoints/geocode';
 import { registerHealthEndpoint } from './endpoints/health';
 import { registerRoutesEndpoint } from './endpoints/routes';
 import { registerStationsEndpoint } from './endpoints/stations';
 import { handleError, handleNotFound } from './error-handlers';
+import { registerHandlerQueue } from './handler-queue';
 import { drainConnectionsOnClose } from './lifecycle';
 import { createLoggingOptions, type LogStream } from './logging';
 import type { Providers } from './providers/create-providers';
@@ -28,6 +29,7 @@ export async function buildServer(
     trustProxy: configuration.TRUST_PROXY,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_UPLOAD_TIMEOUT_MS,
+    handlerTimeout: RESPONSE_TIMEOUT_MS,
     frameworkErrors: handleError,
     return503OnClosing: false,
   });
@@ -42,6 +44,7 @@ export async function buildServer(
   });
   server.addHook('onClose', () => providers.stations.close());
   drainConnectionsOnClose(server);
+  registerHandlerQueue(server);
 
   await server.register(rateLimit, {
     max: configuration.RATE_LIMIT_PER_MINUTE,

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { stationConfigurationSchema } from './providers/stations/configuration';
 
-/** The app abandons a request after 8 s. The remainder is for the mobile network. */
-const MAX_UPSTREAM_TIMEOUT_MS = 7000;
+/** Includes time in the handler queue. The rest of the app's 8 s is for the mobile network. */
+export const RESPONSE_TIMEOUT_MS = 6500;
+const MAX_UPSTREAM_TIMEOUT_MS = 6000;
 
 const positiveIntegerSchema = z.coerce.number().int().positive();
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
@@ -23,7 +24,7 @@ export const serverConfigurationSchema = z.object({
     .optional(),
   RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(120),
   FEEDBACK_RATE_LIMIT_PER_HOUR: positiveIntegerSchema.default(10),
-  UPSTREAM_TIMEOUT_MS: positiveIntegerSchema.max(MAX_UPSTREAM_TIMEOUT_MS).default(6000),
+  UPSTREAM_TIMEOUT_MS: positiveIntegerSchema.max(MAX_UPSTREAM_TIMEOUT_MS).default(MAX_UPSTREAM_TIMEOUT_MS),
   LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
 });
 

@@ -8,9 +8,11 @@ const CLIENT_ERROR_CODES: Partial<Record<number, ErrorResponse['code']>> = {
 };
 
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { statusCode = 500, message } = error;
+  const { code, statusCode = 500, message } = error;
 
-  if (error instanceof UpstreamError) {
+  if (code === 'FST_ERR_HANDLER_TIMEOUT') {
+    sendError(reply, 504, { code: 'upstream_timeout', message: 'The response timeout expired' });
+  } else if (error instanceof UpstreamError) {
     request.log.warn(message);
     if (error instanceof UpstreamTimeoutError) sendError(reply, 504, { code: 'upstream_timeout', message });
     else sendError(reply, 502, { code: 'upstream_failure', message });

@@ -23,6 +23,39 @@ for (const [description, request, expectedStatus, expectedCode] of [
   });
 }
 
+test('responds with 504 after 6.5 s if a provider ignores its own timeout', async (context) => {
+  function searchLocations() {
+    context.mock.timers.tick(6500);
+    return new Promise(() => {});
+  }
+  const server = await buildTestServer(context, { providers: { geocoding: { searchLocations } } });
+  await server.ready();
+  context.mock.timers.enable({ apis: ['setTimeout'] });
+
+  const response = await server.inject('/geocode?query=airport');
+
+  assert.deepEqual([response.statusCode, response.json().code], [504, 'upstream_timeout']);
+});
+
+test('starts simultaneous requests in separate event loop iterations', async (context) => {
+  let iterationCount = 0;
+  let immediate = setImmediate(function countIteration() {
+    iterationCount += 1;
+    immediate = setImmediate(countIteration);
+  });
+  context.after(() => clearImmediate(immediate));
+  const startIterations = new Set();
+  async function searchLocations() {
+    startIterations.add(iterationCount);
+    return { results: [], attribution: 'Test' };
+  }
+  const server = await buildTestServer(context, { providers: { geocoding: { searchLocations } } });
+
+  await Promise.all(['a', 'b', 'c'].map((query) => server.inject(`/geocode?query=${query}`)));
+
+  assert.equal(startIterations.size, 3);
+});
+
 test('forbids caching of responses', async (context) => {
   const server = await buildTestServer(context);
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { UpstreamError, UpstreamTimeoutError } from './upstream-error';
 
-const DEFAULT_MAX_BODY_BYTES = 8 * 1024 * 1024;
+const DEFAULT_MAX_BODY_BYTES = 4 * 1024 * 1024;
 
 interface UpstreamRequest {
   /** Names the provider in errors, which never include `url`. */

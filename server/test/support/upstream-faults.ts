@@ -3,7 +3,7 @@ import { sendJson } from '../../../dev/loopback-server';
 
 type Faults = Record<string, (response: ServerResponse) => unknown>;
 
-const OVERSIZED_BODY = Buffer.alloc(9 * 1024 * 1024, ' ');
+const OVERSIZED_BODY = Buffer.alloc(4 * 1024 * 1024 + 1, ' ');
 
 /** Ways in which an HTTP provider fails at once. */
 export const IMMEDIATE_FAULTS: Faults = {
