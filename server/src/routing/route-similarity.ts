@@ -5,12 +5,12 @@ const MAX_SAMPLE_COUNT = 200;
 
 /** Whether two routes have the same toll, nearly the same distance and nearly the same points. */
 export function areRoutesSimilar(route: RouteCandidate, other: RouteCandidate): boolean {
-  return (
-    route.hasToll === other.hasToll &&
-    route.tollPrice === other.tollPrice &&
-    Math.abs(route.distanceMeters - other.distanceMeters) <= MAX_DIFFERENCE_FRACTION * route.distanceMeters &&
-    calculateUnsharedFraction(route.path, other.path) <= MAX_DIFFERENCE_FRACTION
-  );
+  if (route.hasToll !== other.hasToll || route.tollPrice !== other.tollPrice) return false;
+
+  const distanceDifference = Math.abs(route.distanceMeters - other.distanceMeters);
+  if (distanceDifference === 0 && route.durationSeconds === other.durationSeconds) return true;
+  if (distanceDifference > MAX_DIFFERENCE_FRACTION * route.distanceMeters) return false;
+  return calculateUnsharedFraction(route.path, other.path) <= MAX_DIFFERENCE_FRACTION;
 }
 
 /** A provider returns the same points for the same road, so points are compared exactly. */

@@ -26,7 +26,7 @@ export function selectRoutes(candidates: RouteCandidate[]): RouteCandidate[] {
   const minDistanceMeters = Math.max(leastFuelRoute.distanceMeters, tollFreeRoutes[0]?.distanceMeters ?? 0);
   for (const route of rankByFuel(candidates, firstRoute)) {
     if (selectedRoutes.length >= MAX_ROUTE_COUNT) break;
-    if (route.distanceMeters < minDistanceMeters || selectedRoutes.includes(route)) continue;
+    if (route.distanceMeters < minDistanceMeters) continue;
     if (!selectedRoutes.some((other) => areRoutesSimilar(route, other))) selectedRoutes.push(route);
   }
 

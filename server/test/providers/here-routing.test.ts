@@ -128,7 +128,9 @@ test('reads a cancelled calculation as a failure', async (context) => {
 });
 
 test('fails on a malformed polyline', async (context) => {
-  await assert.rejects(convertSections(context, [createHereSection({ polyline: '!?' })]), {
+  const route = await convertSections(context, [createHereSection({ polyline: '!?' })]);
+
+  assert.throws(() => route.path, {
     message: 'HERE Routing response has a malformed polyline',
   });
 });

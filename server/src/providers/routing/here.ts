@@ -92,13 +92,18 @@ function buildParameters({
 
 function convertSections(sections: Section[], currency: string): RouteCandidate {
   const tollSections = sections.filter(hasToll);
+  let path: RoutePoint[] | undefined;
   return {
     distanceMeters: sections.reduce((sum, { summary }) => sum + summary.length, 0),
     durationSeconds: sections.reduce((sum, { summary }) => sum + summary.duration, 0),
     hasToll: tollSections.length > 0,
     tollPrice: tollSections.length > 0 ? sumTollPrices(tollSections, currency) : null,
     hasFerry: sections.some(({ transport }) => transport !== undefined && transport.mode !== 'car'),
-    path: sections.flatMap(({ polyline }) => decodePath(polyline)),
+    // Decoding is the slowest step of a request, and most candidates are rejected without their path.
+    get path() {
+      path ??= decodePath(sections);
+      return path;
+    },
   };
 }
 
@@ -125,10 +130,10 @@ function isTollDataMissing(notices: string[]): boolean {
   return MISSING_TOLL_DATA_NOTICES.some((code) => notices.includes(code));
 }
 
-function decodePath(polyline: string): RoutePoint[] {
+function decodePath(sections: Section[]): RoutePoint[] {
   try {
     // Points have two dimensions, as `elevation` is not requested.
-    return decode(polyline).polyline as RoutePoint[];
+    return sections.flatMap(({ polyline }) => decode(polyline).polyline as RoutePoint[]);
   } catch {
     throw new UpstreamError(PROVIDER_NAME, 'response has a malformed polyline');
   }

@@ -22,7 +22,8 @@ const tripSchema = z.object({
     has_toll: z.boolean(),
     has_ferry: z.boolean().default(false),
   }),
-  legs: z.array(z.object({ shape: z.string().regex(/^[?-~]+$/) })).min(1),
+  // Two locations give one leg.
+  legs: z.tuple([z.object({ shape: z.string().regex(/^[?-~]+$/) })]),
 });
 
 const responseSchema = z.union([
@@ -84,6 +85,6 @@ function convertTrip({ summary, legs }: z.infer<typeof tripSchema>): RouteCandid
     hasToll: summary.has_toll,
     tollPrice: null,
     hasFerry: summary.has_ferry,
-    path: legs.flatMap(({ shape }) => decode(shape, SHAPE_PRECISION)),
+    path: decode(legs[0].shape, SHAPE_PRECISION),
   };
 }
