@@ -15,20 +15,13 @@ import {
   type Vehicle,
   type VehicleDetails,
 } from '../domain/vehicles/vehicle';
+import { writeAndReleasePhotos } from './expenses/receipt-photos';
 import type { ServiceContext } from './service-context';
 
 type SaveResult = 'saved' | 'limit-reached';
 
-export function createVehicleService({ database, ports, write, reportError }: ServiceContext) {
-  /** The expense is already deleted, so a failure is reported and does not fail the use case. */
-  function deletePhoto(photoPath: string): void {
-    try {
-      ports.documentFiles.deleteFile(photoPath);
-    } catch (error) {
-      reportError(error);
-    }
-  }
-
+export function createVehicleService(context: ServiceContext) {
+  const { database, ports, write } = context;
   return {
     listVehicles: () => selectVehicles(database),
     countRecords: (vehicleId: string) => countVehicleRecords(database, vehicleId),
@@ -70,8 +63,8 @@ export function createVehicleService({ database, ports, write, reportError }: Se
     /** Deletes the vehicle with its trips, its expenses and their photos. */
     deleteVehicle: async (vehicleId: string): Promise<void> => {
       const photoPaths = await selectVehiclePhotoPaths(database, vehicleId);
-      await write([deleteVehicle(database, vehicleId), ensureActiveVehicle(database)]);
-      photoPaths.forEach(deletePhoto);
+      const statements = [deleteVehicle(database, vehicleId), ensureActiveVehicle(database)];
+      await writeAndReleasePhotos(context, statements, photoPaths);
     },
   };
 }

@@ -1,12 +1,11 @@
-import Big from 'big.js';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/button';
 import { QueryView } from '../../components/query-view';
 import { Sheet } from '../../components/sheet';
 import { Text } from '../../components/text';
 import { SPACING, useAppTheme } from '../../components/theme';
+import { formatCount } from '../../domain/format-count';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
-import { useFormatter } from '../../hooks/use-formatter';
 import { useLocalQuery } from '../../hooks/use-local-query';
 import { useServices } from '../../hooks/use-services';
 
@@ -21,14 +20,10 @@ interface Props {
 
 export function DeleteVehicleSheet({ vehicle, onArchive, onDelete, onDismiss }: Props) {
   const { vehicles } = useServices();
-  const { formatNumber } = useFormatter();
   const { colors } = useAppTheme();
   const counts = useLocalQuery(['vehicle-record-counts', vehicle.id], () =>
     vehicles.countRecords(vehicle.id),
   );
-
-  const formatCount = (count: number, noun: string) =>
-    `${formatNumber(new Big(count), 0)} ${noun}${count === 1 ? '' : 's'}`;
 
   function runAction(action: () => void) {
     onDismiss();

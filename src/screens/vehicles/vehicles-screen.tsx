@@ -4,24 +4,24 @@ import { ListRow } from '../../components/list-row';
 import { NoVehicleState } from '../../components/no-vehicle-state';
 import { Screen } from '../../components/screen';
 import { Section } from '../../components/section';
+import { getFuelType } from '../../domain/fuel/grades';
 import { joinMakeAndModel, type Vehicle } from '../../domain/vehicles/vehicle';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useActiveVehicle, useVehicles } from '../../hooks/use-vehicles';
 
 function VehicleRow({ vehicle }: { vehicle: Vehicle }) {
-  const { formatConsumption, formatFuel } = useFormatter();
+  const { formatConsumption, formatFuelType } = useFormatter();
   const isActive = useActiveVehicle()?.id === vehicle.id;
   const makeAndModel = joinMakeAndModel(vehicle);
-  const yearAndModel = vehicle.nickname.includes(makeAndModel)
-    ? vehicle.year
-    : `${vehicle.year} ${makeAndModel}`;
+  const fuel = `${formatFuelType(getFuelType(vehicle.fuelGrade))} · ${formatConsumption(vehicle.ratedLPer100)}`;
+  const description = vehicle.nickname.includes(makeAndModel)
+    ? `${vehicle.year} · ${fuel}`
+    : `${vehicle.year} ${makeAndModel}\n${fuel}`;
   return (
     <ListRow
       title={vehicle.nickname}
-      description={`${yearAndModel} · ${formatFuel(vehicle.fuelGrade)}`}
-      value={formatConsumption(vehicle.ratedLPer100)}
-      valueCaption={isActive ? 'Active' : undefined}
-      valueCaptionTone="accent"
+      description={description}
+      value={isActive ? 'Active' : undefined}
       onPress={() => router.push({ pathname: '/vehicles/[id]', params: { id: vehicle.id } })}
     />
   );
