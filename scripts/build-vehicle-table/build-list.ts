@@ -5,7 +5,7 @@ import { normalizeForSearch } from '../../src/domain/vehicles/search';
 import type { SourceRow } from './source-row';
 import { joinTrimParts } from './trim-names';
 
-export interface BuiltList {
+interface BuiltList {
   index: ModelIndex;
   editions: Record<number, Edition>;
 }

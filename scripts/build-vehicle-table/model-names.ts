@@ -1,7 +1,7 @@
 import { normalizeForSearch } from '../../src/domain/vehicles/search';
 import { KNOWN_MODELS, MODEL_PATTERNS } from './known-models';
 
-export interface ModelName {
+interface ModelName {
   model: string;
   /** The rest of the source's name, such as a body style, which belongs to the trim. */
   variant: string;

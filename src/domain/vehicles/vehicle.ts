@@ -3,7 +3,7 @@ import type { FuelGrade, FuelType } from '../fuel/grades';
 import type { Purpose } from '../trips/trip';
 
 /** Archived vehicles do not count. */
-export const MAX_VEHICLE_COUNT = 20;
+const MAX_VEHICLE_COUNT = 20;
 
 export const VEHICLE_LIMIT_MESSAGE = `You can have up to ${MAX_VEHICLE_COUNT} vehicles. Archive or delete one first.`;
 
