@@ -9,11 +9,13 @@ import { createFakeKeepAwake } from './keep-awake';
 import { createFakeLinking } from './linking';
 import { createFakeLocationTracker } from './location-tracker';
 import { createFakePrinter } from './printer';
+import { createFakeReceiptScanner } from './receipt-scanner';
 import { createFakeSharing } from './sharing';
 
 /** The ports that need a phone. `logEvent` receives what the phone would have shown or sent. */
 export function createFakeHardware(clock: Clock, logEvent: (message: string) => void = () => undefined) {
   return {
+    ...createFakeReceiptScanner(clock),
     backgroundExecution: createFakeBackgroundExecution(),
     bluetooth: createFakeBluetooth(clock),
     cacheFiles: createFakeFileStore(),

@@ -3,18 +3,19 @@ import { StyleSheet } from 'react-native';
 import { Button } from './button';
 
 interface Props {
+  label?: string;
   /** Shows the content without a tap, for example because a field in it has an error. */
   isForcedOpen?: boolean;
   children: ReactNode;
 }
 
-export function MoreDetails({ isForcedOpen = false, children }: Props) {
+export function MoreDetails({ label = 'More details', isForcedOpen = false, children }: Props) {
   const [isOpen, setIsOpen] = useState(isForcedOpen);
   if (isForcedOpen && !isOpen) setIsOpen(true);
   if (isOpen) return children;
   return (
     <Button
-      label="More details"
+      label={label}
       variant="text"
       icon="chevron-down"
       style={styles.button}

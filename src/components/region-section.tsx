@@ -2,14 +2,11 @@ import { COUNTRIES } from '../domain/regions';
 import type { RegionSettings } from '../domain/settings';
 import type { UnitSystem } from '../domain/units';
 import type { Option } from './choice-group';
+import { CURRENCY_OPTIONS } from './options';
 import { PickerRow } from './picker-row';
 import { Section } from './section';
 
 const COUNTRY_OPTIONS = COUNTRIES.map(({ code, name }) => ({ value: code, label: name }));
-
-const CURRENCY_OPTIONS = [...new Map(COUNTRIES.map(({ currency, currencyName }) => [currency, currencyName]))]
-  .sort(([first], [second]) => (first < second ? -1 : 1))
-  .map(([currency, currencyName]) => ({ value: currency, label: currency, description: currencyName }));
 
 const UNIT_OPTIONS: Option<UnitSystem>[] = [
   { value: 'metric', label: 'Km, litres', description: 'Consumption in L/100 km' },

@@ -8,35 +8,44 @@ import { createBackgroundExecution } from './background-execution';
 import { createBluetooth } from './bluetooth/bluetooth';
 import { systemClock } from './clock';
 import { createConnectivity } from './connectivity';
+import { createCrashReporter } from './crash-reporter';
 import { deviceCurrentPosition } from './current-position';
 import { readDevice } from './device';
 import { createFileStore } from './file-store';
+import { createImageEditor } from './image-editor';
 import { deviceKeepAwake } from './keep-awake';
 import { deviceLinking } from './linking';
 import { createLocationTracker } from './location-tracker';
+import { createPhotoPicker } from './photo-picker';
 import { devicePrinter } from './printer';
 import { deviceSharing } from './sharing';
 import { openDeviceSqlite } from './sqlite';
+import { deviceTextRecognizer } from './text-recognizer';
 
 /** Call this while the bundle loads: it defines the background tasks, which the system may start at once. */
 export function createDevicePorts(): Ports {
   const configuration = readAppConfiguration();
+  const cacheFiles = createFileStore(Paths.cache);
   return {
     ...createBackendPorts(createBackendClient(configuration.backendUrl)),
     backgroundExecution: createBackgroundExecution(),
     bluetooth: createBluetooth(),
-    cacheFiles: createFileStore(Paths.cache),
+    cacheFiles,
     clock: systemClock,
     connectivity: createConnectivity(),
+    crashReporter: createCrashReporter(configuration.bugsnagApiKey),
     createId: randomUUID,
     currentPosition: deviceCurrentPosition,
-    device: readDevice(),
+    device: { ...readDevice(), storeUrl: configuration.storeUrl },
     documentFiles: createFileStore(Paths.document),
+    imageEditor: createImageEditor(cacheFiles),
     keepAwake: deviceKeepAwake,
     linking: deviceLinking,
     locationTracker: createLocationTracker(),
     openSqlite: openDeviceSqlite,
+    photoPicker: createPhotoPicker(cacheFiles),
     printer: devicePrinter,
     sharing: deviceSharing,
+    textRecognizer: deviceTextRecognizer,
   };
 }

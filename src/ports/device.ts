@@ -5,4 +5,6 @@ export interface Device {
   locale: DeviceLocale;
   operatingSystem: OperatingSystem;
   appVersion: string;
+  /** The page where others get the app. */
+  storeUrl?: string;
 }

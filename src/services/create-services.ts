@@ -1,5 +1,10 @@
 import { createAdapterSettingsService } from './adapter/adapter-settings';
 import { createAdapterSupervisor } from './adapter/adapter-supervisor';
+import { createCrashReportService } from './crash-reports';
+import { createExpenseService } from './expenses/expenses';
+import { createReceiptScanService } from './expenses/receipt-scans';
+import { createFeedbackService } from './feedback';
+import { createFillUpService } from './fill-ups';
 import { createFuelPriceService } from './fuel-prices';
 import { createMileageRateService } from './mileage-rates';
 import { createNavigationAppService } from './navigation-apps';
@@ -30,13 +35,19 @@ export function createServices(context: ServiceContext) {
     device: ports.device,
     keepAwake: ports.keepAwake,
     linking: ports.linking,
+    sharing: ports.sharing,
     reportError: context.reportError,
 
     adapterSettings: createAdapterSettingsService(context),
     adapterSupervisor,
+    crashReports: createCrashReportService(context),
+    expenses: createExpenseService(context),
+    feedback: createFeedbackService(context),
+    fillUps: createFillUpService(context),
     fuelPrices: createFuelPriceService(context),
     mileageRates: createMileageRateService(context),
     navigationApps: createNavigationAppService(context),
+    receiptScans: createReceiptScanService(context),
     recorder,
     reports: createReportService(context),
     routes: createRouteService(context),
@@ -52,6 +63,11 @@ export function createServices(context: ServiceContext) {
 
 /** Starts the work that runs with no screen open. Never rejects. */
 export async function startServices(services: Services): Promise<void> {
-  const tasks = [services.recorder.activate()];
+  const tasks = [
+    services.crashReports.startReporting(),
+    services.recorder.activate(),
+    services.feedback.startDelivery(),
+    services.receiptScans.deleteOrphanedPhotos(),
+  ];
   await Promise.all(tasks.map((task) => task.catch(services.reportError)));
 }

@@ -10,6 +10,8 @@ import { useFormSubmit, type FormProps } from './use-form-submit';
 interface Props<Input extends FieldValues, Output> extends FormProps<Input, Output> {
   title: string;
   submitLabel?: string;
+  /** Disables Save while the form waits for a value, such as a photo. */
+  isBusy?: boolean;
   headerRight?: ReactNode;
   children: ReactNode;
 }
@@ -34,7 +36,13 @@ export function FormScreen<Input extends FieldValues, Output>(props: Props<Input
     <Screen
       title={props.title}
       headerRight={props.headerRight}
-      footer={<Button label={props.submitLabel ?? 'Save'} isBusy={isSubmitting} onPress={submitForm} />}
+      footer={
+        <Button
+          label={props.submitLabel ?? 'Save'}
+          isBusy={isSubmitting || props.isBusy}
+          onPress={submitForm}
+        />
+      }
     >
       {props.children}
     </Screen>
