@@ -27,5 +27,4 @@ export const geocodeResponseSchema = z.object({
   attribution: z.string().describe('Must be shown with the results.'),
 });
 
-export type GeocodeResult = z.infer<typeof geocodeResultSchema>;
 export type GeocodeResponse = z.infer<typeof geocodeResponseSchema>;

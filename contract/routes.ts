@@ -12,7 +12,7 @@ export const routesRequestSchema = z.object({
   currency: currencyCodeSchema.default('USD').describe('The currency of `tollPrice`.'),
 });
 
-export const routeSchema = z.object({
+const routeSchema = z.object({
   distanceMeters: z.int().nonnegative(),
   durationSeconds: z.int().nonnegative(),
   hasToll: z.boolean(),
