@@ -1,7 +1,7 @@
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../calendar-date';
 
 /** A price of this age is shown as a warning. */
-export const OLD_PRICE_AGE_MS = 14 * MS_PER_DAY;
+export const OLD_PRICE_AGE_MS = 30 * MS_PER_DAY;
 
 const DAYS_PER_MONTH = 30;
 const DAYS_PER_YEAR = 365;

@@ -5,8 +5,8 @@ import type { Coordinates } from '../../domain/coordinates';
 import type { StationOffer } from '../../domain/stations/compare-stations';
 import { useFormatter } from '../../hooks/use-formatter';
 
-/** A city has hundreds of stations, so only the first rows and the selected one show their price. */
-const LABELLED_OFFER_COUNT = 5;
+/** A city has hundreds of stations, so the map frames and labels only the first rows and the selected one. */
+const FEATURED_OFFER_COUNT = 3;
 
 interface Props {
   position: Coordinates;
@@ -17,17 +17,19 @@ interface Props {
 
 export function StationMap({ position, offers, selectedOffer, onSelect }: Props) {
   const { formatUnitPrice } = useFormatter();
-  const markers = offers.map(({ station, price }, index) => {
-    const isSelected = station === selectedOffer?.station;
-    const hasLabel = price !== null && (isSelected || index < LABELLED_OFFER_COUNT);
-    const label = hasLabel ? formatUnitPrice(price.pricePerLitre, price.currency) : '';
-    return { id: station.id, location: station.location, label, isSelected };
+  const featuredOffers = selectedOffer ? [selectedOffer, ...offers.slice(0, FEATURED_OFFER_COUNT)] : [];
+  // Later markers are drawn on top.
+  const markers = [...new Set([...featuredOffers, ...offers])].reverse().map((offer) => {
+    const { station, price } = offer;
+    const label =
+      price && featuredOffers.includes(offer) ? formatUnitPrice(price.pricePerLitre, price.currency) : '';
+    return { id: station.id, location: station.location, label, isSelected: offer === selectedOffer };
   });
 
   return (
     <View style={styles.map}>
       <MapView
-        focus={[position, ...markers.map(({ location }) => location)]}
+        focus={[position, ...featuredOffers.map(({ station }) => station.location)]}
         currentPosition={position}
         markers={markers}
         onMarkerPress={onSelect}

@@ -42,9 +42,8 @@ export function StationResults({ result, favourites, vehicle }: Props) {
 
   function selectAndScrollToStation(stationId: string) {
     selectStation(stationId);
-    void listRef.current?.scrollToIndex({
-      index: offers.findIndex(({ station }) => station.id === stationId),
-    });
+    const index = offers.findIndex(({ station }) => station.id === stationId);
+    void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
   }
 
   return (
@@ -55,7 +54,20 @@ export function StationResults({ result, favourites, vehicle }: Props) {
         selectedOffer={selectedOffer}
         onSelect={selectAndScrollToStation}
       />
+      <View style={styles.header}>
+        <ListControls
+          options={options}
+          stations={result.stations}
+          favouriteBrands={favourites.brands}
+          onChange={changeOptions}
+        />
+        {!result.hasCoverage && (
+          <Notice message="No station data for this area. These stations are across the border." />
+        )}
+      </View>
       <FlashList
+        // A new list starts at the top. The same list would follow its first visible row to its new index.
+        key={Object.values(options).join()}
         ref={listRef}
         data={offers}
         keyExtractor={({ station }) => station.id}
@@ -69,27 +81,12 @@ export function StationResults({ result, favourites, vehicle }: Props) {
             onToggleFavourite={() => toggleFavourite.mutate(offer.station)}
           />
         )}
-        // Anchoring would follow the previous first row when the order changes.
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <ListControls
-              options={options}
-              stations={result.stations}
-              favouriteBrands={favourites.brands}
-              onChange={changeOptions}
-            />
-            {!result.hasCoverage && (
-              <Notice message="No station data for this area. These stations are across the border." />
-            )}
-          </View>
-        }
         ListEmptyComponent={
           <EmptyState
             icon="star-outline"
             title="No favourites nearby"
-            message="Tap the star on a station or a brand to add it."
+            message="Star a station or a brand to see it here."
             action={{ label: 'Show all stations', onPress: () => changeOptions({ filter: 'all' }) }}
           />
         }
@@ -106,6 +103,6 @@ export function StationResults({ result, favourites, vehicle }: Props) {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SPACING.md },
-  header: { gap: SPACING.sm, paddingBottom: SPACING.sm },
+  header: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
   footnote: { paddingVertical: SPACING.sm },
 });

@@ -20,11 +20,9 @@ interface Props {
   onToggleFavourite: () => void;
 }
 
-function describeLocation({ name, brand, address, distanceKm }: NearbyStation, formatter: Formatter): string {
-  const isBrandInName = name.toLowerCase().includes(brand?.toLowerCase() ?? '');
-  return [formatter.formatDistance(new Big(distanceKm)), !isBrandInName && brand, address]
-    .filter(Boolean)
-    .join(' · ');
+function describeDistanceAndBrand({ name, brand, distanceKm }: NearbyStation, formatter: Formatter): string {
+  const distance = formatter.formatDistance(new Big(distanceKm));
+  return brand && !name.toLowerCase().includes(brand.toLowerCase()) ? `${distance} · ${brand}` : distance;
 }
 
 function describeComparison({ offer, bestValue }: Props, { formatMoney }: Formatter): string | null {
@@ -65,7 +63,7 @@ export function StationRow(props: Props) {
         style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
       >
         <View style={styles.line}>
-          <Text variant="strong" numberOfLines={2} style={styles.lineStart}>
+          <Text variant="strong" numberOfLines={2} style={styles.name}>
             {station.name}
           </Text>
           <Text variant={price ? 'strong' : 'body'} tone={offer.kind === 'compared' ? 'default' : 'muted'}>
@@ -73,16 +71,16 @@ export function StationRow(props: Props) {
           </Text>
         </View>
         <View style={styles.line}>
-          <Text
-            variant="secondary"
-            tone="muted"
-            numberOfLines={isSelected ? undefined : 1}
-            style={styles.lineStart}
-          >
-            {describeLocation(station, formatter)}
+          <Text variant="secondary" tone="muted">
+            {describeDistanceAndBrand(station, formatter)}
           </Text>
           {price && <PriceAge price={price} />}
         </View>
+        {station.address !== null && (
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {station.address}
+          </Text>
+        )}
         {comparison !== null && (
           <Text variant="label" tone={bestValue ? 'accent' : 'muted'}>
             {comparison}
@@ -110,6 +108,6 @@ const styles = StyleSheet.create({
   },
   summary: { flex: 1, paddingLeft: SPACING.sm + SPACING.xs, paddingVertical: SPACING.sm },
   pressed: { opacity: 0.55 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  lineStart: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.sm },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
 });
