@@ -3,7 +3,7 @@ export interface RpmBand {
   maxRpm: number;
 }
 
-export type RpmZone = 'below' | 'green' | 'amber' | 'red';
+type RpmZone = 'below' | 'green' | 'amber' | 'red';
 
 export const AMBER_MARGIN_RPM = 500;
 

@@ -7,8 +7,8 @@ import { getEndPosition } from './trip-distance';
 
 export const MIN_TRIP_DISTANCE_KM = 0.3;
 
-/** Less GPS distance than this is the time that the adapter takes to answer after the engine starts. */
-const MIN_MIXED_GPS_KM = 0.2;
+/** Less GPS distance than this is within the error of a fix. */
+const MIN_MIXED_GPS_KM = 0.05;
 
 function summarizeOdometers({ odometerOffsets, distance }: LiveTrip) {
   const unknown = { startOdometerKm: null, endOdometerKm: null };

@@ -6,7 +6,7 @@ export type LocationAccess = 'disabled' | 'denied' | 'approximate' | 'foreground
 
 export type TrackingAccuracy = 'off' | 'low-power' | 'high';
 
-export interface TrackingPlan {
+interface TrackingPlan {
   accuracy: TrackingAccuracy;
   geofenceCenter: Coordinates | null;
 }

@@ -6,8 +6,6 @@ import type { ServiceContext } from '../service-context';
 import { openProblemFix } from './open-problem-fix';
 import { createRecorderLoop } from './recorder-loop';
 
-export type Recorder = ReturnType<typeof createRecorder>;
-
 /** Records drives from `activate` until `deactivate`, handling one input at a time in order of arrival. */
 export function createRecorder(context: ServiceContext, supervisor: AdapterSupervisor) {
   const { ports, dataChanges, reportError } = context;
@@ -15,6 +13,7 @@ export function createRecorder(context: ServiceContext, supervisor: AdapterSuper
   const loop = createRecorderLoop(context, supervisor, handleTickDue);
   /** Null while the recorder is inactive. */
   let unsubscribeFunctions: (() => void)[] | null = null;
+  let isStateLoaded = false;
 
   /** `operation` gets the time of this call, however long it waits for its turn. */
   function enqueueWithTime<Result>(operation: (now: number) => Promise<Result>): Promise<Result> {
@@ -22,10 +21,19 @@ export function createRecorder(context: ServiceContext, supervisor: AdapterSuper
     return enqueueOperation(() => operation(now));
   }
 
-  /** Never rejects. */
+  async function ensureStateIsLoaded() {
+    if (isStateLoaded) return;
+    await loop.loadCheckpoint();
+    await loop.reloadSetup();
+    isStateLoaded = true;
+  }
+
+  /** Never rejects. If the state cannot be loaded, the next input tries again. */
   function enqueueInput(handleInput: (now: number) => Promise<void>): Promise<void> {
     return enqueueWithTime(async (now) => {
-      if (unsubscribeFunctions) await handleInput(now);
+      if (!unsubscribeFunctions) return;
+      await ensureStateIsLoaded();
+      await handleInput(now);
     }).catch(reportError);
   }
 
@@ -45,13 +53,9 @@ export function createRecorder(context: ServiceContext, supervisor: AdapterSuper
     await loop.saveChanges();
   }
 
-  async function loadAndSubscribe() {
-    if (unsubscribeFunctions) return;
-    // The fixes that woke the process are queued here, ahead of the first check for a timeout.
+  function subscribeToInputs() {
     ports.locationTracker.setListener(receiveLocationEvent);
-    await loop.loadCheckpoint();
-    await loop.reloadSetup();
-    unsubscribeFunctions = [
+    return [
       supervisor.subscribeToEvents(
         (event) => void enqueueInput((now) => loop.handleAdapterEvent(event, now)),
       ),
@@ -68,7 +72,9 @@ export function createRecorder(context: ServiceContext, supervisor: AdapterSuper
 
     /** Resumes the trip in the checkpoint, or closes it if it has timed out. */
     async activate() {
-      await enqueueOperation(loadAndSubscribe);
+      unsubscribeFunctions ??= subscribeToInputs();
+      // The fixes that woke the process are queued during this wait, ahead of the first check for a timeout.
+      await enqueueInput(ensureStateIsLoaded);
       await enqueueInput((now) => loop.applySetup(now));
       await loop.saveChanges();
     },
@@ -79,6 +85,7 @@ export function createRecorder(context: ServiceContext, supervisor: AdapterSuper
         await loop.discardState(now);
         unsubscribeFunctions?.forEach((unsubscribe) => unsubscribe());
         unsubscribeFunctions = null;
+        isStateLoaded = false;
       }),
 
     fixProblem: async (problem: RecordingProblem) => {

@@ -4,6 +4,7 @@ import { vehicles } from '../../../src/database/schema/vehicles';
 import { updateVehicle } from '../../../src/database/vehicles';
 import { buildVehicle, VEHICLE_ID } from '../../support/builders';
 import { PAIRED_VEHICLE, selectStoredTrips, startRecordingApp } from '../../support/recording-app';
+import { createTestApp } from '../../support/test-app';
 
 const ONE_KM = expect.closeTo(1, 1);
 const startPairedApp = () => startRecordingApp({ vehicles: [PAIRED_VEHICLE] });
@@ -138,6 +139,20 @@ test('keeps the live trip current while the database is busy', async () => {
   await app.driveCar(35);
 
   expect(app.recorder.getSnapshot().liveTrip.distance.totalKm).toEqual(ONE_KM);
+});
+
+test('recovers from a database that could not be read at activation', async () => {
+  const { ports, services } = await createTestApp();
+  const execute = jest
+    .spyOn(await ports.openSqlite(), 'execute')
+    .mockRejectedValue(new Error('disk I/O error'));
+  await services.recorder.activate();
+
+  execute.mockRestore();
+  ports.backgroundExecution.enterForeground();
+  await ports.clock.advanceTime(0);
+
+  expect(ports.locationTracker.getAccuracy()).toBe('low-power');
 });
 
 describe('while writes fail', () => {
