@@ -60,3 +60,16 @@ test('leaves out a station that sells only to its members', async (context) => {
     ['spain:1'],
   );
 });
+
+test('distinguishes the stations on the two sides of a main road', async (context) => {
+  const rows = ['D', 'I'].map((side) =>
+    createSpanishRow({ IDEESS: side, Dirección: 'N-1 KM 13', Margen: side }),
+  );
+
+  const { stations } = await downloadSpain(context, rows);
+
+  assert.deepEqual(
+    stations.map(({ address }) => address),
+    ['N-1 KM 13, Margen Derecho, Madrid', 'N-1 KM 13, Margen Izquierdo, Madrid'],
+  );
+});

@@ -89,3 +89,15 @@ test('rejects the download when a later batch is rate limited', async (context) 
 
   await assert.rejects(downloadFromLoopback(context, ukFeed, handleRequest), /status 429/);
 });
+
+test("skips a price that was entered in pounds, and keeps the station's other prices", async (context) => {
+  const priceEntries = [createPriceEntry({ fuel_type: 'E5', price: 1.599 }), createPriceEntry()];
+
+  const { stations, skippedRowCount } = await downloadFromLoopback(
+    context,
+    ukFeed,
+    createApi({ priceEntries }),
+  );
+
+  assert.deepEqual([getPricesByGrade(stations[0]), skippedRowCount], [{ regular: '1.439' }, 1]);
+});

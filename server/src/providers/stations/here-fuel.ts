@@ -9,6 +9,7 @@ import { buildUpstreamUrl, formatCoordinatesParameter } from '../build-upstream-
 import { fetchUpstreamJson } from '../fetch-upstream';
 import { buildStations } from './build-stations';
 import type { StationRecord } from './feeds/feed';
+import { instantSchema } from './feeds/field-schemas';
 import type { SearchCircle } from './search-circle';
 
 const PAGE_SIZE = 50;
@@ -50,7 +51,7 @@ const herePriceSchema = z.object({
     .toLowerCase()
     .pipe(z.enum(['l', 'gal'])),
   currency: currencyCodeSchema,
-  modified: z.iso.datetime({ offset: true }),
+  modified: instantSchema,
 });
 
 interface HereFuelOptions {
@@ -106,6 +107,6 @@ function parsePrice(item: unknown): StationPrice | null {
     grade,
     price: pricePerLitre.round(PRICE_DECIMAL_PLACES).toFixed(),
     currency: herePrice.currency,
-    updatedAt: new Date(herePrice.modified).toISOString(),
+    updatedAt: herePrice.modified,
   };
 }

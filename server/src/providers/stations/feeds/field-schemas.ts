@@ -22,6 +22,11 @@ export const coordinatePairSchema = z
   .transform(([lat, lng]) => ({ lat, lng }))
   .pipe(coordinatesSchema);
 
+/** Converts a timestamp with any offset to UTC. */
+export const instantSchema = z.iso
+  .datetime({ offset: true })
+  .transform((text) => new Date(text).toISOString());
+
 /** Converts `2026-09-18T09:07:28` in `timeZone` to a UTC timestamp, ignoring any offset in the text. */
 export function createLocalTimeSchema(timeZone: string) {
   return z

@@ -18,6 +18,9 @@ const PRICE_FIELDS = {
 /** The `Tipo Venta` of a station that sells only to its members. */
 const RESTRICTED_SALE = 'R';
 
+/** Stations that face each other across a main road have the same kilometre point as their address. */
+const ROAD_SIDES: Partial<Record<string, string>> = { D: 'margen derecho', I: 'margen izquierdo' };
+
 const decimalCommaSchema = z.string().transform((text) => text.replace(',', '.'));
 const priceSchema = decimalCommaSchema.pipe(z.literal('').or(pricePerLitreSchema));
 
@@ -30,6 +33,7 @@ const rowSchema = z.object({
   IDEESS: z.string().min(1),
   Rótulo: z.string(),
   Dirección: z.string(),
+  Margen: z.string().default('N'),
   Municipio: z.string(),
   'Tipo Venta': z.string().optional(),
   Latitud: decimalCommaSchema.pipe(latitudeParameterSchema),
@@ -55,7 +59,11 @@ export const spainFeed: StationFeed = {
         id: row.IDEESS,
         name: row.Rótulo,
         brand: row.Rótulo,
-        addressParts: [row.Dirección, row.Municipio],
+        addressParts: [
+          row.Dirección,
+          /\bkm\b/i.test(row.Dirección) ? ROAD_SIDES[row.Margen] : null,
+          row.Municipio,
+        ],
         location: { lat: row.Latitud, lng: row['Longitud (WGS84)'] },
         prices: FUEL_GRADES.map((grade) => ({
           grade,

@@ -1,8 +1,9 @@
 import Big from 'big.js';
 import { z } from 'zod';
-import type { FuelGrade } from '../../../../../src/domain/fuel/grades';
+import { FUEL_GRADES, type FuelGrade } from '../../../../../src/domain/fuel/grades';
 import type { StationFeed } from './feed';
-import { createLocalTimeSchema, degreesSchema, pricePerLitreSchema } from './field-schemas';
+import type { FeedReader } from './feed-reader';
+import { createLocalTimeSchema, degreesSchema, instantSchema, pricePerLitreSchema } from './field-schemas';
 import { fetchAccessToken, fetchAllBatches } from './uk-api';
 
 const GRADES_BY_FUEL = new Map<string, FuelGrade>([
@@ -30,22 +31,15 @@ const penceSchema = z.coerce
   .transform((pence) => new Big(pence).div(100).toString())
   .pipe(pricePerLitreSchema);
 
-const priceRowSchema = z.object({
+const priceListSchema = z.object({
   node_id: z.string(),
-  fuel_prices: z
-    .array(
-      z.object({
-        fuel_type: z.string(),
-        price: penceSchema.nullish(),
-        price_last_updated: createLocalTimeSchema('UTC').nullish(),
-      }),
-    )
-    .transform((entries) =>
-      entries.flatMap(({ fuel_type: fuel, price, price_last_updated: updatedAt }) => {
-        const grade = GRADES_BY_FUEL.get(fuel);
-        return grade && price && updatedAt ? [{ grade, price, currency: 'GBP', updatedAt }] : [];
-      }),
-    ),
+  fuel_prices: z.array(z.looseObject({ fuel_type: z.string() })),
+});
+
+const priceSchema = z.object({
+  grade: z.enum(FUEL_GRADES),
+  price: penceSchema,
+  updatedAt: z.union([instantSchema, createLocalTimeSchema('UTC')]),
 });
 
 export const ukFeed: StationFeed = {
@@ -58,7 +52,7 @@ export const ukFeed: StationFeed = {
     const stationRows = await fetchAllBatches(reader, '/pfs', accessToken);
     const priceRows = await fetchAllBatches(reader, '/pfs/fuel-prices', accessToken);
     const pricesById = new Map(
-      reader.parseRows(priceRows, priceRowSchema).map((row) => [row.node_id, row.fuel_prices]),
+      reader.parseRows(priceRows, priceListSchema).map((list) => [list.node_id, parsePrices(reader, list)]),
     );
 
     return reader
@@ -74,3 +68,14 @@ export const ukFeed: StationFeed = {
       }));
   },
 };
+
+function parsePrices(reader: FeedReader, list: z.infer<typeof priceListSchema>) {
+  const rows = list.fuel_prices
+    .map(({ fuel_type: fuel, price, price_last_updated: updatedAt }) => ({
+      grade: GRADES_BY_FUEL.get(fuel),
+      price,
+      updatedAt,
+    }))
+    .filter(({ grade, price }) => grade !== undefined && price !== null);
+  return reader.parseRows(rows, priceSchema).map((price) => ({ ...price, currency: 'GBP' }));
+}
