@@ -27,9 +27,17 @@ function toGpsFix(row: DriveRow, recordedAt: number): GpsFix | null {
   return lat === null || lng === null ? null : { lat, lng, accuracyMeters, speedKmh, recordedAt };
 }
 
-/** The ignition is off, and the phone goes on reporting where the car stands. */
-async function parkCar({ clock, bluetooth, locationTracker }: TestPorts, lastFix: GpsFix | null) {
+/** Most recordings end in motion, but a car stands still before its ignition is turned off. */
+async function stopCar({ clock, bluetooth }: TestPorts) {
+  bluetooth.adapter.setCarState({ speedKmh: 0, rpm: 0 });
+  await clock.advanceTime(MS_PER_SECOND);
   bluetooth.adapter.setIgnition(false);
+}
+
+/** The phone goes on reporting where the car stands. */
+async function parkCar(ports: TestPorts, lastFix: GpsFix | null) {
+  const { clock, locationTracker } = ports;
+  await stopCar(ports);
   for (let parkedMs = 0; parkedMs < FINAL_PARKING_MS; parkedMs += PARKED_FIX_INTERVAL_MS) {
     await clock.advanceTime(PARKED_FIX_INTERVAL_MS);
     if (lastFix) await locationTracker.emitFixes([{ ...lastFix, speedKmh: 0, recordedAt: clock.getNow() }]);
@@ -44,10 +52,10 @@ export async function playRows(ports: TestPorts, rows: DriveRow[]): Promise<void
 
   for (const row of rows) {
     const recordedAt = Math.round(timeOrigin + row.timeSeconds * MS_PER_SECOND);
-    const intervalMs = Math.max(0, recordedAt - clock.getNow());
-    if (intervalMs > MAX_ROW_INTERVAL_MS) bluetooth.adapter.setIgnition(false);
+    if (recordedAt - clock.getNow() > MAX_ROW_INTERVAL_MS) await stopCar(ports);
 
     // The values change just before the row's time, so that a poll at that time reads them.
+    const intervalMs = Math.max(0, recordedAt - clock.getNow());
     const leadMs = Math.min(1, intervalMs);
     await clock.advanceTime(intervalMs - leadMs);
     SIGNAL_COLUMNS.forEach(([signal, column]) => bluetooth.adapter.setCarState({ [signal]: row[column] }));
