@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { and, between, count, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { DateRange } from '../domain/mileage-rates/tax-year';
+import type { DateRange } from '../domain/date-range';
 import type { VehicleDistance } from '../domain/reports/mileage';
 import type { ReportFilter } from '../domain/reports/report-filter';
 import type { ReportExpense, ReportTrip } from '../domain/reports/report-rows';
@@ -29,7 +29,7 @@ function roundDistanceColumn(column: SQLWrapper, unit: DistanceUnit): SQL {
   return roundColumn(column, 1, convertToKm(ONE, unit));
 }
 
-/** One JSON value per row is several times cheaper to transfer and to map than one value per column. */
+/** One JSON value per row is cheaper to transfer and to map than one value per column. */
 function buildJsonObject<Value>(fields: Record<keyof Value, SQLWrapper>): SQL<Value> {
   const members = Object.entries<SQLWrapper>(fields).map(([name, value]) => sql`${name}, ${value}`);
   return sql`json_object(${sql.join(members, sql`, `)})`.mapWith((json: string) => JSON.parse(json) as Value);

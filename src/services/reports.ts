@@ -10,7 +10,7 @@ import { requireSettings } from '../database/settings';
 import { selectVehicles } from '../database/vehicles';
 import { addCalendarDays } from '../domain/calendar-date';
 import { getRatePeriods } from '../domain/mileage-rates/mileage-rate';
-import type { DateRange } from '../domain/mileage-rates/tax-year';
+import type { DateRange } from '../domain/date-range';
 import type { ReportRatePeriod } from '../domain/reports/mileage';
 import { buildReport, type Report } from '../domain/reports/report';
 import { includesPurpose, type ReportFilter } from '../domain/reports/report-filter';

@@ -1,7 +1,6 @@
 import Big from 'big.js';
 import type { Formatter } from '../formatter';
 import { countRateDecimals, type MileageRate } from './mileage-rate';
-import type { DateRange } from './tax-year';
 
 /** `$0.725/mi` */
 export function describeRate(
@@ -19,14 +18,4 @@ export function describeTier(formatter: Formatter, rate: MileageRate): string | 
   const secondRate = amountPerUnit.eq(0) ? 'Nothing' : describeRate(formatter, rate, amountPerUnit);
   const distance = `${formatter.formatNumber(new Big(threshold), 0)} ${rate.unit}`;
   return `${secondRate} after ${distance}${scope === 'per-vehicle' ? ' per vehicle' : ''}`;
-}
-
-/** `1 Mar – 31 Mar 2026` */
-export function describeDateRange(
-  { formatDate, formatShortDate }: Formatter,
-  { startDate, endDate }: DateRange,
-): string {
-  if (startDate === endDate) return formatDate(startDate);
-  const isOneYear = startDate.slice(0, 4) === endDate.slice(0, 4);
-  return `${isOneYear ? formatShortDate(startDate) : formatDate(startDate)} – ${formatDate(endDate)}`;
 }

@@ -2,7 +2,8 @@ import type Big from 'big.js';
 import { addCalendarDays, type CalendarDate } from '../calendar-date';
 import { MONEY_DECIMAL_PLACES } from '../money';
 import type { DistanceUnit } from '../units';
-import { containsDate, getCountryTaxYearStart, getTaxYear, type DateRange, type MonthDay } from './tax-year';
+import { containsDate, type DateRange } from '../date-range';
+import { getCountryTaxYearStart, getTaxYear, type MonthDay } from './tax-year';
 
 export const RATE_DECIMAL_PLACES = 4;
 

@@ -2,7 +2,8 @@ import Big from 'big.js';
 import type { CalendarDate } from '../calendar-date';
 import type { DistanceUnit } from '../units';
 import { getRatePeriods, type MileageRate, type RatePeriod, type RateTier } from './mileage-rate';
-import { containsDate, getCountryTaxYearStart, getTaxYear, type DateRange } from './tax-year';
+import { containsDate, type DateRange } from '../date-range';
+import { getCountryTaxYearStart, getTaxYear } from './tax-year';
 
 interface RateSchedule {
   authority: string;

@@ -1,10 +1,5 @@
-import { addCalendarDays, addCalendarMonths, type CalendarDate } from '../calendar-date';
-
-/** Both dates are inclusive. */
-export interface DateRange {
-  startDate: CalendarDate;
-  endDate: CalendarDate;
-}
+import { addCalendarMonths, type CalendarDate } from '../calendar-date';
+import { createMonthRange, type DateRange } from '../date-range';
 
 /** A day of any year, as `MM-DD`. */
 export type MonthDay = string;
@@ -30,12 +25,4 @@ export function getTaxYear(date: CalendarDate, taxYearStart: MonthDay): DateRang
   const startInSameYear = `${date.slice(0, 4)}-${taxYearStart}`;
   const startDate = startInSameYear <= date ? startInSameYear : addCalendarMonths(startInSameYear, -12);
   return createMonthRange(startDate, 12);
-}
-
-export function createMonthRange(startDate: CalendarDate, monthCount: number): DateRange {
-  return { startDate, endDate: addCalendarDays(addCalendarMonths(startDate, monthCount), -1) };
-}
-
-export function containsDate({ startDate, endDate }: DateRange, date: CalendarDate): boolean {
-  return startDate <= date && date <= endDate;
 }

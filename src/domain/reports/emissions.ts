@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { calculateCo2Kg } from '../fuel/consumption';
 import { getFuelType, type FuelType } from '../fuel/grades';
 import { sumDecimals } from '../money';
+import { convertToLitres, type VolumeUnit } from '../units';
 import type { Vehicle } from '../vehicles/vehicle';
 import { sumHundredths } from './fixed-point';
 import { groupRows } from './group-rows';
@@ -19,6 +20,11 @@ export interface VehicleEmissions extends Emissions {
 }
 
 const FUEL_TYPES: FuelType[] = ['petrol', 'diesel'];
+
+/** In kg per `unit`. */
+export function getCo2Factor(fuelType: FuelType, unit: VolumeUnit): Big {
+  return calculateCo2Kg(convertToLitres(new Big(1), unit), fuelType);
+}
 
 /** Null for an expense with no volume. */
 export function calculateExpenseCo2KgHundredths({ volumeL, fuelGrade }: ReportExpense): number | null {

@@ -5,7 +5,7 @@ import {
   type RatePeriod,
   type RateTier,
 } from '../mileage-rates/mileage-rate';
-import { containsDate, type DateRange } from '../mileage-rates/tax-year';
+import { containsDate, type DateRange } from '../date-range';
 import { fromHundredths, fromTenths } from './fixed-point';
 import { includesRow, type ReportFilter } from './report-filter';
 import type { ReportTrip } from './report-rows';

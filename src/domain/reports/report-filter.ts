@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { addCalendarDays, addCalendarMonths, getMonthStart, type CalendarDate } from '../calendar-date';
-import { createMonthRange, getTaxYear, type DateRange, type MonthDay } from '../mileage-rates/tax-year';
+import { createMonthRange, type DateRange } from '../date-range';
+import { getTaxYear, type MonthDay } from '../mileage-rates/tax-year';
 import type { Purpose } from '../trips/trip';
 
 export interface ReportFilter extends DateRange {

@@ -1,6 +1,6 @@
 import type Big from 'big.js';
 import type { ExpenseCategory } from '../expenses/expense';
-import type { DateRange } from '../mileage-rates/tax-year';
+import type { DateRange } from '../date-range';
 import { sumByCurrency, type Money } from '../money';
 import type { RegionSettings } from '../settings';
 import { UNITS, type Units } from '../units';

@@ -1,5 +1,6 @@
 import { ListRow } from '../../components/list-row';
-import { describeDateRange, describeRate, describeTier } from '../../domain/mileage-rates/describe-rate';
+import { describeDateRange } from '../../domain/date-range';
+import { describeRate, describeTier } from '../../domain/mileage-rates/describe-rate';
 import type { RatePeriod } from '../../domain/mileage-rates/mileage-rate';
 import { useFormatter } from '../../hooks/use-formatter';
 

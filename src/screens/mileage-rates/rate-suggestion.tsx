@@ -4,7 +4,7 @@ import { Button } from '../../components/button';
 import { Screen } from '../../components/screen';
 import { Section } from '../../components/section';
 import { Text } from '../../components/text';
-import { describeDateRange } from '../../domain/mileage-rates/describe-rate';
+import { describeDateRange } from '../../domain/date-range';
 import type { RateSuggestion } from '../../domain/mileage-rates/published-rates';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useServices } from '../../hooks/use-services';

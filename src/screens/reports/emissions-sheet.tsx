@@ -2,12 +2,12 @@ import { ListRow } from '../../components/list-row';
 import { Section } from '../../components/section';
 import { Sheet } from '../../components/sheet';
 import { Text } from '../../components/text';
-import { CO2_KG_PER_LITRE } from '../../domain/fuel/consumption';
+import { getCo2Factor } from '../../domain/reports/emissions';
 import type { Report } from '../../domain/reports/report';
 import { useReportFormatter } from './use-report-formatter';
 
 export function EmissionsSheet({ report, onDismiss }: { report: Report; onDismiss: () => void }) {
-  const { formatCo2, formatFuelType, formatReportVolume } = useReportFormatter(report);
+  const { formatCo2, formatFuelType, formatReportVolume, volumeName } = useReportFormatter(report);
   return (
     <Sheet title="Scope 1 emissions" onDismiss={onDismiss}>
       <Text variant="secondary" tone="muted">
@@ -17,7 +17,7 @@ export function EmissionsSheet({ report, onDismiss }: { report: Report; onDismis
         <Section
           key={vehicle.id + fuelType}
           title={vehicle.nickname}
-          footnote={`${formatFuelType(fuelType)}: ${formatCo2(CO2_KG_PER_LITRE[fuelType])} per litre`}
+          footnote={`${formatFuelType(fuelType)}: ${formatCo2(getCo2Factor(fuelType, report.units.volume))} per ${volumeName}`}
         >
           <ListRow
             title="From fuel used"

@@ -4,7 +4,8 @@ import { Figure } from '../../components/figure';
 import { Text } from '../../components/text';
 import { SPACING } from '../../components/theme';
 import { MISSING_VALUE } from '../../domain/formatter';
-import { describeDateRange, describeRate } from '../../domain/mileage-rates/describe-rate';
+import { describeDateRange } from '../../domain/date-range';
+import { describeRate } from '../../domain/mileage-rates/describe-rate';
 import type { Report } from '../../domain/reports/report';
 import { useReportFormatter } from './use-report-formatter';
 

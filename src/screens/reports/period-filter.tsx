@@ -5,8 +5,8 @@ import { FilterChip } from '../../components/filter-chip';
 import { DateField } from '../../components/form/date-field';
 import { FormSheet } from '../../components/form/form-sheet';
 import { OptionPicker } from '../../components/option-picker';
-import { describeDateRange } from '../../domain/mileage-rates/describe-rate';
-import type { DateRange } from '../../domain/mileage-rates/tax-year';
+import { describeDateRange } from '../../domain/date-range';
+import type { DateRange } from '../../domain/date-range';
 import { dateRangeSchema, PERIOD_PRESETS, type PeriodPreset } from '../../domain/reports/report-filter';
 import { useFormatter } from '../../hooks/use-formatter';
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { Notice } from '../../components/notice';
 import { formatCount } from '../../domain/format-count';
-import { describeDateRange } from '../../domain/mileage-rates/describe-rate';
+import { describeDateRange } from '../../domain/date-range';
 import type { Report } from '../../domain/reports/report';
 import { useReportFormatter } from './use-report-formatter';
 
@@ -21,7 +21,7 @@ export function ReportNotices({ report }: { report: Report }) {
     <>
       {uncovered && (
         <Notice
-          message={`No mileage rate for ${formatter.formatReportDistance(uncovered.distance)}, ${describeDateRange(formatter, uncovered)}.`}
+          message={`No mileage rate for ${formatter.formatReportDistance(uncovered.distance)}\n${describeDateRange(formatter, uncovered)}`}
           action={{
             label: 'Set rate',
             onPress: () => router.push(`/mileage-rates/new?date=${uncovered.startDate}`),
@@ -30,7 +30,7 @@ export function ReportNotices({ report }: { report: Report }) {
       )}
       {incompleteTripCount > 0 && (
         <Notice
-          message={`${formatCount(incompleteTripCount, 'business trip')} missing a review, destination or reason.`}
+          message={`${formatCount(incompleteTripCount, 'business trip')} missing a review, destination or reason`}
           action={{ label: 'Review', onPress: openIncompleteTrips }}
         />
       )}

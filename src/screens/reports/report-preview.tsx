@@ -6,7 +6,6 @@ import { Section } from '../../components/section';
 import type { ExpenseCategory } from '../../domain/expenses/expense';
 import { formatCount } from '../../domain/format-count';
 import { MISSING_VALUE } from '../../domain/formatter';
-import { describeDateRange } from '../../domain/mileage-rates/describe-rate';
 import { isEmptyReport, type Report } from '../../domain/reports/report';
 import { EmissionsSheet } from './emissions-sheet';
 import { HeadlineCard } from './headline-card';
@@ -55,7 +54,9 @@ function TravelSection({ report }: { report: Report }) {
         category="toll"
         title="Tolls"
         description={
-          unassignedTotals.length > 0 ? `${formatTotals(unassignedTotals)} not on these trips` : undefined
+          unassignedTotals.length > 0
+            ? `Includes ${formatTotals(unassignedTotals)} not on these trips`
+            : undefined
         }
       />
       <ExpenseRow report={report} category="parking" title="Parking" />
@@ -111,7 +112,6 @@ function FuelSection({ report }: { report: Report }) {
 }
 
 export function ReportPreview({ report }: { report: Report }) {
-  const formatter = useReportFormatter(report);
   const { filter } = report;
   if (isEmptyReport(report)) {
     const subject = filter.purpose ? `${filter.purpose} trips` : 'trips';
@@ -119,7 +119,7 @@ export function ReportPreview({ report }: { report: Report }) {
       <EmptyState
         icon="file-chart-outline"
         title="Nothing to report"
-        message={`No ${subject} or expenses for ${describeDateRange(formatter, filter)}. Add a trip, or change the filters above.`}
+        message={`No ${subject} or expenses in this period. Add a trip, or change the filters above.`}
       />
     );
   }

@@ -1,18 +1,16 @@
-import Big from 'big.js';
 import { formatCount } from '../../format-count';
 import type { Formatter } from '../../formatter';
-import { calculateCo2Kg, CO2_KG_PER_LITRE } from '../../fuel/consumption';
 import type { FuelType } from '../../fuel/grades';
-import { convertToLitres, type VolumeUnit } from '../../units';
-import type { Emissions, VehicleEmissions } from '../emissions';
+import type { VolumeUnit } from '../../units';
+import { getCo2Factor, type Emissions, type VehicleEmissions } from '../emissions';
 import type { Report } from '../report';
 import { formatTotal } from './print-format';
 import { layOutTable, type Column, type TableLayout } from './table';
 
 function formatFactor(fuelType: FuelType, unit: VolumeUnit): string {
-  const factorPerLitre = `${CO2_KG_PER_LITRE[fuelType].toFixed(2)} kg/L`;
+  const factorPerLitre = `${getCo2Factor(fuelType, 'L').toFixed(2)} kg/L`;
   if (unit === 'L') return factorPerLitre;
-  return `${factorPerLitre} (${calculateCo2Kg(convertToLitres(new Big(1), unit), fuelType).toFixed(3)} kg/US gal)`;
+  return `${factorPerLitre} (${getCo2Factor(fuelType, unit).toFixed(3)} kg/US gal)`;
 }
 
 export function layOutEmissions(report: Report, formatter: Formatter, widthPt: number): TableLayout {
@@ -23,7 +21,6 @@ export function layOutEmissions(report: Report, formatter: Formatter, widthPt: n
     figure: 'volume' | 'co2Kg',
   ): Column<VehicleEmissions> => ({
     heading,
-    widthPt: 84,
     isNumeric: true,
     getCell: (entry) => formatTotal(entry[measure][figure], 2),
     total: formatTotal(emissions[measure][figure], 2),
@@ -34,11 +31,10 @@ export function layOutEmissions(report: Report, formatter: Formatter, widthPt: n
       title: 'Scope 1 emissions',
       rows: report.vehicleEmissions,
       columns: [
-        { heading: 'Vehicle', getCell: (entry) => entry.vehicle.nickname, total: 'Total' },
-        { heading: 'Fuel', widthPt: 54, getCell: (entry) => formatter.formatFuelType(entry.fuelType) },
+        { heading: 'Vehicle', flex: 1, getCell: (entry) => entry.vehicle.nickname, total: 'Total' },
+        { heading: 'Fuel', getCell: (entry) => formatter.formatFuelType(entry.fuelType) },
         {
           heading: 'CO2 factor',
-          widthPt: 130,
           getCell: (entry) => formatFactor(entry.fuelType, units.volume),
         },
         createColumn(`Fuel used\non trips (${units.volume})`, 'burned', 'volume'),

@@ -10,11 +10,10 @@ import { layOutTable, type Column, type TableLayout } from './table';
 
 function createLeadingColumns({ vehicles, filter }: Report): Column<ReportTrip | ReportExpense>[] {
   return [
-    { heading: 'Date', widthPt: 56, getCell: (row) => row.date, total: 'Total' },
-    { heading: 'Vehicle', widthPt: 62, isHidden: vehicles.length === 1, getCell: (row) => row.vehicleName },
+    { heading: 'Date', getCell: (row) => row.date, total: 'Total' },
+    { heading: 'Vehicle', flex: 1, isHidden: vehicles.length === 1, getCell: (row) => row.vehicleName },
     {
       heading: 'Purpose',
-      widthPt: 50,
       isHidden: filter.purpose !== null,
       getCell: (row) => PURPOSE_LABELS[row.purpose],
     },
@@ -24,12 +23,11 @@ function createLeadingColumns({ vehicles, filter }: Report): Column<ReportTrip |
 export function layOutTrips(report: Report, widthPt: number): TableLayout {
   const { trips, units, emissions } = report;
   const hasOdometers = trips.some((trip) => (trip.startOdometerTenths ?? trip.endOdometerTenths) !== null);
-  const odometerColumn = { widthPt: 54, isNumeric: true, isHidden: !hasOdometers };
+  const odometerColumn = { isNumeric: true, isHidden: !hasOdometers };
   // A rate in the other unit adds a column, so that its band is a sum of printed rows too.
   const distanceUnits = new Set([units.distance, ...report.rateBands.map((band) => band.rate.unit)]);
   const createDistanceColumn = (unit: DistanceUnit): Column<ReportTrip> => ({
     heading: `Distance\n(${unit})`,
-    widthPt: 50,
     isNumeric: true,
     getCell: (trip) => formatRowFigure(trip.distanceTenths[unit], 1),
     total: formatTotal(sumTenths(trips.map((trip) => trip.distanceTenths[unit])), 1),
@@ -39,11 +37,12 @@ export function layOutTrips(report: Report, widthPt: number): TableLayout {
     {
       title: 'Trips',
       rows: trips,
+      columnGapPt: 0,
       columns: [
         ...createLeadingColumns(report),
-        { heading: 'From', getCell: (trip) => trip.startLabel },
-        { heading: 'To', getCell: (trip) => trip.endLabel },
-        { heading: 'Reason', getCell: (trip) => trip.reason },
+        { heading: 'From', flex: 2, getCell: (trip) => trip.startLabel },
+        { heading: 'To', flex: 2, getCell: (trip) => trip.endLabel },
+        { heading: 'Reason', flex: 2, getCell: (trip) => trip.reason },
         {
           ...odometerColumn,
           heading: 'Start\nodometer',
@@ -57,21 +56,18 @@ export function layOutTrips(report: Report, widthPt: number): TableLayout {
         ...[...distanceUnits].map(createDistanceColumn),
         {
           heading: `Fuel\n(${units.volume})`,
-          widthPt: 48,
           isNumeric: true,
           getCell: (trip) => formatRowFigure(trip.fuelHundredths, 2),
           total: formatTotal(emissions.burned.volume, 2),
         },
         {
           heading: 'Fuel cost',
-          widthPt: 70,
           isNumeric: true,
           getCell: (trip) => formatRowMoney(trip.cost),
           total: formatMoneyTotals(report.fuelCostTotals),
         },
         {
           heading: 'CO2\n(kg)',
-          widthPt: 52,
           isNumeric: true,
           getCell: (trip) => formatRowFigure(trip.co2KgHundredths, 2),
           total: formatTotal(emissions.burned.co2Kg, 2),
@@ -95,29 +91,31 @@ export function layOutExpenses(report: Report, widthPt: number): TableLayout {
     {
       title: 'Expenses',
       rows: expenses,
+      columnGapPt: 4,
       columns: [
-        { heading: 'No.', widthPt: 32, getCell: (_, expenseIndex) => String(expenseIndex + 1) },
+        { heading: 'No.', getCell: (_, expenseIndex) => String(expenseIndex + 1) },
         ...createLeadingColumns(report),
-        { heading: 'Category', widthPt: 52, getCell: (expense) => CATEGORY_LABELS[expense.category] },
-        { heading: 'Paid to', getCell: (expense) => expense.station },
-        { heading: 'On the trip to', getCell: (expense) => tripsById.get(expense.tripId)?.endLabel ?? null },
-        { heading: 'Evidence', widthPt: 72, getCell: describeEvidence },
+        { heading: 'Category', getCell: (expense) => CATEGORY_LABELS[expense.category] },
+        { heading: 'Paid to', flex: 2, getCell: (expense) => expense.station },
+        {
+          heading: 'On the trip to',
+          flex: 2,
+          getCell: (expense) => tripsById.get(expense.tripId)?.endLabel ?? null,
+        },
+        { heading: 'Evidence', getCell: describeEvidence },
         {
           heading: `Fuel (${units.volume})`,
-          widthPt: 54,
           isNumeric: true,
           getCell: (expense) => formatRowFigure(expense.volumeHundredths, 2),
           total: formatTotal(report.emissions.bought.volume, 2),
         },
         {
           heading: 'Unit price',
-          widthPt: 54,
           isNumeric: true,
           getCell: (expense) => formatRowFigure(expense.unitPriceThousandths, 3),
         },
         {
           heading: 'Amount',
-          widthPt: 84,
           isNumeric: true,
           getCell: (expense) => formatRowMoney(expense.amount),
           total: formatMoneyTotals(sumByCurrency(Object.values(report.expenseTotals).flat())),

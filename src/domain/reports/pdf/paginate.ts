@@ -29,7 +29,7 @@ function renderTablePart({ table, rows }: TablePart): string {
 export function paginateTables(
   tables: readonly TableLayout[],
   pageHeightPt: number,
-  firstPageHeightPt: number,
+  firstPageHeightPt = pageHeightPt,
 ): string[] {
   const pages: TablePart[][] = [];
   let freeHeightPt = 0;

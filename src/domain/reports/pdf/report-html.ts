@@ -6,9 +6,11 @@ import { layOutEmissions } from './emissions-table';
 import { layOutExpenses, layOutTrips } from './log-tables';
 import type { PageFormat } from './page-format';
 import { paginateTables } from './paginate';
+import { layOutRateBands } from './rate-band-table';
 import { renderReceiptPages, type ReceiptPhoto } from './receipt-pages';
 import { getContentSize, METRICS, renderStyleSheet } from './style-sheet';
-import { layOutRateBands, layOutSummary, layOutVehicleUsage } from './summary-tables';
+import { layOutSummary } from './summary-table';
+import { layOutVehicleUsage } from './vehicle-table';
 
 interface HtmlOptions {
   pageFormat: PageFormat;
@@ -25,16 +27,19 @@ export function renderReportHtml(report: Report, { pageFormat, photos, today }: 
     getUtcOffsetMinutes: () => 0,
   });
   const { widthPt, heightPt } = getContentSize(pageFormat);
-  const tables = [
+  const summaryTables = [
     layOutSummary(report, widthPt),
     layOutRateBands(report, widthPt),
     layOutVehicleUsage(report, widthPt),
+  ];
+  const detailTables = [
     layOutTrips(report, widthPt),
     layOutExpenses(report, widthPt),
     layOutEmissions(report, formatter, widthPt),
   ];
   const pages = [
-    ...paginateTables(tables, heightPt, heightPt - METRICS.titleHeight),
+    ...paginateTables(summaryTables, heightPt, heightPt - METRICS.titleHeight),
+    ...paginateTables(detailTables, heightPt),
     ...renderReceiptPages(photos),
   ];
 

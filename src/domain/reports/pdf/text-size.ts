@@ -9,7 +9,7 @@ const REGULAR_CHARACTERS = /[0-9a-eghknopqsuvx-zà-åç-ÿ]/g;
 /** Latin capitals other than M and W, and the Extended Latin, Greek and Cyrillic blocks. */
 const CAPITAL_CHARACTERS = /[A-HJ-LN-VX-ZĀ-ӿ]/g;
 
-function estimateWidthEm(text: string): number {
+export function estimateWidthEm(text: string): number {
   const countMatches = (pattern: RegExp) => text.match(pattern)?.length ?? 0;
   const narrowCount = countMatches(NARROW_CHARACTERS);
   const regularCount = countMatches(REGULAR_CHARACTERS);
