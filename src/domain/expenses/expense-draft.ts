@@ -1,5 +1,6 @@
 import type Big from 'big.js';
 import type { CalendarDate } from '../calendar-date';
+import { getFuelType, type FuelGrade } from '../fuel/grades';
 import type { ReceiptFields } from '../receipts/parse-receipt';
 import type { Trip } from '../trips/trip';
 import type { Vehicle } from '../vehicles/vehicle';
@@ -27,6 +28,20 @@ export function createBlankDraft(vehicle: Vehicle, currency: string, today: Cale
     isFullTank: true,
     hasMissedFill: false,
   };
+}
+
+/** A grade that equals the vehicle's becomes null, so that it follows a change of vehicle. */
+export function createEditDraft(expense: ExpenseDetails, vehicles: readonly Vehicle[]): ExpenseDraft {
+  const vehicle = vehicles.find(({ id }) => id === expense.vehicleId);
+  return expense.grade === vehicle?.fuelGrade ? { ...expense, grade: null } : expense;
+}
+
+/** The unarchived vehicle that can burn `grade`, if there is exactly one. */
+export function findVehicleForGrade(vehicles: readonly Vehicle[], grade: FuelGrade): Vehicle | undefined {
+  const matches = vehicles.filter(
+    (vehicle) => !vehicle.isArchived && getFuelType(vehicle.fuelGrade) === getFuelType(grade),
+  );
+  return matches.length === 1 ? matches[0] : undefined;
 }
 
 export function applyTripToDraft(draft: ExpenseDraft, { id, vehicleId, purpose, date }: Trip): ExpenseDraft {

@@ -1,6 +1,6 @@
 import type Big from 'big.js';
 import { sumDecimals } from '../money';
-import { correctionFactorSchema } from '../obd/engine-settings-form';
+import { isValidCorrectionFactor } from '../obd/engine-settings-form';
 import type { Trip } from '../trips/trip';
 import type { FillUpInterval } from './fill-up-intervals';
 
@@ -42,6 +42,6 @@ export function calculateCorrectionFactor(samples: readonly CalibrationSample[])
 
   const actualFuelL = sumDecimals(coveredSamples.map(calculateActualAirflowFuelL));
   const estimatedFuelL = sumDecimals(coveredSamples.map(({ tripSums }) => tripSums.uncorrectedAirflowFuelL));
-  const factorText = actualFuelL.div(estimatedFuelL).toFixed(FACTOR_DECIMAL_PLACES);
-  return correctionFactorSchema.shape.fuelCorrectionFactor.safeParse(factorText).data ?? null;
+  const factor = actualFuelL.div(estimatedFuelL).round(FACTOR_DECIMAL_PLACES);
+  return isValidCorrectionFactor(factor) ? factor : null;
 }

@@ -1,3 +1,4 @@
+import type Big from 'big.js';
 import { z } from 'zod';
 import { createDecimalField } from '../form-fields';
 
@@ -20,9 +21,13 @@ export const greenBandSchema = z
     message: 'Must be more than the lowest RPM',
   });
 
+export function isValidCorrectionFactor(factor: Big): boolean {
+  return factor.gte(MIN_CORRECTION_FACTOR) && factor.lte(MAX_CORRECTION_FACTOR);
+}
+
 export const correctionFactorSchema = z.object({
   fuelCorrectionFactor: createDecimalField('decimals').refine(
-    (factor) => factor.gte(MIN_CORRECTION_FACTOR) && factor.lte(MAX_CORRECTION_FACTOR),
+    isValidCorrectionFactor,
     `Must be between ${MIN_CORRECTION_FACTOR} and ${MAX_CORRECTION_FACTOR}`,
   ),
 });

@@ -4,9 +4,17 @@ import { isPhotoReferenced } from '../../database/expenses';
 import { deletePendingPhoto, insertPendingPhoto } from '../../database/pending-photos';
 import type { ServiceContext } from '../service-context';
 
+/** Relative to the documents directory. */
+export const PHOTO_DIRECTORY = 'photos';
+
+export function createPhotoPath({ ports }: ServiceContext): string {
+  return `${PHOTO_DIRECTORY}/${ports.createId()}.jpg`;
+}
+
 /** Moves a JPEG into the documents directory and returns its path, which the caller must release. */
-export async function importPhoto({ database, ports }: ServiceContext, sourceUri: string): Promise<string> {
-  const photoPath = `photos/${ports.createId()}.jpg`;
+export async function importPhoto(context: ServiceContext, sourceUri: string): Promise<string> {
+  const { database, ports } = context;
+  const photoPath = createPhotoPath(context);
   await runBatch(database, [insertPendingPhoto(database, photoPath)]);
   await ports.documentFiles.importFile(sourceUri, photoPath);
   return photoPath;

@@ -19,6 +19,7 @@ export function createReceiptScanService(context: ServiceContext) {
   const { database, ports, reportError } = context;
   const { imageEditor, photoPicker, textRecognizer } = ports;
   const scansByPhotoPath = new Map<string, ReceiptScan>();
+  let runningScanCount = 0;
 
   /** A failure gives no fields, so that the user still gets the form with the photo attached. */
   async function readReceipt(
@@ -59,6 +60,7 @@ export function createReceiptScanService(context: ServiceContext) {
 
   /** Stores the photo of a receipt and reads it. Pass `photoPath` to `releasePhoto` when its form closes. */
   async function scanReceipt(source: PhotoSource): Promise<ScanResult> {
+    runningScanCount += 1;
     try {
       const pickResult = await photoPicker.pickPhoto(source);
       if (pickResult.kind !== 'picked') return pickResult;
@@ -66,7 +68,9 @@ export function createReceiptScanService(context: ServiceContext) {
       scansByPhotoPath.set(scan.photoPath, scan);
       return { kind: 'scanned', photoPath: scan.photoPath };
     } finally {
-      clearImageCaches();
+      // A scan continues after its screen closes, so the next one may already have files in the cache.
+      runningScanCount -= 1;
+      if (runningScanCount === 0) clearImageCaches();
     }
   }
 

@@ -84,3 +84,12 @@ test('keeps the scan when clearing the cache fails', async () => {
 test('has no scan for a path that it did not create', () => {
   expect(receiptScans.getScan('SQLite/app.db')).toBeNull();
 });
+
+test('keeps the cache while another scan is running', async () => {
+  jest.spyOn(ports.photoPicker, 'pickPhoto').mockReturnValueOnce(new Promise(() => undefined));
+  void receiptScans.scanReceipt('camera');
+
+  await scanReceipt();
+
+  expect(ports.photoPicker.cachedFileCount).toBe(1);
+});

@@ -1,0 +1,1 @@
+export { EditExpenseScreen as default } from '../../screens/expense-form/edit-expense-screen';

@@ -1,0 +1,1 @@
+export { NewExpenseScreen as default } from '../../screens/expense-form/new-expense-screen';

@@ -1,0 +1,1 @@
+export { ReceiptScanScreen as default } from '../screens/receipt-scan/receipt-scan-screen';
