@@ -1,8 +1,8 @@
-import { and, desc, eq, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNull, max, or, type SQL } from 'drizzle-orm';
 import type { Coordinates } from '../domain/coordinates';
-import type { Journey } from '../domain/trips/journey';
+import type { Journey, JourneyReview } from '../domain/trips/journey';
 import type { SavedLocation } from '../domain/trips/saved-location';
-import { TRIP_ENDPOINTS, type Purpose, type TripEndpoint } from '../domain/trips/trip';
+import { TRIP_ENDPOINTS, type TripEndpoint } from '../domain/trips/trip';
 import type { Database, Statement } from './database';
 import { isNearPosition } from './proximity';
 import { trips } from './schema/trips';
@@ -27,8 +27,13 @@ export function relabelTripEndpoints(
   });
 }
 
-async function selectLatestReview(database: Database, journey: Journey, condition?: SQL) {
-  const [review] = await database
+/** Each distinct purpose and reason among the reviewed trips of `journey`, by latest trip first. */
+export async function selectJourneyReviews(
+  database: Database,
+  journey: Journey | null,
+): Promise<JourneyReview[]> {
+  if (!journey) return [];
+  return database
     .select({ purpose: trips.purpose, reason: trips.reason })
     .from(trips)
     .where(
@@ -36,25 +41,8 @@ async function selectLatestReview(database: Database, journey: Journey, conditio
         isEndpointNear('start', journey.start),
         isEndpointNear('end', journey.end),
         eq(trips.reviewState, 'reviewed'),
-        condition,
       ),
     )
-    .orderBy(desc(trips.startAt))
-    .limit(1);
-  return review;
-}
-
-/** The purpose of the latest reviewed trip of `journey`. */
-export async function selectJourneyPurpose(database: Database, journey: Journey): Promise<Purpose | null> {
-  return (await selectLatestReview(database, journey))?.purpose ?? null;
-}
-
-/** The latest reason among the reviewed trips of `journey` that have `purpose`. */
-export async function selectJourneyReason(
-  database: Database,
-  journey: Journey,
-  purpose: Purpose,
-): Promise<string | null> {
-  const hasReason = and(eq(trips.purpose, purpose), isNotNull(trips.reason));
-  return (await selectLatestReview(database, journey, hasReason))?.reason ?? null;
+    .groupBy(trips.reason, trips.purpose)
+    .orderBy(desc(max(trips.startAt)));
 }

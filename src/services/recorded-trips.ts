@@ -1,9 +1,9 @@
 import type { Database, Statement } from '../database/database';
 import { deletePlannedRoute, selectPlannedRoute } from '../database/planned-routes';
-import { selectJourneyPurpose, selectJourneyReason } from '../database/trip-endpoints';
+import { selectJourneyReviews } from '../database/trip-endpoints';
 import { insertTrip } from '../database/trips';
 import { selectVehicle } from '../database/vehicles';
-import { getJourney } from '../domain/trips/journey';
+import { findJourneyReason, getJourney } from '../domain/trips/journey';
 import { createRecordedTrip } from '../domain/trips/new-trip';
 import { applyPlannedRoute, hasReachedDestination } from '../domain/trips/planned-trip';
 import type { RecordedTrip } from '../domain/trips/recorded-trip';
@@ -20,10 +20,9 @@ async function applySavedLocations(database: Database, trip: UnpricedTrip): Prom
 }
 
 async function applyJourneyHistory(database: Database, trip: UnpricedTrip): Promise<UnpricedTrip> {
-  const journey = getJourney(trip);
-  const purpose = journey && (await selectJourneyPurpose(database, journey));
-  if (!journey || !purpose) return trip;
-  return { ...trip, purpose, reason: await selectJourneyReason(database, journey, purpose) };
+  const reviews = await selectJourneyReviews(database, getJourney(trip));
+  const purpose = reviews[0]?.purpose ?? trip.purpose;
+  return { ...trip, purpose, reason: findJourneyReason(reviews, purpose) };
 }
 
 /** The statements that store, name and price a finished drive. There are none if its vehicle was deleted. */

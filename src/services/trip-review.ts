@@ -1,5 +1,5 @@
 import type { Database } from '../database/database';
-import { selectJourneyReason } from '../database/trip-endpoints';
+import { selectJourneyReviews } from '../database/trip-endpoints';
 import {
   deleteProvisionalTolls,
   selectTripExpenses,
@@ -8,7 +8,7 @@ import {
 } from '../database/trip-expenses';
 import { selectTrip, updateTrip } from '../database/trips';
 import { createSerialQueue } from '../domain/serial-queue';
-import { getJourney } from '../domain/trips/journey';
+import { findJourneyReason, getJourney } from '../domain/trips/journey';
 import type { Purpose, Trip } from '../domain/trips/trip';
 import type { ServiceContext } from './service-context';
 import { buildPlannedTollStatements } from './trip-tolls';
@@ -19,8 +19,7 @@ type Review = Pick<Trip, 'reviewState' | 'purpose' | 'reason'>;
 async function chooseReason(database: Database, trip: Trip, purpose: Purpose): Promise<string | null> {
   const isReasonValid = trip.reviewState === 'reviewed' || trip.purpose === purpose;
   if (trip.reason !== null && isReasonValid) return trip.reason;
-  const journey = getJourney(trip);
-  return journey && selectJourneyReason(database, journey, purpose);
+  return findJourneyReason(await selectJourneyReviews(database, getJourney(trip)), purpose);
 }
 
 export function createTripReviewService(context: ServiceContext) {

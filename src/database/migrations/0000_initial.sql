@@ -171,7 +171,7 @@ CREATE INDEX `trips_to_review` ON `trips` (`date`,`start_at`,`id`) WHERE trips.r
 CREATE INDEX `trips_incomplete` ON `trips` (`purpose`,`date`,`start_at`,`id`) WHERE (trips.purpose = 'business' and trips.review_state <> 'unconfirmed' and (trips.review_state <> 'reviewed' or trips.end_label is null or trips.reason is null));--> statement-breakpoint
 CREATE INDEX `trips_sums` ON `trips` (`vehicle_id`,`currency`,`review_state`,`fuel_method`,`distance_km`,`fuel_l`,`co2_kg`,`cost`,`baseline_cost`);--> statement-breakpoint
 CREATE INDEX `trips_by_start` ON `trips` (`start_lat`,`start_lng`);--> statement-breakpoint
-CREATE INDEX `trips_by_end` ON `trips` (`end_lat`,`end_lng`,`start_lat`,`start_lng`);--> statement-breakpoint
+CREATE INDEX `trips_by_end` ON `trips` (`end_lat`,`end_lng`);--> statement-breakpoint
 CREATE TABLE `vehicles` (
 	`id` text PRIMARY KEY NOT NULL,
 	`nickname` text NOT NULL,

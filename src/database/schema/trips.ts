@@ -77,7 +77,19 @@ export const trips = sqliteTable(
     index('trips_incomplete')
       .on(table.purpose, table.date, table.startAt, table.id)
       .where(isIncompleteBusinessTrip),
+    // Holds every column that the all-time sums of a vehicle read, so that they visit no table row.
+    index('trips_sums').on(
+      table.vehicleId,
+      table.currency,
+      table.reviewState,
+      table.fuelMethod,
+      table.distanceKm,
+      table.fuelL,
+      table.co2Kg,
+      table.cost,
+      table.baselineCost,
+    ),
     index('trips_by_start').on(table.startLat, table.startLng),
-    index('trips_by_end').on(table.endLat, table.endLng, table.startLat, table.startLng),
+    index('trips_by_end').on(table.endLat, table.endLng),
   ],
 );

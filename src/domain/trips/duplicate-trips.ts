@@ -15,17 +15,15 @@ function hasOdometerOverlap(first: TripDistance, second: TripDistance): boolean 
 }
 
 /**
- * Returns the recorded trips that `manualTrip` probably repeats: one trip, or consecutive legs such as
- * there and back. `dayTrips` are the trips of the same vehicle and date, in driving order.
+ * Returns the recorded trips that `manualTrip` probably repeats: one trip, there and back, or the whole day.
+ * `dayTrips` are the trips of the same vehicle and date, in driving order.
  */
 export function findDuplicateTrips(manualTrip: TripDistance, dayTrips: readonly Trip[]): Trip[] {
   const recordedTrips = dayTrips.filter((trip) => trip.source !== 'manual');
-  for (let legCount = 1; legCount <= recordedTrips.length; legCount++) {
-    for (let index = 0; index + legCount <= recordedTrips.length; index++) {
-      const legs = recordedTrips.slice(index, index + legCount);
-      if (isSimilarDistance(manualTrip.distanceKm, sumDecimals(legs.map((leg) => leg.distanceKm))))
-        return legs;
-    }
-  }
-  return recordedTrips.filter((trip) => hasOdometerOverlap(manualTrip, trip));
+  const singleTrips = recordedTrips.map((trip) => [trip]);
+  const consecutivePairs = recordedTrips.map((_, index) => recordedTrips.slice(index, index + 2));
+  const similarTrips = [...singleTrips, ...consecutivePairs, recordedTrips].find((legs) =>
+    isSimilarDistance(manualTrip.distanceKm, sumDecimals(legs.map((leg) => leg.distanceKm))),
+  );
+  return similarTrips ?? recordedTrips.filter((trip) => hasOdometerOverlap(manualTrip, trip));
 }

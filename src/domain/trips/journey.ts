@@ -1,12 +1,21 @@
 import { calculateDistanceKm, type Coordinates } from '../coordinates';
 import { LOCATION_RADIUS_KM } from './saved-location';
-import { getEndpointPosition, TRIP_ENDPOINTS, type TripEndpoint, type UnpricedTrip } from './trip';
+import {
+  getEndpointPosition,
+  TRIP_ENDPOINTS,
+  type Purpose,
+  type Trip,
+  type TripEndpoint,
+  type UnpricedTrip,
+} from './trip';
 
 /** Trips from one location to another are repeats of one journey. The way back is another journey. */
 export interface Journey {
   start: Coordinates;
   end: Coordinates;
 }
+
+export type JourneyReview = Pick<Trip, 'purpose' | 'reason'>;
 
 function getEndpoints(trip: UnpricedTrip): Journey | null {
   const start = getEndpointPosition(trip, 'start');
@@ -29,4 +38,9 @@ export function listNameableEndpoints(trip: UnpricedTrip): TripEndpoint[] {
   return isRoundTrip(trip)
     ? ['start']
     : TRIP_ENDPOINTS.filter((endpoint) => getEndpointPosition(trip, endpoint));
+}
+
+/** The latest reason that was given with `purpose`. `reviews` are newest first. */
+export function findJourneyReason(reviews: readonly JourneyReview[], purpose: Purpose): string | null {
+  return reviews.find((review) => review.purpose === purpose && review.reason !== null)?.reason ?? null;
 }

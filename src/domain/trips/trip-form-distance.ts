@@ -52,7 +52,7 @@ export function resolveTripDistance(
   const end = resolveField(typed.endOdometer, stored?.endOdometerKm ?? null, unit);
 
   function checkRange(field: keyof TypedDistance, distanceKm: Big): DistanceResult {
-    const message = describeDistanceOutOfRange(distanceKm, unit);
+    const message = stored?.distanceKm.eq(distanceKm) ? null : describeDistanceOutOfRange(distanceKm, unit);
     if (message !== null) return rejectField(field, message);
     return { kind: 'valid', values: { distanceKm, startOdometerKm: start.km, endOdometerKm: end.km } };
   }
@@ -64,17 +64,23 @@ export function resolveTripDistance(
 
   const odometerDistanceKm = end.km.minus(start.km);
   if (odometerDistanceKm.lte(0)) return rejectField('endOdometer', 'Must be more than the start reading');
-  if (!distance.km || (!distance.isChanged && (start.isChanged || end.isChanged))) {
-    return checkRange('endOdometer', odometerDistanceKm);
-  }
+  if (!distance.km) return checkRange('endOdometer', odometerDistanceKm);
 
-  const difference = convertFromKm(distance.km.minus(odometerDistanceKm).abs(), unit);
-  if (distance.isChanged && difference.gt(ODOMETER_TOLERANCE)) {
+  const isConsistent = convertFromKm(distance.km.minus(odometerDistanceKm).abs(), unit).lte(
+    ODOMETER_TOLERANCE,
+  );
+  if (distance.isChanged && !isConsistent) {
     const odometerDistance = `${toDistanceText(odometerDistanceKm, unit)} ${unit}`;
     return rejectField(
       'distance',
       `The odometer readings are ${odometerDistance} apart. Change or clear them too`,
     );
   }
-  return checkRange('distance', distance.km);
+
+  const areOnlyReadingsChanged = !distance.isChanged && (start.isChanged || end.isChanged);
+  // Whole-unit readings that are added later are less exact than a stored distance that they agree with.
+  const isStoredDistanceConfirmed = isConsistent && !stored?.endOdometerKm;
+  return areOnlyReadingsChanged && !isStoredDistanceConfirmed
+    ? checkRange('endOdometer', odometerDistanceKm)
+    : checkRange('distance', distance.km);
 }

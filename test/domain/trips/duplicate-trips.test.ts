@@ -29,6 +29,12 @@ test('matches one entry for a drive that was recorded as there and back', () => 
   expect(findDuplicateIds(buildLeg('manual', 100), dayTrips)).toEqual(['outbound', 'return']);
 });
 
+test('matches one entry for a whole day of recorded trips', () => {
+  const dayTrips = [buildLeg('first', 30), buildLeg('second', 30), buildLeg('third', 40)];
+
+  expect(findDuplicateIds(buildLeg('manual', 100), dayTrips)).toEqual(['first', 'second', 'third']);
+});
+
 test('ignores a manual trip of the same length, which is usually the way back', () => {
   expect(findDuplicateIds(buildLeg('return', 50), [buildLeg('outbound', 50, { source: 'manual' })])).toEqual(
     [],

@@ -82,6 +82,17 @@ describe('a stored trip', () => {
     expect(parseForm({ endOdometer: '1103' }, { trip }).details.distanceKm.toString()).toBe('103');
   });
 
+  test.each([
+    ['1008', '8.4'],
+    ['1012', '12'],
+  ])('of 8.4 km that is given the readings 1000 and %s has %s km', (endOdometer, expectedKm) => {
+    const recordedTrip = buildTrip({ distanceKm: new Big('8.4') });
+
+    const { details } = parseForm({ startOdometer: '1000', endOdometer }, { trip: recordedTrip });
+
+    expect(details.distanceKm.toString()).toBe(expectedKm);
+  });
+
   test('stays valid when a time zone change has put its date after today', () => {
     expect(parseForm({}, { trip: { ...trip, date: '2026-03-19' } }).errors).toBeUndefined();
   });

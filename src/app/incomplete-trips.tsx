@@ -1,0 +1,1 @@
+export { IncompleteTripsScreen as default } from '../screens/trips/incomplete-trips-screen';

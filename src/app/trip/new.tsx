@@ -1,0 +1,1 @@
+export { ManualTripScreen as default } from '../../screens/manual-trip/manual-trip-screen';

@@ -1,0 +1,1 @@
+export { VehicleOverviewScreen as default } from '../screens/vehicle-overview/vehicle-overview-screen';

@@ -1,0 +1,27 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useFormatter } from '../../hooks/use-formatter';
+import { NumberField } from '../form/text-field';
+import { SPACING } from '../theme';
+import type { TripControl } from './trip-control';
+
+const MIN_ODOMETER_WIDTH = 140;
+
+export function DistanceFields({ control, hint }: { control: TripControl; hint: string }) {
+  const unit = useFormatter().units.distance;
+  const odometerStyle = { flexGrow: 1, flexBasis: MIN_ODOMETER_WIDTH * useWindowDimensions().fontScale };
+  return (
+    <>
+      <NumberField control={control} name="distance" label="Distance" hint={hint} suffix={unit} />
+      <View style={styles.odometers}>
+        <View style={odometerStyle}>
+          <NumberField control={control} name="startOdometer" label="Start odometer" suffix={unit} />
+        </View>
+        <View style={odometerStyle}>
+          <NumberField control={control} name="endOdometer" label="End odometer" suffix={unit} />
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ odometers: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md } });
