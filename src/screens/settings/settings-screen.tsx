@@ -7,6 +7,7 @@ import { Section } from '../../components/section';
 import { useServices } from '../../hooks/use-services';
 import { useSettings } from '../../hooks/use-settings';
 import { AboutSection } from './about-section';
+import { DataSection } from './data-section';
 
 const DRIVING_LINKS = [
   { title: 'Vehicles', icon: 'car-outline', href: '/vehicles' },
@@ -33,6 +34,7 @@ export function SettingsScreen() {
         region={settings}
         onChange={updateSettings.mutate}
       />
+      <DataSection />
       <AboutSection />
     </Screen>
   );

@@ -1,0 +1,33 @@
+import { Card } from '../../components/card';
+import { Figure } from '../../components/figure';
+import { Screen } from '../../components/screen';
+import { Text } from '../../components/text';
+import { useLastBackupDate } from '../../hooks/use-last-backup-date';
+import { BackupButton } from './backup-button';
+import { RestoreButton } from './restore-button';
+
+export function BackupScreen() {
+  const lastBackupDate = useLastBackupDate();
+  return (
+    <Screen
+      title="Back up and restore"
+      footer={
+        <>
+          <BackupButton />
+          <RestoreButton />
+        </>
+      }
+    >
+      <Card>
+        <Figure label="Last backup" value={lastBackupDate ?? 'Never'} />
+      </Card>
+      <Text>
+        A backup is one file with your vehicles, trips, expenses, receipt photos and settings. Save it to a
+        cloud drive or a computer, and restore it on a new phone.
+      </Text>
+      <Text variant="secondary" tone="muted">
+        The file has no password and shows where you drove, so keep it private.
+      </Text>
+    </Screen>
+  );
+}

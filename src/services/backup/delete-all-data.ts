@@ -1,0 +1,24 @@
+import { compactDatabase, deleteAllRecords } from '../../database/backup/replace-records';
+import { runBatch } from '../../database/database';
+import { selectSettings } from '../../database/settings';
+import { PHOTO_DIRECTORY } from '../expenses/receipt-photos';
+import type { ServiceContext } from '../service-context';
+
+/** Removes what deleted records leave on disk. It does nothing once first run is finished. */
+export async function purgeDeletedData({ database, ports }: ServiceContext): Promise<void> {
+  if (await selectSettings(database)) return;
+  ports.documentFiles.deleteDirectory(PHOTO_DIRECTORY);
+  await compactDatabase(database);
+}
+
+export async function deleteAllData(context: ServiceContext): Promise<void> {
+  const { database, dataChanges, ports, reportError } = context;
+  // The copies go first, which on a full disk also makes room for the transaction.
+  ports.cacheFiles.deleteDirectory('exports');
+  ports.photoPicker.clearCache();
+  ports.imageEditor.clearCache();
+  await runBatch(database, deleteAllRecords(database));
+  // The next start-up repeats a purge that failed or was killed.
+  await purgeDeletedData(context).catch(reportError);
+  dataChanges.emit();
+}
