@@ -60,7 +60,7 @@ export function createRateFormSchema(currency: string, otherStartDates: readonly
     });
 }
 
-export type RateFormInput = z.input<ReturnType<typeof createRateFormSchema>>;
+type RateFormInput = z.input<ReturnType<typeof createRateFormSchema>>;
 
 export function toRateFormInput({
   amountPerUnit,
