@@ -18,13 +18,14 @@ export class FeedReader {
     const { host, origin, pathname, search } = new URL(publisherUrl);
     const baseUrl = this.configuration.STATION_FEED_MIRROR_URL?.replace(/\/$/, '') ?? origin;
     return {
-      providerName: host,
+      providerName: baseUrl === origin ? host : `mirror of ${host}`,
       url: baseUrl + pathname + search,
       signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS),
       maxBodyBytes: MAX_DOWNLOAD_BYTES,
     };
   }
 
+  /** Download all files before parsing any: a kept-alive connection can close unnoticed during a long parse. */
   async downloadFile(publisherUrl: string): Promise<Buffer> {
     const { body } = await fetchUpstream(this.createRequest(publisherUrl));
     return body;

@@ -38,7 +38,11 @@ export const franceFeed: StationFeed = {
   territoryCodes: ['FR'],
 
   async readRecords(reader) {
-    const rows = parseCsvObjects(await reader.downloadFile(PRICES_URL), { delimiter: ';' }).map((row) => ({
+    const priceFile = await reader.downloadFile(PRICES_URL);
+    const labelsById = await readLabels(reader).catch((error: unknown) => {
+      reader.warning = `names and brands were not refreshed: ${String(error)}`;
+    });
+    const rows = parseCsvObjects(priceFile, { delimiter: ';' }).map((row) => ({
       ...row,
       prices: Object.entries(GRADES_BY_FUEL)
         .map(([fuel, grade]) => ({
@@ -48,9 +52,6 @@ export const franceFeed: StationFeed = {
         }))
         .filter(({ price }) => price !== ''),
     }));
-    const labelsById = await readLabels(reader).catch((error: unknown) => {
-      reader.warning = `names and brands were not refreshed: ${String(error)}`;
-    });
 
     return reader.parseRows(rows, rowSchema).map((row) => ({
       id: row.id,

@@ -40,8 +40,9 @@ export const italyFeed: StationFeed = {
   territoryCodes: ['IT'],
 
   async readRecords(reader) {
-    const pricesById = await readPrices(reader);
-    const rows = parseCsvTable(await reader.downloadFile(STATIONS_URL), CSV_OPTIONS).rows.map((cells) => {
+    const stationFile = await reader.downloadFile(STATIONS_URL);
+    const pricesById = parsePrices(reader, await reader.downloadFile(PRICES_URL));
+    const rows = parseCsvTable(stationFile, CSV_OPTIONS).rows.map((cells) => {
       // A name may contain the delimiter, so the cells after it are counted from the end.
       const [street, town, , lat, lng] = cells.slice(-5);
       return { id: cells[0], brand: cells[2], name: cells[4], street, town, location: { lat, lng } };
@@ -60,8 +61,8 @@ export const italyFeed: StationFeed = {
 };
 
 /** Each station's prices, with self-service before attended service, then lowest first. */
-async function readPrices(reader: FeedReader): Promise<Map<string, StationPrice[]>> {
-  const rows = parseCsvObjects(await reader.downloadFile(PRICES_URL), CSV_OPTIONS)
+function parsePrices(reader: FeedReader, priceFile: Buffer): Map<string, StationPrice[]> {
+  const rows = parseCsvObjects(priceFile, CSV_OPTIONS)
     .map((row) => ({ ...row, grade: getGrade(row.descCarburante ?? '') }))
     .filter(({ grade }) => grade !== null);
   const sortedRows = reader

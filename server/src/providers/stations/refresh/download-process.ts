@@ -20,6 +20,7 @@ export interface DownloadResult {
 export async function runDownloadProcess(job: DownloadJob, signal: AbortSignal): Promise<DownloadResult> {
   const child = fork(join(__dirname, 'download-process-main.ts'), {
     signal,
+    execArgv: [...process.execArgv, '--optimize-for-size'],
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
   let result: DownloadResult | undefined;
