@@ -1,3 +1,4 @@
+import { RestoreButton } from '../screens/backup/restore-button';
 import { FirstRunScreen } from '../screens/first-run/first-run-screen';
 import { AppProviders } from '../screens/root/app-providers';
 import { RootScreen } from '../screens/root/root-screen';
@@ -10,7 +11,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function RootLayout() {
   return (
     <AppProviders>
-      <RootScreen firstRun={<FirstRunScreen />} />
+      <RootScreen firstRun={<FirstRunScreen secondaryAction={<RestoreButton isFirstRun />} />} />
     </AppProviders>
   );
 }

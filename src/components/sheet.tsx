@@ -4,11 +4,12 @@ import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import { Text } from './text';
-import { CORNER_RADIUS, SPACING, useAppTheme } from './theme';
+import { CORNER_RADIUS, MIN_TOUCH_TARGET, SPACING, useAppTheme } from './theme';
 
 interface Props {
   title: string;
-  onDismiss: () => void;
+  /** Without it, the user cannot dismiss the sheet. */
+  onDismiss?: () => void;
   children: ReactNode;
 }
 
@@ -22,6 +23,7 @@ export function Sheet({ title, onDismiss, children }: Props) {
         <View style={styles.fill}>
           <Modal
             visible
+            dismissable={onDismiss !== undefined}
             onDismiss={onDismiss}
             overlayAccessibilityLabel="Dismiss"
             style={styles.modal}
@@ -34,7 +36,7 @@ export function Sheet({ title, onDismiss, children }: Props) {
               <Text role="heading" variant="title" style={styles.fill}>
                 {title}
               </Text>
-              <IconButton icon="close" accessibilityLabel="Close" onPress={onDismiss} />
+              {onDismiss && <IconButton icon="close" accessibilityLabel="Close" onPress={onDismiss} />}
             </View>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
@@ -50,6 +52,12 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   modal: { justifyContent: 'flex-end', marginBottom: 0 },
   sheet: { flexShrink: 1, borderTopLeftRadius: 2 * CORNER_RADIUS, borderTopRightRadius: 2 * CORNER_RADIUS },
-  header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm, paddingLeft: SPACING.md },
+  header: {
+    minHeight: MIN_TOUCH_TARGET + SPACING.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: SPACING.sm,
+    paddingLeft: SPACING.md,
+  },
   content: { gap: SPACING.md, padding: SPACING.md, paddingTop: 0 },
 });

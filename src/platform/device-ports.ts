@@ -11,6 +11,7 @@ import { createConnectivity } from './connectivity';
 import { createCrashReporter } from './crash-reporter';
 import { deviceCurrentPosition } from './current-position';
 import { readDevice } from './device';
+import { createDocumentPicker } from './document-picker';
 import { createFileStore } from './file-store';
 import { createImageEditor } from './image-editor';
 import { deviceKeepAwake } from './keep-awake';
@@ -38,6 +39,7 @@ export function createDevicePorts(): Ports {
     currentPosition: deviceCurrentPosition,
     device: { ...readDevice(), storeUrl: configuration.storeUrl },
     documentFiles: createFileStore(Paths.document),
+    documentPicker: createDocumentPicker(cacheFiles),
     imageEditor: createImageEditor(cacheFiles),
     keepAwake: deviceKeepAwake,
     linking: deviceLinking,

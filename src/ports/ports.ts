@@ -5,6 +5,7 @@ import type { Connectivity } from './connectivity';
 import type { CrashReporter } from './crash-reporter';
 import type { CurrentPosition } from './current-position';
 import type { Device } from './device';
+import type { DocumentPicker } from './document-picker';
 import type { FeedbackSender } from './feedback-sender';
 import type { FileStore } from './file-store';
 import type { ImageEditor } from './image-editor';
@@ -31,6 +32,7 @@ export interface Ports {
   currentPosition: CurrentPosition;
   device: Device;
   documentFiles: FileStore;
+  documentPicker: DocumentPicker;
   feedbackSender: FeedbackSender;
   imageEditor: ImageEditor;
   keepAwake: KeepAwake;

@@ -1,5 +1,6 @@
 import { createAdapterSettingsService } from './adapter/adapter-settings';
 import { createAdapterSupervisor } from './adapter/adapter-supervisor';
+import { createBackupService } from './backup/backup';
 import { createCrashReportService } from './crash-reports';
 import { createExpenseService } from './expenses/expenses';
 import { createReceiptScanService } from './expenses/receipt-scans';
@@ -40,6 +41,7 @@ export function createServices(context: ServiceContext) {
 
     adapterSettings: createAdapterSettingsService(context),
     adapterSupervisor,
+    backup: createBackupService(context, recorder),
     crashReports: createCrashReportService(context),
     expenses: createExpenseService(context),
     feedback: createFeedbackService(context),
@@ -67,6 +69,7 @@ export async function startServices(services: Services): Promise<void> {
     services.crashReports.startReporting(),
     services.recorder.activate(),
     services.feedback.startDelivery(),
+    services.backup.finishInterruptedCleanup(),
     services.receiptScans.deleteOrphanedPhotos(),
   ];
   await Promise.all(tasks.map((task) => task.catch(services.reportError)));

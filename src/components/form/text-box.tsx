@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: MIN_TOUCH_TARGET,
+    alignSelf: 'stretch',
     paddingHorizontal: 0,
     outlineStyle: 'solid',
     outlineWidth: 0,
