@@ -13,6 +13,7 @@ import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useServices } from '../../hooks/use-services';
 import type { FoundStations } from '../../services/stations';
+import { LastPaidPrice } from './last-paid-price';
 import { ListControls } from './list-controls';
 import { NavigateButton } from './navigate-button';
 import { StationMap } from './station-map';
@@ -61,6 +62,9 @@ export function StationResults({ result, favourites, vehicle }: Props) {
           favouriteBrands={favourites.brands}
           onChange={changeOptions}
         />
+        {offers.length > 0 && offers.every(({ price }) => price === null) && (
+          <LastPaidPrice vehicleId={vehicle.id} grade={options.grade} />
+        )}
         {!result.hasCoverage && (
           <Notice message="No station data for this area. These stations are across the border." />
         )}
