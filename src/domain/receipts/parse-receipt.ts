@@ -46,7 +46,7 @@ export function parseReceipt(text: string, { country, today }: ReceiptParseOptio
   const conventions = detectConventions(rows, country.toUpperCase());
   const total = findTotal(rows);
   const sale = findFuelSale(rows, conventions, total);
-  const category = findCategory(rows, sale);
+  const category = findCategory(rows, sale, total);
   const station = category && findStation(rows, category);
   const date = findDate(rows, { conventions, category, today });
   if (category !== 'fuel') {

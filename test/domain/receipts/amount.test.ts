@@ -34,6 +34,10 @@ describe('the amount of a fuel receipt', () => {
     });
   });
 
+  test.each(['SP 95 20 €', 'GAZOLE POMPE 7 20 €'])('is the whole amount in %j', (text) => {
+    expect(parseFields(text, 'FR').amount).toBe('20.00');
+  });
+
   test('includes the tax of a net fuel line, whose price is left empty', () => {
     const text = `${FUEL_LINE}\nSUBTOTAL 60.00\nVAT 12.00\nTOTAL 72.00`;
 
@@ -59,6 +63,11 @@ describe('the total of another receipt', () => {
     ['TOTAL 12.00\nTOTAL 17.00', null],
     ['BREAD 2.00\nCASH 20.00', null],
     ['TOTAL -12.00', null],
+    ['TOLL $99', '99.00'],
+    ['TOLL $450', null],
+    ['TOTAL 7*35 €', null],
+    ['TAX 0.50 TOTAL 7.50 CASH 10.00', '7.50'],
+    ['SUBTOTAL\nTAX\nTOTAL\n7.00\n0.50\n7.50', '7.50'],
   ])('of %j is %s', (text, expectedAmount) => {
     expect(parseFields(text, 'GB').amount).toBe(expectedAmount);
   });

@@ -22,6 +22,19 @@ test.each([
   ['a supermarket lane on a plaza', 'OAK PLAZA\nLANE 3\nEGGS 3.00\nJAM 2.00\nTEA 4.00\nTOTAL 9.00', 'other'],
   ['a lot with in and out times', 'LOT 44\nIN: 08:00\nOUT: 09:00\nPAID 4.00', 'parking'],
   ['prepaid parking in bay B7', 'AIRPORT PARKING\nBAY B7\nPREPAID 30.00\nTOTAL 30.00', 'parking'],
+  ['water by the gallon', 'SPRING WATER 1 GAL 3.49\nTOTAL 3.49', 'other'],
+  ['a weight in grams before the price', 'OATS 500G 2.79\nTOTAL 2.79', 'other'],
+  ['a package size above the price', 'CIDER 3L\n6.20\nTOTAL 6.20', 'other'],
+  ['a unit that follows the pump number', 'POMPA 3 LITRI 27,34\nTOTALE 50,00', 'fuel'],
+  ['a pump from a hardware shop', 'SUMP PUMP 1/2 HP 99.00\nTOTAL 99.00', 'other'],
+  ['a snack without a legible total', 'SHELL\nCRISPS 1.20\nVISA 1.20\nTry V-Power Diesel', 'other'],
+  ['a hotel bill with parking', 'ROOM 90.00\nPARKING 15.00\nTOTAL 105.00', 'other'],
+  ['parking with a car wash', 'PARKING 40.00\nWASH 15.00\nTOTAL 55.00', 'parking'],
+  ['free parking with its price below it', 'BREAD\n2.00\nPARKING\n0.00\nTOTAL\n2.00', 'other'],
+  ['entry and exit times', 'Einfahrt 10:00\nAusfahrt 12:00\nBetrag 8,00', 'parking'],
+  ['entry and exit junctions with a class', 'Entrée NORD\nSortie SUD\nClasse 1\nTOTAL 8,40', 'toll'],
+  ['a snack at a motorway exit', 'TRAVEL PLAZA\nI-40 EXIT 140\nTEA 2.00\nTOTAL 2.00', 'other'],
+  ['parking in Swedish', 'Parkering\nTotalt 45,00 kr', 'parking'],
 ])('classifies %s', (_description, text, expectedCategory) => {
   expect(parseFields(text, 'GB').category).toBe(expectedCategory);
 });

@@ -19,6 +19,10 @@ describe('arithmetic', () => {
     ['a G read as 6', createPumpSlip('11.4606', '3.499', '40.10')],
     ['a price without its decimal mark', createPumpSlip('11.460', '$3499', '40.10')],
     ['a price with a raised 9', createPumpSlip('11.460', '3.49 9', '40.10')],
+    ['a volume without its decimal mark', createPumpSlip('11460', '3.499', '40.10')],
+    ['an amount without its decimal mark', `${createPumpSlip('11.460', '3.499', '4010')}\nTOTAL 52.35`],
+    ['a price that is split over two rows', createPumpSlip('11.460', '3\n499', '40.10')],
+    ['labels that are swapped', createPumpSlip('3.499', '11.460', '40.10')],
   ])('repairs %s', (_description, text) => {
     expect(parseFields(text, 'US')).toMatchObject({
       volumeGal: '11.460',
@@ -31,16 +35,22 @@ describe('arithmetic', () => {
     expect(parseFields('Diesel 40,251 1,659 EUR/1\nSumme 66,77', 'DE').volumeL).toBe('40.25');
   });
 
-  test.each(['DIESEL 1,659 40,25 66,77', 'DIESEL 40,25 1,659 66,77'])(
-    'tells the price from the volume in %j',
-    (text) => {
-      expect(parseFields(text, 'DE')).toMatchObject({
-        volumeL: '40.25',
-        pricePerLitre: '1.659',
-        amount: '66.77',
-      });
-    },
-  );
+  test.each([
+    'DIESEL 1,659 40,25 66,77',
+    'DIESEL 40,25 1,659 66,77',
+    'DIESEL 40,25l1,659 66,77',
+    'DIESEL 40,25 1,65 9 €/l 66,77',
+  ])('tells the price from the volume in %j', (text) => {
+    expect(parseFields(text, 'DE')).toMatchObject({
+      volumeL: '40.25',
+      pricePerLitre: '1.659',
+      amount: '66.77',
+    });
+  });
+
+  test('restores no decimal mark that leaves the sale unbalanced', () => {
+    expect(parseFields(createPumpSlip('12460', '3.499', '40.10'), 'US').volumeGal).toBeNull();
+  });
 
   test('accepts an untypical price that multiplies out', () => {
     expect(parseFields(createPumpSlip('20.000', '0.459', '9.18'), 'US').pricePerGallon).toBe('0.459');

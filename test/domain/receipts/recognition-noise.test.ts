@@ -34,6 +34,10 @@ test.each([
   'TOTAL $20 00',
   'TOTAL 20 ,00',
   'TOTAL.......20.00',
+  'TOTAL Z0.0Q',
+  'TOTAL 20·00',
+  'TOTAL 20 00 €',
+  'TOTAL $20.00 l',
 ])('reads %j as a total of 20.00', (text) => {
   expect(parseFields(text, 'US').amount).toBe('20.00');
 });

@@ -9,6 +9,7 @@ test.each([
   ['prefers the brand in the header to a loyalty partner', `ESSO\n${SALE}\nTesco Clubcard`, 'Esso'],
   ['reads Total as a brand in the header', `TOTAL\nRelais du Pont\n${SALE}`, 'Total'],
   ['does not read the total as a brand', SALE, null],
+  ['does not read a column heading as a brand', `Hill Garage\nQTY PRICE TOTAL\n${SALE}`, 'Hill Garage'],
   ['does not read a terminal number as a brand', `QT004512\nHill Garage\n${SALE}`, 'Hill Garage'],
   ['does not read a heading above the total as a brand', 'TOTAL\n54.00\n30.00 L', null],
   ['does not read a mobile number as a brand', `Autohof Nord\nMobil: 0171 000000\n${SALE}`, 'Autohof Nord'],

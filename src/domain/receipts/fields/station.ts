@@ -1,4 +1,5 @@
 import type { ExpenseCategory } from '../../expenses/expense';
+import { countColumnHeadings } from '../text/column-headings';
 import { compileKeywords, foldText } from '../text/keywords';
 import { isTotalRow, type ParsedRow } from '../text/parsed-rows';
 import { PUMP_LABEL } from '../vocabulary/fuel-products';
@@ -58,7 +59,9 @@ function isAddressRow({ text }: ParsedRow): boolean {
 
 function isSaleRow({ text, numbers, kind }: ParsedRow, nextRow: ParsedRow | undefined): boolean {
   const isTotalHeading = kind === 'total' && nextRow !== undefined && isTotalRow(nextRow);
-  return numbers.some(({ decimalCount }) => decimalCount > 0) || isTotalHeading || PUMP_LABEL.test(text);
+  const isTableHeading = countColumnHeadings(text) > 1;
+  const hasDecimals = numbers.some(({ decimalCount }) => decimalCount > 0);
+  return hasDecimals || isTotalHeading || isTableHeading || PUMP_LABEL.test(text);
 }
 
 function findBrand(

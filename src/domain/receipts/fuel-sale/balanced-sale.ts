@@ -5,7 +5,7 @@ import { type PrintedNumber, sumNumbers } from '../text/printed-numbers';
 import type { CountryConventions } from '../vocabulary/countries';
 import { isBalanced, isSaleAmount, type SaleEquation, scorePair } from './equation';
 import { findProductRow } from './product-row';
-import { isTypicalPrice, type Reading } from './readings';
+import { endsInNineTenths, isTypicalPrice, type Reading } from './readings';
 import { findRepair } from './repair';
 
 export interface SaleEvidence {
@@ -36,12 +36,20 @@ export function findBalancedSales(evidence: SaleEvidence): SaleEquation[] {
   );
   if (best) {
     const secondFill = others.find((other) => isSecondFill(other, best, evidence));
-    return secondFill ? [best, secondFill] : [best];
+    return secondFill ? [best, secondFill] : [orderFactors(best, evidence.conventions)];
   }
 
   const fuelEquations = equations.filter((equation) => isFuelLine(equation, evidence));
   const repair = findRepair(fuelEquations, evidence.rows);
   return repair ? [repair] : [];
+}
+
+/** Multiplication cannot tell volume from price, so a displaced label may have swapped them. */
+function orderFactors(equation: SaleEquation, conventions: CountryConventions): SaleEquation {
+  const { volume, price } = equation;
+  const isVolumePumpPrice = endsInNineTenths(volume) && isTypicalPrice(volume.value, conventions);
+  const isSwapped = isVolumePumpPrice && price.value > conventions.typicalPrice.max;
+  return isSwapped ? { ...equation, volume: price, price: volume } : equation;
 }
 
 function listEquations(evidence: SaleEvidence): SaleEquation[] {
@@ -56,10 +64,13 @@ function listEquations(evidence: SaleEvidence): SaleEquation[] {
   });
 }
 
+export function listNearbyRows(rows: readonly ParsedRow[], rowIndex: number): ParsedRow[] {
+  return rows.slice(Math.max(0, rowIndex - MAX_ROW_DISTANCE), rowIndex + MAX_ROW_DISTANCE + 1);
+}
+
 /** Returns the amounts near row `rowIndex`, nearest first, and the total wherever it stands. */
-function listAmountCandidates({ rows, total }: SaleEvidence, rowIndex: number): PrintedNumber[] {
-  const nearbyAmounts = rows
-    .slice(Math.max(0, rowIndex - MAX_ROW_DISTANCE), rowIndex + MAX_ROW_DISTANCE + 1)
+export function listAmountCandidates({ rows, total }: SaleEvidence, rowIndex: number): PrintedNumber[] {
+  const nearbyAmounts = listNearbyRows(rows, rowIndex)
     .flatMap((row) => row.numbers)
     .filter((number) => hasAmountFormat(number) && number.value > 0 && !number.isNegative);
   const nearestAmounts = rankByScore(nearbyAmounts, (amount) => -Math.abs(amount.rowIndex - rowIndex));

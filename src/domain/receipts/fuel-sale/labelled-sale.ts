@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { isAmountRepeated, listAmounts, type ParsedRow } from '../text/parsed-rows';
 import type { SaleEvidence } from './balanced-sale';
+import { completeSale } from './completed-sale';
 import { findFuelChargeRow, findProductRow } from './product-row';
 import { endsInNineTenths, isTypicalPrice, type Reading } from './readings';
 import { listCorrections } from './repair';
@@ -15,11 +16,14 @@ export interface SaleNumbers {
 /** A rate further from the volume than this is a reward or an advertisement. */
 const MAX_PRICE_ROW_DISTANCE = 3;
 
-/** Reads a sale that arithmetic cannot confirm, from labels alone. Contradicted numbers are left out. */
+/** Reads a sale whose numbers do not multiply out, from their labels. Contradicted numbers are left out. */
 export function readLabelledSale(evidence: SaleEvidence): SaleNumbers {
   const { rows, conventions } = evidence;
   const volume = findLabelledVolume(evidence);
   const price = findLabelledPrice(evidence, volume);
+  const completed = completeSale(volume, price, evidence);
+  if (completed) return { ...completed, grossAmount: new Big(completed.amount.digits) };
+
   const grossAmount = findPrintedAmount(evidence);
   if (!volume) return { volume, price, grossAmount };
   if (!price) {

@@ -1,5 +1,5 @@
 import { AMOUNT_LABEL, CURRENCY, PRICE_LABEL, VOLUME_LABEL, VOLUME_UNIT } from '../vocabulary/quantities';
-import { findVolumeUnit, type NumberLabel, type PrintedNumber } from './printed-numbers';
+import { findVolumeUnit, hasPackageSize, type NumberLabel, type PrintedNumber } from './printed-numbers';
 
 /** "/GAL", "$/G" */
 const PER_UNIT = `${CURRENCY.source}? ?/ ?${VOLUME_UNIT.source}`;
@@ -12,8 +12,12 @@ const HEADING = new RegExp(`(${PRICE_HEADING})|(${VOLUME_HEADING})|${AMOUNT_LABE
 /** Labels `numbers` from a row such as "GALLONS PRICE TOTAL", if it has one heading for each. */
 export function applyColumnHeadings(numbers: PrintedNumber[], headingText: string): PrintedNumber[] {
   const headings = Array.from(headingText.matchAll(HEADING), readHeading);
-  if (headings.length !== numbers.length) return numbers;
+  if (headings.length !== numbers.length || hasPackageSize(headingText)) return numbers;
   return numbers.map((number, index) => (number.role ? number : { ...number, ...headings[index] }));
+}
+
+export function countColumnHeadings(text: string): number {
+  return text.match(HEADING)?.length ?? 0;
 }
 
 function readHeading([, priceHeading, volumeHeading]: RegExpMatchArray): NumberLabel {

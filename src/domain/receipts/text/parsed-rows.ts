@@ -1,15 +1,12 @@
 import { PRODUCT_NAMES, type ProductKind } from '../vocabulary/fuel-products';
-import { CURRENCY } from '../vocabulary/quantities';
-import { ROW_LABELS, type RowKind } from '../vocabulary/row-labels';
+import { findRowKind, type RowKind } from '../vocabulary/row-labels';
 import { applyColumnHeadings } from './column-headings';
+import { hasWords, pairLabelsWithValues, type TextRow } from './label-value-pairs';
 import { normalizeRow } from './normalize-row';
 import { findPrintedNumbers, type PrintedNumber } from './printed-numbers';
 
-export interface ParsedRow {
+export interface ParsedRow extends TextRow {
   index: number;
-  printedText: string;
-  /** Upper case, without accents, with numbers repaired. The vocabulary matches this form. */
-  text: string;
   kind: RowKind;
   product: ProductKind;
   numbers: PrintedNumber[];
@@ -21,14 +18,16 @@ export interface ParsedRow {
 const MIN_SHOP_ITEM_COUNT = 3;
 const LINE_BREAK = /[\r\n\u2028\u2029]/;
 const LETTER_OR_DIGIT = /[A-Za-z\d]/;
-const WORD = /[A-Z]{3}/;
 
 /** Splits `text` into rows with their numbers and kinds. Blank rows and rules are dropped. */
 export function parseRows(text: string): ParsedRow[] {
+  const textRows = text
+    .split(LINE_BREAK)
+    .filter((line) => LETTER_OR_DIGIT.test(line))
+    .map((printedText) => ({ printedText, text: normalizeRow(printedText) }));
   const rows: ParsedRow[] = [];
-  for (const printedText of text.split(LINE_BREAK).filter((line) => LETTER_OR_DIGIT.test(line))) {
-    rows.push(parseRow(printedText, rows.length, rows[rows.length - 1]));
-  }
+  for (const row of pairLabelsWithValues(textRows))
+    rows.push(parseRow(row, rows.length, rows[rows.length - 1]));
   return rows;
 }
 
@@ -40,9 +39,10 @@ export function listAmounts(rows: readonly ParsedRow[], kind: RowKind): PrintedN
   return rows.flatMap((row) => (row.kind === kind && row.amount ? [row.amount] : []));
 }
 
-/** The footer, below the last total, advertises things that were not bought. */
+/** The footer, below the last total or else the last payment, advertises things that were not bought. */
 export function listRowsAboveFooter(rows: readonly ParsedRow[]): ParsedRow[] {
-  return rows.slice(0, (rows.filter(isTotalRow).pop()?.index ?? rows.length) + 1);
+  const lastRow = rows.filter(isTotalRow).pop() ?? rows.filter(isPaymentRow).pop();
+  return rows.slice(0, (lastRow?.index ?? rows.length) + 1);
 }
 
 export function isShopReceipt(rows: readonly ParsedRow[]): boolean {
@@ -58,16 +58,23 @@ export function isAmountRepeated(rows: readonly ParsedRow[], value: number): boo
   return rows.filter(({ amount }) => amount?.value === value).length > 1;
 }
 
-function parseRow(printedText: string, index: number, previousRow: ParsedRow | undefined): ParsedRow {
-  const text = normalizeRow(printedText);
+function isPaymentRow({ kind, amount }: ParsedRow): boolean {
+  return amount !== null && (kind === 'payment' || kind === 'cash');
+}
+
+function parseRow(
+  { printedText, text }: TextRow,
+  index: number,
+  previousRow: ParsedRow | undefined,
+): ParsedRow {
   let numbers = findPrintedNumbers(text, index);
-  let kind: RowKind = ROW_LABELS.find(({ pattern }) => pattern.test(text))?.kind ?? 'unlabelled';
+  let kind = findRowKind(text);
 
   const isBelowHeading = numbers.length > 0 && previousRow?.numbers.length === 0;
   if (isBelowHeading && kind === 'unlabelled') {
-    const hasWords = WORD.test(text.replace(CURRENCY, ''));
-    if (!hasWords) kind = previousRow.kind;
-    if (!hasWords || numbers.length > 1) numbers = applyColumnHeadings(numbers, previousRow.text);
+    const isBareValue = !hasWords(text);
+    if (isBareValue) kind = previousRow.kind;
+    if (isBareValue || numbers.length > 1) numbers = applyColumnHeadings(numbers, previousRow.text);
   }
   const product = PRODUCT_NAMES.find(({ pattern }) => pattern.test(text))?.kind ?? null;
   return { index, printedText, text, kind, product, numbers, amount: selectRowAmount(numbers, kind) };

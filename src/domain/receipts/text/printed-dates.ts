@@ -27,8 +27,8 @@ const MAX_YEAR = 2059;
 
 const MONTH = `(?<![A-Z])(${MONTH_NAMES.flat().join('|')})(?![A-Z])`;
 const DAY = `(\\d{1,2})(?:ST|ND|RD|TH|ER)?`;
-/** Not the hour of a time, nor the start of an amount. */
-const YEAR = `(20\\d\\d|\\d\\d(?![:.,]?\\d))`;
+/** Not the hour of a time, nor the start of an amount or of a misread year: "20Z4". */
+const YEAR = `(20\\d\\d|\\d\\d(?![:.,A-Z]?\\d))`;
 const TIME = `\\d\\d:\\d\\d:\\d\\d`;
 const GAP = `(?: DEL? |[ .,/'-]{0,3})`;
 

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import type { VolumeUnit } from '../../units';
+import { FUEL_NAME, PUMP_LABEL } from '../vocabulary/fuel-products';
 import {
   CURRENCY,
   GALLON_UNIT,
@@ -69,6 +70,7 @@ const SUFFIXES = [
 /** " %", " KG", "/LB" */
 const UNRELATED_SUFFIX = new RegExp(`^ ?(?:%|(?:${CURRENCY.source}? ?/ ?)?${UNRELATED_UNIT.source})`);
 const CURRENCY_PREFIX = new RegExp(`${CURRENCY.source}[ :-]{0,2}$`);
+const CURRENCY_SIGN_PREFIX = /[$€£]$/;
 /** " EUR", unless it starts the next number, as in "14 $3.659". */
 const CURRENCY_SUFFIX = new RegExp(`^ ?${CURRENCY.source}(?! ?-?\\d)`);
 /** "-5.00", "-$5.00", but not "UNLD-3.459" */
@@ -89,7 +91,11 @@ export function findPrintedNumbers(text: string, rowIndex: number): PrintedNumbe
     const before = text.slice(Math.max(consumedIndex, match.index - CONTEXT_LENGTH), match.index);
     const after = text.slice(endIndex, endIndex + CONTEXT_LENGTH);
     const hasCurrency = CURRENCY_PREFIX.test(before) || CURRENCY_SUFFIX.test(after);
-    if (decimals === '' && !isQuantityInteger(before, after, hasCurrency)) continue;
+    if (
+      decimals === '' &&
+      !(hasCurrency ? isWholeAmount(whole, before, after) : isWholeVolume(before, after))
+    )
+      continue;
     if (UNRELATED_SUFFIX.test(after)) continue;
 
     const { suffixLength, ...label } = readLabel(before, after);
@@ -124,23 +130,44 @@ export function findVolumeUnit(labelText: string): VolumeUnit | null {
 const INTEGER_VOLUME_SUFFIX = new RegExp(`^ ?${VOLUME_UNIT.source}(?: ?[X@*A] |$)`);
 const ROW_END = new RegExp(`^ ?${CURRENCY.source}?$`);
 
-/** Most integers are identifiers, so only "TOLL $5" and "40 L X 1.459" count. */
-function isQuantityInteger(before: string, after: string, hasCurrency: boolean): boolean {
-  // "EURO 95" is a fuel.
-  if (hasCurrency) return ROW_END.test(after) && !before.trimEnd().endsWith('EURO');
+/** A longer integer may be an amount that lost its decimal mark: "$1500". */
+const MAX_WHOLE_AMOUNT_LENGTH = 2;
+/** "EURO 95" is a fuel, and "7*35 €" ends in the cents of a damaged amount. */
+const NO_AMOUNT_PREFIX = /(?:EURO ?|\d[^A-Z\d $€£])$/;
+
+/** "TOLL $5" */
+function isWholeAmount(digits: string, before: string, after: string): boolean {
+  return digits.length <= MAX_WHOLE_AMOUNT_LENGTH && ROW_END.test(after) && !NO_AMOUNT_PREFIX.test(before);
+}
+
+/** "40 L X 1.459" */
+function isWholeVolume(before: string, after: string): boolean {
   return (before === '' || before.endsWith(' ')) && INTEGER_VOLUME_SUFFIX.test(after);
+}
+
+const NUMBER_WITH_UNIT = new RegExp(`\\d ?${VOLUME_UNIT.source}`);
+
+/** "COLA 2L" or "OATS 500G", whose unit does not label the next number as it does in "POMPA 3 LITRI". */
+export function hasPackageSize(text: string): boolean {
+  return NUMBER_WITH_UNIT.test(text) && !PUMP_LABEL.test(text) && !FUEL_NAME.test(text);
 }
 
 /** "3 CT" in "RABATT 3 CT/LITER 1,20", where the unit is not the label of the amount. */
 const RATE_IN_CENTS = /\d ?(?:¢|(?:C|CT|CTS|CENT|CENTS|P|CPL|PPL)(?![A-Z.]))/;
 
+function findPrefix(before: string) {
+  const prefix = PREFIXES.find(({ pattern }) => pattern.test(before));
+  const isPackageUnit = prefix?.role === 'volume' && hasPackageSize(before);
+  return isPackageUnit || RATE_IN_CENTS.test(before) ? undefined : prefix;
+}
+
 /** A prefix outranks a suffix, which may label the next number: "PREZZO 1,829 LITRI 27,34". */
 function readLabel(before: string, after: string): NumberLabel & { suffixLength: number } {
-  const prefix = RATE_IN_CENTS.test(before)
-    ? undefined
-    : PREFIXES.find(({ pattern }) => pattern.test(before));
+  const prefix = findPrefix(before);
+  // Money is no volume, even if a speck after it was read as "L".
+  const requiredRole = prefix?.role ?? (CURRENCY_SIGN_PREFIX.test(before) ? 'price' : null);
   const suffix = SUFFIXES.find(
-    ({ role, pattern }) => (!prefix || prefix.role === role) && pattern.test(after),
+    ({ role, pattern }) => (!requiredRole || role === requiredRole) && pattern.test(after),
   );
   const prefixText = prefix?.pattern.exec(before)?.[0] ?? '';
   const suffixText = suffix?.pattern.exec(after)?.[0] ?? '';

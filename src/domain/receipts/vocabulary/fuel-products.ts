@@ -3,7 +3,8 @@ import { compileKeywords } from '../text/keywords';
 
 const DIESEL_NAMES = `
   diesel, diesl, dsl, ulsd, derv, hvo, hvo100, xtl, biodiesel, eurodiesel, dieselkraftstoff,
-  gazole, gasoil, gazoil, gasóleo, gasolio, bludiesel, dizel, eurodizel, dyzelinas`;
+  gazole, gasoil, gazoil, gasóleo, gasolio, bludiesel, dizel, eurodizel,
+  olej napędowy, gázolaj, motorină, motorin, dyzelinas`;
 
 const UNGRADED_FUEL_NAMES = `
   e-85, ethanol 85, superéthanol, flex fuel, lpg, autogas, gpl, gplc, glp, cng, gnc, gnv, erdgas, metano`;
@@ -13,7 +14,7 @@ const PETROL_NAMES = `
   ron 95, ron 97, ron 98, benzin, superbenzin, bleifrei, eurosuper, euro 95, euro 98,
   super e5, super e10, super 95, super 98,
   sans plomb, sp 95, sp 98, gasolina, sin plomo, s/plomo, efitec,
-  benzina, senza piombo, senza pb, s.piombo`;
+  benzina, senza piombo, senza pb, s.piombo, sem chumbo, benzine, bensin, bensiini, blyfri, benzyna, pb 95, pb 98, natural 95`;
 
 /** Pump labels of blends. They also occur as parking bays and in chip data. */
 const DIESEL_CODES = 'b7, b10, b20';
@@ -30,7 +31,7 @@ const REGULAR_NAMES = `
   régulier, ordinaire, essence, magna, nafta, verde, ssp, ${PETROL_CODES}`;
 
 /** Names that mean a motor fuel wherever they stand. */
-const FUEL_NAME = compileKeywords(`${DIESEL_NAMES}, ${UNGRADED_FUEL_NAMES}, ${PETROL_NAMES}, v-power`);
+export const FUEL_NAME = compileKeywords(`${DIESEL_NAMES}, ${UNGRADED_FUEL_NAMES}, ${PETROL_NAMES}, v-power`);
 
 /** Names that mean a motor fuel only beside a pump or a volume: a coffee can be "REGULAR" too. */
 const GRADE_NAME = compileKeywords(
@@ -66,13 +67,13 @@ export const PRODUCT_NAMES = [
 export type ProductKind = (typeof PRODUCT_NAMES)[number]['kind'];
 
 export const PUMP_LABEL = compileKeywords(`
-  pump, pmp, punp, puhp, pumph, pump no, dispenser, nozzle, hose,
+  pump, pmp, punp, puhp, pump no, dispenser, nozzle, hose,
   säule, säulen, säulennummer, zapfsäule, zapfpunkt, zp,
-  pompe, pistolet, surtidor, bomba, dispensario, manguera, pompa, erogatore, pomp`);
+  pompe, pistolet, surtidor, bomba, dispensario, manguera, pompa, erogatore, pomp, pumpe, dystrybutor, stojan`);
 
 /** "PUMP# 07", "POMPE N° 3" and "PREPAY CA #04", but not the item "BIKE PUMP 12.99" */
 export const PUMP_NUMBER = new RegExp(
-  `(?:${PUMP_LABEL.source}\\D{0,6}|PRE.?PA[YI]\\D{0,8}# ?)\\d{1,2}(?![.,]?\\d)`,
+  `(?:${PUMP_LABEL.source}\\D{0,6}|PRE.?PA[YI]\\D{0,8}# ?)\\d{1,2}(?![.,/]?\\d)`,
 );
 
 export const DIESEL = compileKeywords(`${DIESEL_NAMES}, ${DIESEL_CODES}`);

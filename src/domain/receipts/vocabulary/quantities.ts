@@ -8,14 +8,16 @@ export const GALLON_UNIT = compileKeywords(`${GALLON_NAMES}, ppg`);
 export const VOLUME_UNIT = compileKeywords(`${LITRE_NAMES}, ${GALLON_NAMES}`);
 
 export const VOLUME_LABEL = compileKeywords(`${LITRE_NAMES}, ${GALLON_NAMES},
-  volume, vol, quantity, qty, menge, abgabe, quantité, qté, volumen, cantidad, cant, quantità, q.tà, erogato`);
+  volume, vol, quantity, qty, menge, abgabe, quantité, qté, volumen, cantidad, cant, quantità, q.tà, erogato,
+  quantidade, qtd, volym, ilość, množství, količina`);
 
 export const PRICE_LABEL = compileKeywords(`
   price, unit price, ppg, ppl, ppu, cpl, rate,
   preis, einzelpreis, literpreis, grundpreis,
   prix, prix unit, prix unitaire, p.u,
   precio, precio unitario, p.unit, pvp,
-  prezzo, prezzo unitario, prezzo unit, pr.unit`);
+  prezzo, prezzo unitario, prezzo unit, pr.unit,
+  preço, prijs, pris, cena, cijena`);
 
 export const AMOUNT_LABEL = compileKeywords(
   'total, amount, amt, value, sale, betrag, summe, gesamt, montant, importe, monto, importo, totale',

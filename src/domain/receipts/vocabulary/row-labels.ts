@@ -3,19 +3,19 @@ import { compileKeywords } from '../text/keywords';
 const TOTAL = compileKeywords(`
   total, totl, tot, total sale, total amount, total amt, amount, amt, sale amount, sale total, gross,
   summe, gesamt, betrag, brutto, montant, somme, ttc, importe, monto, totale, importo,
-  totaal, totalt, summa, suma, razem, celkem, ukupno`);
+  totaal, totalt, summa, suma, razem, celkem, spolu, ukupno, skupaj, összesen, yhteensä, kokku, toplam, jumlah`);
 
 const TAX_INCLUDED = compileKeywords(`
   inc, incl, including, inclusive, with, after, inkl, inklusive, comprise, incluse, incluses,
   incluido, incluidos, con, inclusa, compresa`);
 
 /** What the amount on a row means. The first match decides, so "TOTAL TAX" is a tax and not a total. */
-export const ROW_LABELS = [
+const ROW_LABELS = [
   {
     kind: 'change',
     pattern: compileKeywords(`
       change, change due, refund, cashback, rückgeld, zurück, wechselgeld, retourgeld, restgeld,
-      rendu, monnaie, à rendre, cambio, devolución, a devolver, resto, non erogato`),
+      rendu, monnaie, à rendre, cambio, devolución, a devolver, resto, non erogato, troco, wisselgeld, reszta`),
   },
   {
     kind: 'amount-due',
@@ -24,14 +24,15 @@ export const ROW_LABELS = [
       rounded total, total rounded, nett total, invoice total, total invoice, total owed,
       gesamtbetrag, gesamtsumme, endbetrag, endsumme, rechnungsbetrag, zahlbetrag, zu zahlen,
       total t.t.c, tot t.t.c, montant t.t.c, montant réel, à payer,
-      a pagar, importe total, total factura, totale complessivo, da pagare`),
+      a pagar, importe total, total factura, totale complessivo, da pagare,
+      te betalen, att betala, do zapłaty, k úhradě, za platiti, fizetendő`),
   },
   // "TOTAL INCL. VAT", whereas "TOTAL INCLUDES GST" and "GST INCL. IN TOTAL" give the tax.
   { kind: 'total', pattern: new RegExp(`${TOTAL.source}.{0,20}${TAX_INCLUDED.source}`) },
   {
     kind: 'information',
     pattern: compileKeywords(`
-      saved, save, you received, earned, win, points, balance, bal, limit, max, maximum, up to,
+      saved, save, earned, win, points, balance, bal, limit, max, maximum, up to,
       mdse, merchandise, shop total, non fuel, total items, item count, total qty, suggested,
       gespart, punkte, guthaben, solde, cagnotte, économisé, puntos, saldo, ahorrado, acumulado, punti`),
   },
@@ -41,7 +42,7 @@ export const ROW_LABELS = [
       discount, discounts, disc, dsc, savings, saving, coupon, voucher, promo, promotion, rebate, rollback,
       off, reward, rewards, rwds, loyalty, rounding, rabatt, tankrabatt, nachlass, gutschein, rundung,
       remise, rabais, réduction, escompte, arrondi, descuento, dto, dcto, bonificación, ahorro, redondeo,
-      sconto, buono, arrotondamento`),
+      sconto, buono, arrotondamento, desconto, korting, rabat, sleva, popust`),
   },
   {
     kind: 'prepayment',
@@ -60,7 +61,8 @@ export const ROW_LABELS = [
     kind: 'tax',
     pattern: compileKeywords(`
       tax, taxes, sales tax, vat, gst, hst, fhst, phst, pst, qst, sst, mwst, must, ust, steuer,
-      t.v.a, tps, tvq, tvh, i.v.a, igic, ieps, impuesto, impuestos, cuota iva, imposta`),
+      t.v.a, tps, tvq, tvh, i.v.a, igic, ieps, impuesto, impuestos, cuota iva, imposta,
+      btw, moms, mva, alv, ptu, dph, áfa, pdv, ddv, pvm, kdv`),
   },
   {
     kind: 'fuel-total',
@@ -93,3 +95,7 @@ export const ROW_LABELS = [
 
 /** An `unlabelled` row with an amount is an item that was sold. */
 export type RowKind = (typeof ROW_LABELS)[number]['kind'] | 'unlabelled';
+
+export function findRowKind(text: string): RowKind {
+  return ROW_LABELS.find(({ pattern }) => pattern.test(text))?.kind ?? 'unlabelled';
+}
