@@ -142,6 +142,21 @@ describe('Trip Detail', () => {
     expect(screen.queryByLabelText('Toll')).toBeNull();
   });
 
+  test('does not bring back a planned toll after its receipt is deleted', async () => {
+    const app = await createTestApp();
+    await storePlannedRoute(app);
+    await renderApp(app, `/trip/${(await recordTrip(app)).id}`);
+    await pressButton('Add a toll or parking receipt');
+    await fillField(/^Amount/, '5.20');
+    await pressButton('Save');
+
+    await pressButton('Toll, €5.20');
+    await pressButton('Delete expense');
+    await pressButton('Delete');
+
+    expect(await screen.findByLabelText('Toll')).toHaveDisplayValue('');
+  });
+
   test('saves a typed toll as a linked expense', async () => {
     const app = await renderScreen('/trip/trip', { trips: [MEASURED_TRIP] });
 
