@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
@@ -17,6 +17,9 @@ interface Props {
 export function Sheet({ title, onDismiss, children }: Props) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  // KeyboardAvoidingView ignores a keyboard that is already open, which would cover the sheet.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -51,7 +54,13 @@ export function Sheet({ title, onDismiss, children }: Props) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   modal: { justifyContent: 'flex-end', marginBottom: 0 },
-  sheet: { flexShrink: 1, borderTopLeftRadius: 2 * CORNER_RADIUS, borderTopRightRadius: 2 * CORNER_RADIUS },
+  // On iOS Paper applies `flexShrink` only to an outer view, so the inner one needs `maxHeight`.
+  sheet: {
+    flexShrink: 1,
+    maxHeight: '100%',
+    borderTopLeftRadius: 2 * CORNER_RADIUS,
+    borderTopRightRadius: 2 * CORNER_RADIUS,
+  },
   header: {
     minHeight: MIN_TOUCH_TARGET + SPACING.md,
     flexDirection: 'row',

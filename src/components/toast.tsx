@@ -1,6 +1,7 @@
 import { createContext, useCallback, useContext, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useAnnouncement } from './use-announcement';
 
 interface ToastAction {
   label: string;
@@ -22,10 +23,12 @@ export function useToast(): ShowToast {
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<{ key: number; message: string; action?: ToastAction } | null>(null);
-  const showToast = useCallback<ShowToast>(
-    (message, action) => setToast((previous) => ({ key: (previous?.key ?? 0) + 1, message, action })),
-    [],
-  );
+  const showToast = useCallback<ShowToast>((message, action) => {
+    // An open keyboard would cover the toast.
+    Keyboard.dismiss();
+    setToast((previous) => ({ key: (previous?.key ?? 0) + 1, message, action }));
+  }, []);
+  useAnnouncement(toast?.message);
 
   return (
     <ToastContext value={showToast}>

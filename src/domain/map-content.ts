@@ -3,6 +3,8 @@ import type { Coordinates } from './coordinates';
 export interface MapContent {
   /** The camera fits these points, and moves again only when their bounds change. */
   focus: Coordinates[];
+  /** Increment this to fit `focus` again after the user has moved the map. */
+  focusRequestCount?: number;
   currentPosition?: Coordinates | null;
   /** Shows the system's moving position marker in place of `currentPosition`. The camera never follows it. */
   isPositionLive?: boolean;

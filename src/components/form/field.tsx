@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Text } from '../text';
 import { CORNER_RADIUS, MIN_TOUCH_TARGET, SPACING, useAppTheme } from '../theme';
+import { useAnnouncement } from '../use-announcement';
 
 interface Props {
   label: string;
@@ -12,6 +13,7 @@ interface Props {
 
 /** The label above an input, and its error or hint below. */
 export function Field({ label, hint, error, children }: Props) {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="label" tone="muted">

@@ -20,6 +20,8 @@ export function TextBox({ suffix, hasError = false, ...inputProps }: TextBoxProp
       <TextInput
         {...inputProps}
         placeholderTextColor={colors.onSurfaceVariant}
+        // iOS scrolls the form to a multiline field's caret only if the field does not scroll itself.
+        scrollEnabled={!inputProps.multiline}
         cursorColor={colors.primary}
         onFocus={() => setIsFocused(true)}
         onBlur={(event) => {

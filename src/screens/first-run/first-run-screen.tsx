@@ -23,7 +23,7 @@ export function FirstRunScreen({ secondaryAction }: { secondaryAction?: ReactNod
 
   return (
     <SafeAreaView style={styles.screen}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <View style={styles.introduction}>
           <Icon source="map-marker-path" size={56} color={colors.primary} />
           <Text role="heading" variant="headline">

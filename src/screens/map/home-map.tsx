@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/icon-button';
@@ -15,11 +16,18 @@ export function HomeMap({ isTripLive }: { isTripLive: boolean }) {
   const insets = useSafeAreaInsets();
   const hasRecordingProblem = useRecorderSnapshot(({ problem }) => problem !== null);
   const { result, position, locateDevice } = useCurrentPosition({ isReadOnEachOpen: !isTripLive });
+  const [focusRequestCount, setFocusRequestCount] = useState(0);
+
+  function showCurrentPosition() {
+    setFocusRequestCount(focusRequestCount + 1);
+    locateDevice();
+  }
 
   return (
     <View style={[styles.map, { paddingTop: insets.top + SPACING.sm }]}>
       <MapView
         focus={position ? [position] : []}
+        focusRequestCount={focusRequestCount}
         currentPosition={position}
         isPositionLive={isTripLive && position !== null}
       />
@@ -38,7 +46,7 @@ export function HomeMap({ isTripLive }: { isTripLive: boolean }) {
           icon="crosshairs-gps"
           accessibilityLabel="Show my location"
           style={{ backgroundColor: colors.surface }}
-          onPress={locateDevice}
+          onPress={showCurrentPosition}
         />
       </View>
     </View>

@@ -17,6 +17,7 @@ export function MapScreen() {
     <View style={styles.screen}>
       <HomeMap isTripLive={isTripLive} />
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         style={styles.panel}
         contentContainerStyle={styles.panelContent}
         alwaysBounceVertical={false}

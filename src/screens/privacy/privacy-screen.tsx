@@ -42,15 +42,22 @@ const OUTGOING_DATA = [
   },
 ];
 
-const IOS_DEVICE_BACKUP = {
-  title: 'Your iPhone backup',
-  description:
-    'If you back up this phone to iCloud or a computer, that backup includes this app’s records and photos.',
+const SYSTEM_BACKUPS = {
+  ios: {
+    title: 'Your iPhone backup',
+    description:
+      'If you back up this phone to iCloud or a computer, that backup includes this app’s records and photos.',
+  },
+  android: {
+    title: 'Moving to a new phone',
+    description:
+      'This app is left out of Google’s cloud backup. If you copy this phone directly to a new one, your records and photos may be copied too.',
+  },
 };
 
 export function PrivacyScreen() {
   const { device } = useServices();
-  const rows = device.operatingSystem.name === 'ios' ? [...OUTGOING_DATA, IOS_DEVICE_BACKUP] : OUTGOING_DATA;
+  const rows = [...OUTGOING_DATA, SYSTEM_BACKUPS[device.operatingSystem.name]];
   return (
     <Screen title="Privacy">
       <Text role="heading" variant="headline">

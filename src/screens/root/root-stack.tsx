@@ -27,6 +27,8 @@ export function RootStack() {
         screenOptions={{
           title: '',
           headerShadowVisible: false,
+          // iOS 26 otherwise takes a rightward drag anywhere, also on a map, as Back.
+          fullScreenGestureEnabled: false,
           headerBackButtonDisplayMode: 'minimal',
           contentStyle: { paddingBottom: insets.bottom },
         }}
