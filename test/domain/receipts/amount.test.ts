@@ -63,6 +63,7 @@ describe('the total of another receipt', () => {
     ['TOTAL 12.00\nTOTAL 17.00', null],
     ['BREAD 2.00\nCASH 20.00', null],
     ['TOTAL -12.00', null],
+    ['Totalt 1 204,50 kr', '1204.50'],
     ['TOLL $99', '99.00'],
     ['TOLL $450', null],
     ['TOTAL 7*35 €', null],

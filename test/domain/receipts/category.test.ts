@@ -35,6 +35,8 @@ test.each([
   ['entry and exit junctions with a class', 'Entrée NORD\nSortie SUD\nClasse 1\nTOTAL 8,40', 'toll'],
   ['a snack at a motorway exit', 'TRAVEL PLAZA\nI-40 EXIT 140\nTEA 2.00\nTOTAL 2.00', 'other'],
   ['parking in Swedish', 'Parkering\nTotalt 45,00 kr', 'parking'],
+  ['an empty petrol can', 'PETROL CAN 9.00\nTOTAL 9.00', 'other'],
+  ['a garage with the time before its label', 'ELM GARAGE\n17:30 OUT\nTOTAL 9.00', 'parking'],
 ])('classifies %s', (_description, text, expectedCategory) => {
   expect(parseFields(text, 'GB').category).toBe(expectedCategory);
 });

@@ -1,5 +1,6 @@
 import { FUEL_NAME, PUMP_LABEL } from '../vocabulary/fuel-products';
 import { AMOUNT_LABEL, CURRENCY, PRICE_LABEL, VOLUME_LABEL } from '../vocabulary/quantities';
+import { TOTAL_LABEL } from '../vocabulary/row-labels';
 import { foldText } from './keywords';
 import { restoreMisreadDigits } from './misread-digits';
 
@@ -46,7 +47,7 @@ const REPAIRS = [
   { pattern: /(\d[.,]\d\d) (9)(?=[A-Z $£€]{0,5}\/)/, replacement: '$1$2' },
   // A space between thousands, which elsewhere separates columns: "TOTAL 1 204,50"
   {
-    pattern: new RegExp(`(${AMOUNT_LABEL.source}\\D{0,10}\\d{1,2}) (?=\\d{3},\\d\\d(?!\\d))`),
+    pattern: new RegExp(`(${TOTAL_LABEL.source}\\D{0,10}\\d{1,2}) (?=\\d{3},\\d\\d(?!\\d))`),
     replacement: '$1',
   },
   // No leading zero: "$.50"

@@ -22,8 +22,8 @@ export const ROAD_CHARGE_CATEGORIES = [
       compileKeywords('garage, park, parc, lot, valet, meter, space, bay, stall'),
       compileKeywords('duration, length of stay, parked, elapsed, dauer, durée, duración, estancia, durata'),
       compileKeywords('entry time, time in, entered, arrival, einfahrt, entrée, entrada, ingresso'),
-      // "OUT: 05/06/24", "AUSFAHRT 12:40"
-      new RegExp(`\\bOUT ?: ?\\d|${EXIT.source}[ :]{0,3}\\d\\d?[./:-]\\d`),
+      // "OUT: 05/06/24", "12:40 OUT", "AUSFAHRT 12:40"
+      new RegExp(`\\bOUT ?: ?\\d|:\\d\\d OUT\\b|${EXIT.source}[ :]{0,3}\\d\\d?[./:-]\\d`),
     ],
   },
   {

@@ -51,9 +51,9 @@ export const FUEL_LABEL = compileKeywords(
 /** Products that sell by volume or have a fuel in their name, and are not motor fuel. */
 const NON_FUEL_PRODUCT = compileKeywords(`
   ad blue, def, exhaust fluid, urea, propane, kerosene, paraffin, engine oil, motor oil, screen wash, washer,
-  coolant, antifreeze, additive, cleaner, treatment, filter, injector, milk,
-  motoröl, heizöl, scheibenklar, frostschutz, milch,
-  lave glace, huile, fioul, lait, aceite, aditivo, limpiaparabrisas, leche, olio, additivo, lavavetri`);
+  coolant, antifreeze, additive, cleaner, treatment, filter, injector, milk, petrol can, fuel can, gas can,
+  motoröl, heizöl, scheibenklar, frostschutz, milch, kanister,
+  lave glace, huile, fioul, lait, jerrican, aceite, aditivo, limpiaparabrisas, leche, olio, additivo, lavavetri`);
 
 /** The first match decides, so "DIESEL EXHAUST FLUID" is not a fuel. */
 export const PRODUCT_NAMES = [

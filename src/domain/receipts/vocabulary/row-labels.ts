@@ -1,6 +1,6 @@
 import { compileKeywords } from '../text/keywords';
 
-const TOTAL = compileKeywords(`
+export const TOTAL_LABEL = compileKeywords(`
   total, totl, tot, total sale, total amount, total amt, amount, amt, sale amount, sale total, gross,
   summe, gesamt, betrag, brutto, montant, somme, ttc, importe, monto, totale, importo,
   totaal, totalt, summa, suma, razem, celkem, spolu, ukupno, skupaj, összesen, yhteensä, kokku, toplam, jumlah`);
@@ -28,7 +28,7 @@ const ROW_LABELS = [
       te betalen, att betala, do zapłaty, k úhradě, za platiti, fizetendő`),
   },
   // "TOTAL INCL. VAT", whereas "TOTAL INCLUDES GST" and "GST INCL. IN TOTAL" give the tax.
-  { kind: 'total', pattern: new RegExp(`${TOTAL.source}.{0,20}${TAX_INCLUDED.source}`) },
+  { kind: 'total', pattern: new RegExp(`${TOTAL_LABEL.source}.{0,20}${TAX_INCLUDED.source}`) },
   {
     kind: 'information',
     pattern: compileKeywords(`
@@ -77,7 +77,7 @@ const ROW_LABELS = [
       cash, tender, tendered, bar, gegeben, espèces, comptant, efectivo, entrega, entregado,
       contante, contanti, banconote`),
   },
-  { kind: 'total', pattern: TOTAL },
+  { kind: 'total', pattern: TOTAL_LABEL },
   {
     kind: 'payment',
     pattern: compileKeywords(`
