@@ -1,10 +1,18 @@
-import { and, desc, eq, gt, lte } from 'drizzle-orm';
+import { and, desc, eq, gt, isNotNull, lte, or } from 'drizzle-orm';
+import type { Expense } from '../domain/expenses/expense';
 import type { TripFuelSums } from '../domain/fill-ups/airflow-calibration';
 import type { FillUp, FillUpInterval } from '../domain/fill-ups/fill-up-intervals';
+import type { FuelGrade } from '../domain/fuel/grades';
 import type { Database } from './database';
 import { sumDecimalColumn } from './decimal';
 import { expenses } from './schema/expenses';
 import { isConfirmedTrip, trips } from './schema/trips';
+
+const NEWEST_FIRST = [desc(expenses.date), desc(expenses.createdAt)];
+
+function isFillUpOfVehicle(vehicleId: string) {
+  return and(eq(expenses.vehicleId, vehicleId), eq(expenses.category, 'fuel'));
+}
 
 /** The latest `limit` fuel expenses of the vehicle, oldest first. */
 export async function selectLatestFillUps(
@@ -16,10 +24,26 @@ export async function selectLatestFillUps(
   const fillUps = await database
     .select({ date, volumeL, odometerKm, isFullTank, hasMissedFill })
     .from(expenses)
-    .where(and(eq(expenses.vehicleId, vehicleId), eq(expenses.category, 'fuel')))
-    .orderBy(desc(expenses.date), desc(expenses.createdAt))
+    .where(isFillUpOfVehicle(vehicleId))
+    .orderBy(...NEWEST_FIRST)
     .limit(limit);
   return fillUps.reverse();
+}
+
+/** The latest fill-up of the vehicle with `grade` that has a unit price or a volume. */
+export async function selectLatestPricedFillUp(
+  database: Database,
+  vehicleId: string,
+  grade: FuelGrade,
+): Promise<Expense | null> {
+  const hasPrice = or(isNotNull(expenses.pricePerLitre), isNotNull(expenses.volumeL));
+  const [fillUp] = await database
+    .select()
+    .from(expenses)
+    .where(and(isFillUpOfVehicle(vehicleId), eq(expenses.grade, grade), hasPrice))
+    .orderBy(...NEWEST_FIRST)
+    .limit(1);
+  return fillUp ?? null;
 }
 
 /** The trips on the date of a fill-up count in the interval that it ends. */

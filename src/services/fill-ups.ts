@@ -1,5 +1,5 @@
 import type Big from 'big.js';
-import { selectIntervalTripSums, selectLatestFillUps } from '../database/fill-ups';
+import { selectIntervalTripSums, selectLatestFillUps, selectLatestPricedFillUp } from '../database/fill-ups';
 import { updateVehicle } from '../database/vehicles';
 import { calculateCorrectionFactor } from '../domain/fill-ups/airflow-calibration';
 import {
@@ -7,6 +7,7 @@ import {
   findFillUpIntervals,
   sumIntervalDistances,
 } from '../domain/fill-ups/fill-up-intervals';
+import type { FuelGrade } from '../domain/fuel/grades';
 import type { Vehicle } from '../domain/vehicles/vehicle';
 import type { ServiceContext } from './service-context';
 
@@ -48,6 +49,8 @@ export function createFillUpService({ database, write }: ServiceContext) {
 
   return {
     measureConsumption,
+    getLatestPricedFillUp: (vehicleId: string, grade: FuelGrade) =>
+      selectLatestPricedFillUp(database, vehicleId, grade),
     /** Stored trips keep the rating and the factor that they were driven with. */
     calibrateVehicle: (vehicleId: string, { ratedLPer100, fuelCorrectionFactor }: Calibration) =>
       write([updateVehicle(database, vehicleId, { ratedLPer100, fuelCorrectionFactor })]),

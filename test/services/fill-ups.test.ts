@@ -60,3 +60,13 @@ test('calibrates from the confirmed trips of the vehicle after the start date, u
 
   expect((await measureConsumption({ trips })).correctionFactor).toEqual(new Big('0.9'));
 });
+
+test('finds the latest fill-up of the grade that gives a price', async () => {
+  const laterFillUps = [
+    buildFillUp('2026-03-10', null, null),
+    buildFillUp('2026-03-12', null, 40, { grade: 'premium' }),
+  ];
+  const { services } = await createTestApp({ expenses: [...FILL_UPS, ...laterFillUps] });
+
+  expect(await services.fillUps.getLatestPricedFillUp(VEHICLE_ID, 'regular')).toEqual(FILL_UPS[1]);
+});
