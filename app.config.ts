@@ -38,6 +38,7 @@ const config: ExpoConfig = {
     // Libraries and the project template declare these, and the app uses none of them.
     blockedPermissions: [
       'android.permission.ACCESS_NOTIFICATION_POLICY',
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -50,6 +51,8 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     '@maplibre/maplibre-react-native',
+    // The app's text is English, so a right-to-left system language must not mirror the layout.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-splash-screen',
       { image: './assets/icon-foreground.png', imageWidth: 200, backgroundColor: BRAND_COLOR },
@@ -79,11 +82,11 @@ const config: ExpoConfig = {
       },
     ],
     [
-      // `neverForLocation` would cap the location permissions at Android 11, and `isBackgroundEnabled`
-      // only marks Bluetooth hardware as required.
+      // `isBackgroundEnabled` would only mark Bluetooth hardware as required.
       'react-native-ble-plx',
       {
         modes: ['central'],
+        neverForLocation: true,
         bluetoothAlwaysPermission: 'Connects to your OBD-II adapter to read engine speed and fuel use.',
       },
     ],
@@ -99,16 +102,17 @@ const config: ExpoConfig = {
       './plugins/with-navigation-app-queries',
       { ios: ['comgooglemaps', 'maps', 'waze', 'lyft'], android: ['google.navigation', 'waze', 'lyft'] },
     ],
+    './plugins/with-minimal-permissions',
+    './plugins/with-device-transfer-rules',
   ],
 };
 
-// A release build embeds the URL, so a missing one must fail the build instead of the installed app.
-if (
-  process.env.EAS_BUILD_PROFILE &&
-  process.env.EAS_BUILD_PROFILE !== 'development' &&
-  !process.env.BACKEND_URL
-) {
-  throw new Error(`BACKEND_URL must be set for EAS_BUILD_PROFILE ${process.env.EAS_BUILD_PROFILE}`);
+// A release build embeds the URL and blocks plain HTTP, so a wrong URL must fail the build instead of the app.
+const buildProfile = process.env.EAS_BUILD_PROFILE ?? 'development';
+if (buildProfile !== 'development' && !process.env.BACKEND_URL?.startsWith('https://')) {
+  throw new Error(
+    `BACKEND_URL must be an https URL for EAS_BUILD_PROFILE ${buildProfile}, received ${process.env.BACKEND_URL}`,
+  );
 }
 
 export default config;

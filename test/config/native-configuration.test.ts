@@ -1,21 +1,14 @@
-import { execFileSync } from 'node:child_process';
 import { listNavigationApps } from '../../src/domain/routes/navigation-apps';
+import { PHOTO_DIRECTORY } from '../../src/services/expenses/receipt-photos';
+import { generateNativeProjects, listLibraryPermissions, runExpo } from './native-projects';
 
 let infoPlist;
 let manifest;
+let podfile;
+let transferRules;
 
 beforeAll(() => {
-  const output = execFileSync(
-    process.execPath,
-    [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
-    {
-      encoding: 'utf8',
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    },
-  );
-  const { ios, android } = JSON.parse(output)._internal.modResults;
-  infoPlist = ios.infoPlist;
-  manifest = android.manifest.manifest;
+  ({ infoPlist, manifest, podfile, transferRules } = generateNativeProjects());
 });
 
 function listProbedSchemes(name) {
@@ -23,8 +16,15 @@ function listProbedSchemes(name) {
 }
 
 describe('Info.plist', () => {
-  test('keeps location and Bluetooth running in the background', () => {
-    expect(infoPlist.UIBackgroundModes).toEqual(expect.arrayContaining(['location', 'bluetooth-central']));
+  test('has background modes for location and Bluetooth only', () => {
+    expect(infoPlist.UIBackgroundModes).toEqual(['bluetooth-central', 'location']);
+  });
+
+  test('allows plain HTTP only on the local network', () => {
+    expect(infoPlist.NSAppTransportSecurity).toEqual({
+      NSAllowsArbitraryLoads: false,
+      NSAllowsLocalNetworking: true,
+    });
   });
 
   test('has exactly the expected permission texts', () => {
@@ -52,27 +52,71 @@ describe('Info.plist', () => {
   });
 });
 
+describe('Podfile', () => {
+  test('targets iOS 16.4, which is above the 15.5 that ML Kit needs', () => {
+    expect(podfile).toMatch(/^platform :ios, .*'16\.4'$/m);
+  });
+
+  test('links the MapLibre Swift package', () => {
+    expect(podfile).toContain('$MLRN.post_install(installer)');
+  });
+});
+
 describe('AndroidManifest.xml', () => {
-  test('requests exactly the expected permissions', () => {
-    const requestedPermissions = manifest['uses-permission']
-      .filter(({ $ }) => $['tools:node'] !== 'remove')
-      .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
+  const findPermission = (name) => manifest['uses-permission'].find(({ $ }) => $['android:name'] === name)?.$;
+
+  test('requests exactly the expected permissions, with those of libraries', () => {
+    const appPermissions = manifest['uses-permission'].map(({ $ }) => $['android:name']);
+    const requestedPermissions = [...new Set([...appPermissions, ...listLibraryPermissions()])]
+      .filter((name) => findPermission(name)?.['tools:node'] !== 'remove')
+      .map((name) => name.replace('android.permission.', ''));
 
     expect(requestedPermissions.sort()).toEqual([
       'ACCESS_BACKGROUND_LOCATION',
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
+      'ACCESS_NETWORK_STATE',
       'BLUETOOTH',
       'BLUETOOTH_ADMIN',
       'BLUETOOTH_CONNECT',
       'BLUETOOTH_SCAN',
+      'CAMERA',
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_CONNECTED_DEVICE',
       'FOREGROUND_SERVICE_LOCATION',
       'INTERNET',
       'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
+      'WAKE_LOCK',
       'WRITE_EXTERNAL_STORAGE',
+    ]);
+  });
+
+  test.each(['android.permission.ACCESS_COARSE_LOCATION', 'android.permission.ACCESS_FINE_LOCATION'])(
+    'declares %s once, for every Android version',
+    (name) => {
+      expect(findPermission(name)).toEqual({ 'android:name': name });
+      expect(manifest['uses-permission-sdk-23']).toContainEqual({
+        $: { 'android:name': name, 'tools:node': 'remove' },
+      });
+    },
+  );
+
+  test('lets a Bluetooth scan run without location access', () => {
+    expect(findPermission('android.permission.BLUETOOTH_SCAN')['android:usesPermissionFlags']).toBe(
+      'neverForLocation',
+    );
+  });
+
+  test('requests storage access only up to Android 9', () => {
+    expect(findPermission('android.permission.WRITE_EXTERNAL_STORAGE')['android:maxSdkVersion']).toBe('28');
+  });
+
+  test('transfers only the database and the photos to a new phone', () => {
+    expect(manifest.application[0].$['android:dataExtractionRules']).toBe('@xml/data_extraction_rules');
+    expect(transferRules.match(/(?<=<include domain="file" path=")\w+/g)).toEqual([
+      'SQLite',
+      PHOTO_DIRECTORY,
     ]);
   });
 
@@ -91,4 +135,10 @@ describe('AndroidManifest.xml', () => {
 
     expect(schemes).toEqual(['https', ...listProbedSchemes('android')]);
   });
+});
+
+test('a release build refuses a backend URL without TLS', () => {
+  const environment = { EAS_BUILD_PROFILE: 'production', BACKEND_URL: 'http://backend.test' };
+
+  expect(() => runExpo(['config'], { environment })).toThrow('BACKEND_URL must be an https URL');
 });

@@ -12,7 +12,7 @@ export async function hasConnectPermission(): Promise<boolean> {
   return !needsNearbyDevicesPermission() || PermissionsAndroid.check('android.permission.BLUETOOTH_CONNECT');
 }
 
-/** Since Android 12 a scan needs no location, because RxAndroidBle's manifest adds `neverForLocation`. */
+/** Since Android 12 a scan needs no location, because app.config.ts sets `neverForLocation`. */
 export async function requestScanPermissions(): Promise<boolean> {
   if (Platform.OS !== 'android') return true;
   const results = await PermissionsAndroid.requestMultiple(
