@@ -26,13 +26,29 @@ describe('map', () => {
     ]);
   });
 
+  test('mounts the camera before there is anything to show', () => {
+    render(buildMap({ focus: [] }));
+
+    expect(screen.UNSAFE_getAllByType('Camera')).toHaveLength(1);
+  });
+
   test('does not move the camera while the position is live', () => {
-    render(buildMap({}));
-    const cameraProps = screen.UNSAFE_getByType('Camera').props;
+    const fitBounds = jest.fn();
+    render(buildMap({}), { createNodeMock: () => ({ fitBounds }) });
 
     screen.rerender(buildMap({ isPositionLive: true, currentPosition: { lat: 51, lng: 11 } }));
 
-    expect(screen.UNSAFE_getByType('Camera').props).toBe(cameraProps);
+    expect(screen.UNSAFE_getByType('Camera').props.bounds).toEqual([9.995, 49.995, 10.005, 50.005]);
+    expect(fitBounds).not.toHaveBeenCalled();
+  });
+
+  test('returns to an unchanged focus on request', () => {
+    const fitBounds = jest.fn();
+    render(buildMap({}), { createNodeMock: () => ({ fitBounds }) });
+
+    screen.rerender(buildMap({ focusRequestCount: 1 }));
+
+    expect(fitBounds.mock.calls).toEqual([[[9.995, 49.995, 10.005, 50.005], expect.anything()]]);
   });
 
   test('reports the id of a pressed marker', () => {

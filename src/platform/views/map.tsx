@@ -1,16 +1,29 @@
-import { Camera, GeoJSONSource, Layer, Map, NativeUserLocation } from '@maplibre/maplibre-react-native';
-import { useMemo } from 'react';
+import {
+  Camera,
+  GeoJSONSource,
+  Layer,
+  Map,
+  NativeUserLocation,
+  type CameraRef,
+  type LngLatBounds,
+} from '@maplibre/maplibre-react-native';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Coordinates } from '../../domain/coordinates';
-import { calculateBounds, type Bounds } from '../../domain/map-content';
+import { calculateBounds, type Bounds, type MapContent } from '../../domain/map-content';
 import type { NativeMapProps } from '../../ports/native-views';
 
 const LIGHT_STYLE_URL = 'https://tiles.openfreemap.org/styles/liberty';
 const DARK_STYLE_URL = 'https://tiles.openfreemap.org/styles/dark';
 const CAMERA_PADDING = { top: 24, right: 24, bottom: 24, left: 24 };
+const RETURN_DURATION_MS = 400;
 
 function toPosition({ lat, lng }: Coordinates): GeoJSON.Position {
   return [lng, lat];
+}
+
+function toLngLatBounds(bounds: Bounds | null): LngLatBounds | undefined {
+  return bounds ? [bounds.west, bounds.south, bounds.east, bounds.north] : undefined;
 }
 
 function toCollection(
@@ -22,17 +35,24 @@ function toCollection(
   };
 }
 
-/** Keeps the camera's props equal across renders, so that a render does not undo the user's panning. */
-function BoundsCamera({ west, south, east, north }: Bounds) {
-  return useMemo(
-    () => <Camera bounds={[west, south, east, north]} padding={CAMERA_PADDING} duration={0} />,
-    [west, south, east, north],
-  );
+/** Stays mounted while `focus` is empty: iOS ignores the props of a camera that joins a map after its layout. */
+function FocusCamera({ focus, focusRequestCount = 0 }: Pick<MapContent, 'focus' | 'focusRequestCount'>) {
+  const camera = useRef<CameraRef>(null);
+  const bounds = toLngLatBounds(calculateBounds(focus));
+
+  // The camera follows `bounds` only when they change, so returning to the same ones takes a call.
+  const returnToFocus = useEffectEvent(() => {
+    if (bounds) camera.current?.fitBounds(bounds, { padding: CAMERA_PADDING, duration: RETURN_DURATION_MS });
+  });
+  useEffect(() => {
+    if (focusRequestCount > 0) returnToFocus();
+  }, [focusRequestCount]);
+
+  return <Camera ref={camera} bounds={bounds} padding={CAMERA_PADDING} duration={0} />;
 }
 
 export function DeviceMap(props: NativeMapProps) {
   const { colors, currentPosition, isPositionLive, lines = [], markers = [] } = props;
-  const bounds = calculateBounds(props.focus);
   const lineFeatures = toCollection(
     lines.map(({ path, isSelected }) => ({
       geometry: { type: 'LineString', coordinates: path.map(toPosition) },
@@ -56,7 +76,7 @@ export function DeviceMap(props: NativeMapProps) {
       touchPitch={false}
       attributionPosition={{ bottom: 8, left: 8 }}
     >
-      {bounds && <BoundsCamera {...bounds} />}
+      <FocusCamera focus={props.focus} focusRequestCount={props.focusRequestCount} />
       <GeoJSONSource id="routes" data={lineFeatures}>
         <Layer
           type="line"
