@@ -6,6 +6,8 @@ const REQUEST_TIMEOUT_MS = 8000;
 export function createBackendClient(backendUrl: string): KyInstance {
   return ky.create({
     prefixUrl: backendUrl,
+    // The native HTTP stack would otherwise keep a load balancer's cookie, which identifies the phone.
+    credentials: 'omit',
     timeout: REQUEST_TIMEOUT_MS,
     retry: { limit: 1, methods: ['get', 'post'], retryOnTimeout: true, maxRetryAfter: 1000 },
     fetch: fetchCompleteResponse,

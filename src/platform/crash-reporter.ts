@@ -27,6 +27,7 @@ function removePersonalData(event: Event): void {
 export function createCrashReporter(apiKey: string | undefined): CrashReporter {
   let client: Client | undefined;
   let isEnabled = false;
+  let hasStartFailed = false;
 
   function startClient(apiKey: string): Client {
     return Bugsnag.createClient({
@@ -38,7 +39,8 @@ export function createCrashReporter(apiKey: string | undefined): CrashReporter {
       redactedKeys: [/./],
       onError: (event) => {
         removePersonalData(event);
-        return isEnabled;
+        // A failed start leaves its global error handler, which passes a fatal error on only if it is discarded.
+        return isEnabled && !hasStartFailed;
       },
     });
   }
@@ -48,7 +50,13 @@ export function createCrashReporter(apiKey: string | undefined): CrashReporter {
     setEnabled(nextIsEnabled) {
       isEnabled = nextIsEnabled;
       // A client cannot be stopped, so `onError` discards its events while reporting is off.
-      if (isEnabled && apiKey !== undefined) client ??= startClient(apiKey);
+      if (!isEnabled || apiKey === undefined || hasStartFailed) return;
+      try {
+        client ??= startClient(apiKey);
+      } catch {
+        // Bugsnag reads SecureStore, which throws while the keychain is locked. The next launch tries again.
+        hasStartFailed = true;
+      }
     },
     reportError: (error) => client?.notify(error instanceof Error ? error : new Error()),
   };

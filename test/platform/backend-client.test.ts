@@ -42,3 +42,9 @@ test('times out when the body stalls after the headers', async () => {
     requestCount: 2,
   });
 });
+
+test('neither sends nor stores cookies', async () => {
+  await postWithResponses([Response.json({})], 0);
+
+  expect(global.fetch.mock.lastCall[0].credentials).toBe('omit');
+});

@@ -23,6 +23,31 @@ test('sends nothing after it is switched off', async () => {
   );
 });
 
+describe('when SecureStore throws as the client starts', () => {
+  beforeEach(() => {
+    jest.spyOn(jest.requireMock('expo-secure-store'), 'getItem').mockImplementationOnce(() => {
+      throw new Error('User interaction is not allowed');
+    });
+  });
+
+  test('stays off without throwing', async () => {
+    expect(await reportError(new Error(), { apiKey: BUGSNAG_API_KEY, enabledStates: [true, true] })).toEqual(
+      [],
+    );
+  });
+
+  test('still passes a fatal error to the previous handler', () => {
+    const previousHandler = jest.fn();
+    ErrorUtils.setGlobalHandler(previousHandler);
+    createCrashReporter(BUGSNAG_API_KEY).setEnabled(true);
+    const error = new Error();
+
+    ErrorUtils.getGlobalHandler()(error, true);
+
+    expect(previousHandler).toHaveBeenCalledWith(error, true);
+  });
+});
+
 test('sends the error class and the frames, without the directory of the installation', async () => {
   const error = new RangeError('x');
   error.stack = 'RangeError: x\n    at saveTrip (address at /Application/1F2E-77/App.app/main.jsbundle:1:52)';
