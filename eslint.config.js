@@ -63,6 +63,34 @@ const SERVICE_VALUES = {
   message: 'A screen gets services from useServices().',
 };
 
+const DEV_GLOBAL = { name: '__DEV__', message: 'The entry selects implementations.' };
+
+// Node, Jest and the browser preview have all of these, so no test would notice one.
+const HERMES_MESSAGE = 'Hermes, the JavaScript engine on the phone, cannot be relied on to have this.';
+const NON_HERMES_GLOBALS = ['Buffer', 'process', 'crypto', 'Iterator', 'Temporal', 'WebAssembly'].map(
+  (name) => ({ name, message: HERMES_MESSAGE }),
+);
+const NON_HERMES_PROPERTIES = [
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Promise', property: 'try' },
+  { object: 'RegExp', property: 'escape' },
+  { property: 'union', allowObjects: ['z'] },
+  ...[
+    ...['toSorted', 'toReversed', 'toSpliced'],
+    ...['intersection', 'difference', 'isSubsetOf', 'isSupersetOf', 'isDisjointFrom'],
+    ...['formatRange', 'formatToParts'],
+    ...['fromBase64', 'toBase64'],
+  ].map((property) => ({ property })),
+].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
+const ITERATOR_HELPER_SYNTAX = {
+  selector:
+    'MemberExpression[property.name!="next"]:matches([object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0], [object.callee.property.name="matchAll"])',
+  message: `${HERMES_MESSAGE} Spread the iterator into an array.`,
+};
+
 function restrictImports(files, patterns) {
   return { files, rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] } };
 }
@@ -98,18 +126,27 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
-      'no-restricted-globals': ['error', { name: '__DEV__', message: 'The entry selects implementations.' }],
+      'no-restricted-globals': ['error', DEV_GLOBAL],
     },
   },
   restrictImports(['src/{domain,database,services}/**/*.ts'], [HARDWARE_PACKAGES, REACT_PACKAGES]),
   restrictImports(['src/{ports,hooks,components,app}/**', 'src/start-app.tsx'], [HARDWARE_PACKAGES]),
   restrictImports(['src/screens/**'], [HARDWARE_PACKAGES, SERVICE_VALUES]),
   {
+    files: ['{src,contract}/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-globals': ['error', DEV_GLOBAL, ...NON_HERMES_GLOBALS],
+      'no-restricted-properties': ['error', ...NON_HERMES_PROPERTIES],
+      'no-restricted-syntax': ['error', ITERATOR_HELPER_SYNTAX],
+    },
+  },
+  {
     files: ['src/**/*.{ts,tsx}'],
     ignores: ['src/platform/**'],
     rules: {
       'no-restricted-syntax': [
         'error',
+        ITERATOR_HELPER_SYNTAX,
         {
           selector:
             'NewExpression[callee.name="Date"][arguments.length=0], MemberExpression[object.name="Date"][property.name="now"]',
