@@ -1,8 +1,7 @@
 import Big from 'big.js';
-import { and, between, count, eq, inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, between, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { DateRange } from '../domain/date-range';
 import type { VehicleDistance } from '../domain/reports/mileage';
-import type { ReportFilter } from '../domain/reports/report-filter';
 import type { ReportExpense, ReportTrip } from '../domain/reports/report-rows';
 import {
   convertToKm,
@@ -13,7 +12,7 @@ import {
 } from '../domain/units';
 import type { Database } from './database';
 import { expenses } from './schema/expenses';
-import { isConfirmedTrip, isIncompleteBusinessTrip, trips } from './schema/trips';
+import { isConfirmedTrip, trips } from './schema/trips';
 import { vehicles } from './schema/vehicles';
 
 const ONE = new Big(1);
@@ -130,13 +129,4 @@ export async function selectBusinessDistances(
       ),
     )
     .groupBy(trips.vehicleId);
-}
-
-export async function countIncompleteTrips(database: Database, filter: ReportFilter): Promise<number> {
-  const hasVehicle = filter.vehicleIds ? inArray(trips.vehicleId, filter.vehicleIds) : undefined;
-  const [row] = await database
-    .select({ tripCount: count() })
-    .from(trips)
-    .where(and(isIncompleteBusinessTrip, between(trips.date, filter.startDate, filter.endDate), hasVehicle));
-  return row?.tripCount ?? 0;
 }

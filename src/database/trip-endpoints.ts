@@ -1,8 +1,8 @@
-import { and, desc, eq, isNull, max, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNull, max, ne, or, type SQL } from 'drizzle-orm';
 import type { Coordinates } from '../domain/coordinates';
-import type { Journey, JourneyReview } from '../domain/trips/journey';
+import { getJourney, type JourneyReview } from '../domain/trips/journey';
 import type { SavedLocation } from '../domain/trips/saved-location';
-import { TRIP_ENDPOINTS, type TripEndpoint } from '../domain/trips/trip';
+import { TRIP_ENDPOINTS, type TripEndpoint, type UnpricedTrip } from '../domain/trips/trip';
 import type { Database, Statement } from './database';
 import { isNearPosition } from './proximity';
 import { trips } from './schema/trips';
@@ -27,11 +27,9 @@ export function relabelTripEndpoints(
   });
 }
 
-/** Each distinct purpose and reason among the reviewed trips of `journey`, by latest trip first. */
-export async function selectJourneyReviews(
-  database: Database,
-  journey: Journey | null,
-): Promise<JourneyReview[]> {
+/** Each distinct purpose and reason among the other reviewed trips on the journey of `trip`, latest first. */
+export async function selectJourneyReviews(database: Database, trip: UnpricedTrip): Promise<JourneyReview[]> {
+  const journey = getJourney(trip);
   if (!journey) return [];
   return database
     .select({ purpose: trips.purpose, reason: trips.reason })
@@ -41,6 +39,7 @@ export async function selectJourneyReviews(
         isEndpointNear('start', journey.start),
         isEndpointNear('end', journey.end),
         eq(trips.reviewState, 'reviewed'),
+        ne(trips.id, trip.id),
       ),
     )
     .groupBy(trips.reason, trips.purpose)

@@ -1,22 +1,26 @@
-import { and, between, eq, gte, inArray, isNull } from 'drizzle-orm';
+import { and, between, eq, inArray, isNull } from 'drizzle-orm';
 import type { CalendarDate } from '../domain/calendar-date';
 import type { Expense } from '../domain/expenses/expense';
 import type { UnpricedTrip } from '../domain/trips/trip';
-import { isProvisionalToll } from '../domain/trips/trip-toll';
+import { PROVISIONAL_TOLL_SOURCES } from '../domain/trips/trip-toll';
 import type { Database, Statement } from './database';
 import { expenses } from './schema/expenses';
 
-type TripToll = Pick<Expense, 'id' | 'amount' | 'currency' | 'source' | 'createdAt'>;
+type ProvisionalToll = Pick<Expense, 'id' | 'amount' | 'currency' | 'source' | 'createdAt'>;
 
 function getLinkFields({ id, vehicleId, purpose }: UnpricedTrip) {
   return { tripId: id, vehicleId, purpose };
+}
+
+function isProvisionalTollOfTrip(tripId: string) {
+  return and(eq(expenses.tripId, tripId), inArray(expenses.source, PROVISIONAL_TOLL_SOURCES));
 }
 
 export async function selectTripExpenses(database: Database, tripId: string): Promise<Expense[]> {
   return database.select().from(expenses).where(eq(expenses.tripId, tripId)).orderBy(expenses.createdAt);
 }
 
-/** The tolls of the trip's vehicle that are linked to no trip, are dated during it and were saved after its start. */
+/** The tolls of the trip's vehicle from its date to `endDate` that are linked to no trip, oldest first. */
 export async function selectUnlinkedTolls(
   database: Database,
   trip: UnpricedTrip,
@@ -30,14 +34,18 @@ export async function selectUnlinkedTolls(
         eq(expenses.vehicleId, trip.vehicleId),
         eq(expenses.category, 'toll'),
         between(expenses.date, trip.date, endDate),
-        gte(expenses.createdAt, trip.startAt),
         isNull(expenses.tripId),
       ),
-    );
+    )
+    .orderBy(expenses.date, expenses.createdAt);
 }
 
 export function linkExpense(database: Database, expenseId: string, trip: UnpricedTrip): Statement {
   return database.update(expenses).set(getLinkFields(trip)).where(eq(expenses.id, expenseId));
+}
+
+export function restoreExpensePurpose(database: Database, { id, purpose }: Expense): Statement {
+  return database.update(expenses).set({ purpose }).where(eq(expenses.id, id));
 }
 
 export function unlinkTripExpenses(database: Database, tripId: string): Statement {
@@ -49,22 +57,25 @@ export function updateTripExpenses(database: Database, trip: UnpricedTrip): Stat
   return database.update(expenses).set(getLinkFields(trip)).where(eq(expenses.tripId, trip.id));
 }
 
-export function insertTripToll(database: Database, trip: UnpricedTrip, toll: TripToll): Statement {
+export function insertProvisionalToll(
+  database: Database,
+  trip: UnpricedTrip,
+  toll: ProvisionalToll,
+): Statement {
   return database
     .insert(expenses)
     .values({ ...toll, ...getLinkFields(trip), date: trip.date, category: 'toll' });
 }
 
-export function updateTripToll(
+export function updateProvisionalToll(
   database: Database,
-  expenseId: string,
-  changes: Pick<Expense, 'amount' | 'date' | 'source'>,
+  tripId: string,
+  changes: Partial<Pick<Expense, 'amount' | 'date' | 'source'>>,
 ): Statement {
-  return database.update(expenses).set(changes).where(eq(expenses.id, expenseId));
+  return database.update(expenses).set(changes).where(isProvisionalTollOfTrip(tripId));
 }
 
-/** Deletes the planned or typed toll among `tripExpenses`, and no receipt. */
-export function deleteProvisionalTolls(database: Database, tripExpenses: readonly Expense[]): Statement {
-  const expenseIds = tripExpenses.filter(isProvisionalToll).map((expense) => expense.id);
-  return database.delete(expenses).where(inArray(expenses.id, expenseIds));
+/** Deletes the planned or typed toll of the trip, and no receipt. */
+export function deleteProvisionalToll(database: Database, tripId: string): Statement {
+  return database.delete(expenses).where(isProvisionalTollOfTrip(tripId));
 }

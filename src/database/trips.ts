@@ -1,7 +1,7 @@
-import { and, count, desc, eq, gte, inArray, lte, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, gte, inArray, lt, lte, max, sql, type SQL } from 'drizzle-orm';
 import type { CalendarDate } from '../domain/calendar-date';
 import type { Purpose, Trip, UnpricedTrip } from '../domain/trips/trip';
-import { REVIEW_COUNT_LIMIT, type IncompleteTripFilter, type TripFilter } from '../domain/trips/trip-filter';
+import { REVIEW_COUNT_LIMIT, type TripFilter, type TripScope } from '../domain/trips/trip-filter';
 import { PAGE_SIZE, type Database, type Statement } from './database';
 import { repriceTrip } from './fuel-prices';
 import { isConfirmedTrip, isIncompleteBusinessTrip, isTripToReview, trips } from './schema/trips';
@@ -9,12 +9,12 @@ import { isConfirmedTrip, isIncompleteBusinessTrip, isTripToReview, trips } from
 const LOG_ORDER = [trips.date, trips.startAt, trips.id];
 const NEWEST_FIRST = LOG_ORDER.map(desc);
 
-function buildIncompleteCondition({ startDate, endDate, vehicleIds }: IncompleteTripFilter): SQL | undefined {
+function buildIncompleteCondition({ startDate, endDate, vehicleIds }: TripScope): SQL | undefined {
   return and(
     isIncompleteBusinessTrip,
     startDate ? gte(trips.date, startDate) : undefined,
     endDate ? lte(trips.date, endDate) : undefined,
-    vehicleIds && inArray(trips.vehicleId, vehicleIds),
+    vehicleIds ? inArray(trips.vehicleId, vehicleIds) : undefined,
   );
 }
 
@@ -65,6 +65,23 @@ export async function selectDayTrips(
     .from(trips)
     .where(and(eq(trips.vehicleId, vehicleId), eq(trips.date, date)))
     .orderBy(trips.startAt);
+}
+
+/** The latest `startAt` below `limitAt` among the trips of `date`. */
+export async function selectLatestStartAt(
+  database: Database,
+  date: CalendarDate,
+  limitAt: number,
+): Promise<number | null> {
+  const [row] = await database
+    .select({ startAt: max(trips.startAt) })
+    .from(trips)
+    .where(and(eq(trips.date, date), lt(trips.startAt, limitAt)));
+  return row?.startAt ?? null;
+}
+
+export async function countIncompleteTrips(database: Database, scope: TripScope): Promise<number> {
+  return database.$count(trips, buildIncompleteCondition(scope));
 }
 
 /** At most `REVIEW_COUNT_LIMIT`. */

@@ -3,7 +3,7 @@ import { deletePlannedRoute, selectPlannedRoute } from '../database/planned-rout
 import { selectJourneyReviews } from '../database/trip-endpoints';
 import { insertTrip } from '../database/trips';
 import { selectVehicle } from '../database/vehicles';
-import { findJourneyReason, getJourney } from '../domain/trips/journey';
+import { findJourneyReason } from '../domain/trips/journey';
 import { createRecordedTrip } from '../domain/trips/new-trip';
 import { applyPlannedRoute, hasReachedDestination } from '../domain/trips/planned-trip';
 import type { RecordedTrip } from '../domain/trips/recorded-trip';
@@ -20,7 +20,7 @@ async function applySavedLocations(database: Database, trip: UnpricedTrip): Prom
 }
 
 async function applyJourneyHistory(database: Database, trip: UnpricedTrip): Promise<UnpricedTrip> {
-  const reviews = await selectJourneyReviews(database, getJourney(trip));
+  const reviews = await selectJourneyReviews(database, trip);
   const purpose = reviews[0]?.purpose ?? trip.purpose;
   return { ...trip, purpose, reason: findJourneyReason(reviews, purpose) };
 }

@@ -1,16 +1,12 @@
 import type { Database } from '../database/database';
 import { selectMileageRates } from '../database/mileage-rates';
-import {
-  countIncompleteTrips,
-  selectBusinessDistances,
-  selectReportExpenses,
-  selectReportTrips,
-} from '../database/report-rows';
+import { selectBusinessDistances, selectReportExpenses, selectReportTrips } from '../database/report-rows';
 import { requireSettings } from '../database/settings';
+import { countIncompleteTrips } from '../database/trips';
 import { selectVehicles } from '../database/vehicles';
 import { addCalendarDays } from '../domain/calendar-date';
-import { getRatePeriods } from '../domain/mileage-rates/mileage-rate';
 import type { DateRange } from '../domain/date-range';
+import { getRatePeriods } from '../domain/mileage-rates/mileage-rate';
 import type { ReportRatePeriod } from '../domain/reports/mileage';
 import { buildReport, type Report } from '../domain/reports/report';
 import { includesPurpose, type ReportFilter } from '../domain/reports/report-filter';

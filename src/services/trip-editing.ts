@@ -1,24 +1,35 @@
 import type { Database } from '../database/database';
 import { repriceTrip } from '../database/fuel-prices';
-import { deleteProvisionalTolls, selectTripExpenses, updateTripExpenses } from '../database/trip-expenses';
-import { deleteTrip, insertTrip, selectDayTrips, selectTrip, updateTrip } from '../database/trips';
+import { deleteProvisionalToll, updateProvisionalToll, updateTripExpenses } from '../database/trip-expenses';
+import {
+  deleteTrip,
+  insertTrip,
+  selectDayTrips,
+  selectLatestStartAt,
+  selectTrip,
+  updateTrip,
+} from '../database/trips';
 import { selectVehicle } from '../database/vehicles';
-import { addCalendarDays, type CalendarDate } from '../domain/calendar-date';
-import { createManualTrip } from '../domain/trips/new-trip';
+import { addCalendarDays, MS_PER_SECOND, type CalendarDate } from '../domain/calendar-date';
 import { findDuplicateTrips } from '../domain/trips/duplicate-trips';
+import { createManualTrip } from '../domain/trips/new-trip';
 import type { Trip } from '../domain/trips/trip';
 import type { TripDetails, TripFormOutput } from '../domain/trips/trip-form';
 import { correctTripDistance, correctTripVehicle } from '../domain/trips/trip-fuel';
 import type { Vehicle } from '../domain/vehicles/vehicle';
-import type { Clock } from '../ports/clock';
 import { getDayStart } from './local-time';
 import { buildNewLocationStatements } from './saved-locations';
 import type { ServiceContext } from './service-context';
 import { buildTypedTollStatements } from './trip-tolls';
 
-/** A manual trip has no time of day. The last instant of its date gives it the latest price of that date. */
-function getManualTripInstant(clock: Clock, date: CalendarDate): number {
-  return Math.min(clock.getNow(), getDayStart(clock, addCalendarDays(date, 1)) - 1);
+/**
+ * A manual trip has no time of day. It starts in the last second of its date, which gives it the latest price
+ * of that date, and 1 ms after the previous one, which keeps the log in the order of entry.
+ */
+async function chooseManualStartAt({ database, ports }: ServiceContext, date: CalendarDate): Promise<number> {
+  const nextDayStart = getDayStart(ports.clock, addCalendarDays(date, 1));
+  const previousStartAt = (await selectLatestStartAt(database, date, nextDayStart)) ?? -Infinity;
+  return Math.min(ports.clock.getNow(), Math.max(nextDayStart - MS_PER_SECOND, previousStartAt + 1));
 }
 
 async function requireVehicle(database: Database, vehicleId: string): Promise<Vehicle> {
@@ -37,7 +48,7 @@ export function createTripEditingService(context: ServiceContext) {
 
   async function addManualTrip({ details, tollAmount }: TripFormOutput): Promise<void> {
     const vehicle = await requireVehicle(database, details.vehicleId);
-    const startAt = getManualTripInstant(ports.clock, details.date);
+    const startAt = await chooseManualStartAt(context, details.date);
     const trip = createManualTrip(details, vehicle, { id: ports.createId(), startAt });
     await write([
       ...insertTrip(database, trip),
@@ -58,7 +69,7 @@ export function createTripEditingService(context: ServiceContext) {
       changes = { ...changes, ...correctTripDistance({ ...trip, ...changes }, details.distanceKm) };
     }
     if (details.date !== trip.date) {
-      const startAt = getManualTripInstant(ports.clock, details.date);
+      const startAt = await chooseManualStartAt(context, details.date);
       changes = { ...changes, startAt, endAt: startAt };
     }
     return { ...changes, ...details };
@@ -74,6 +85,9 @@ export function createTripEditingService(context: ServiceContext) {
       updateTrip(database, tripId, changes),
       repriceTrip(database, tripId),
       updateTripExpenses(database, trip),
+      ...(trip.date === storedTrip.date
+        ? []
+        : [updateProvisionalToll(database, tripId, { date: trip.date })]),
       ...(await buildTypedTollStatements(context, trip, tollAmount)),
       ...(await buildNewLocationStatements(context, storedTrip, trip)),
     ]);
@@ -84,11 +98,8 @@ export function createTripEditingService(context: ServiceContext) {
     addManualTrip,
     saveTrip,
     /** A planned or typed toll is deleted too. Other linked expenses are unlinked and kept. */
-    deleteTrip: async (tripId: string) =>
-      write([
-        deleteProvisionalTolls(database, await selectTripExpenses(database, tripId)),
-        deleteTrip(database, tripId),
-      ]),
+    deleteTrip: (tripId: string) =>
+      write([deleteProvisionalToll(database, tripId), deleteTrip(database, tripId)]),
     /** Undoes the deletion of an unconfirmed trip, which has no linked expenses. */
     restoreTrip: (trip: Trip) => write(insertTrip(database, trip)),
   };

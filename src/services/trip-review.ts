@@ -1,39 +1,50 @@
-import type { Database } from '../database/database';
+import type { Database, Statement } from '../database/database';
 import { selectJourneyReviews } from '../database/trip-endpoints';
 import {
-  deleteProvisionalTolls,
-  selectTripExpenses,
+  deleteProvisionalToll,
+  restoreExpensePurpose,
   unlinkTripExpenses,
   updateTripExpenses,
 } from '../database/trip-expenses';
 import { selectTrip, updateTrip } from '../database/trips';
+import type { Expense } from '../domain/expenses/expense';
 import { createSerialQueue } from '../domain/serial-queue';
-import { findJourneyReason, getJourney } from '../domain/trips/journey';
+import { findJourneyReason } from '../domain/trips/journey';
 import type { Purpose, Trip } from '../domain/trips/trip';
 import type { ServiceContext } from './service-context';
-import { buildPlannedTollStatements } from './trip-tolls';
+import { buildPlannedTollStatements, listPlannedTollReceipts } from './trip-tolls';
 
 type Review = Pick<Trip, 'reviewState' | 'purpose' | 'reason'>;
 
 /** A reason that came with the journey belongs to its purpose, so it is replaced when the purpose changes. */
 async function chooseReason(database: Database, trip: Trip, purpose: Purpose): Promise<string | null> {
-  const isReasonValid = trip.reviewState === 'reviewed' || trip.purpose === purpose;
-  if (trip.reason !== null && isReasonValid) return trip.reason;
-  return findJourneyReason(await selectJourneyReviews(database, getJourney(trip)), purpose);
+  if (trip.reason !== null && trip.purpose === purpose) return trip.reason;
+  const reviews = await selectJourneyReviews(database, trip);
+  const isJourneyReason =
+    trip.reviewState !== 'reviewed' ||
+    reviews.some((review) => review.purpose === trip.purpose && review.reason === trip.reason);
+  return trip.reason === null || isJourneyReason ? findJourneyReason(reviews, purpose) : trip.reason;
 }
 
 export function createTripReviewService(context: ServiceContext) {
   const { database, write } = context;
   const enqueueOperation = createSerialQueue();
+  /** By trip ID, the receipts that its confirmation linked, as they were before. Undo restores their purpose. */
+  const receiptsBeforeLinking = new Map<string, Expense[]>();
 
-  async function buildTollStatements(trip: Trip, review: Review) {
+  async function buildTollStatements(trip: Trip, review: Review): Promise<Statement[]> {
     const wasConfirmed = trip.reviewState !== 'unconfirmed';
     const isConfirmed = review.reviewState !== 'unconfirmed';
     if (isConfirmed === wasConfirmed) return [];
-    if (isConfirmed) return buildPlannedTollStatements(context, trip);
+    if (isConfirmed) {
+      receiptsBeforeLinking.set(trip.id, await listPlannedTollReceipts(context, trip));
+      return buildPlannedTollStatements(context, trip);
+    }
+    const receipts = receiptsBeforeLinking.get(trip.id) ?? [];
     return [
-      deleteProvisionalTolls(database, await selectTripExpenses(database, trip.id)),
+      deleteProvisionalToll(database, trip.id),
       unlinkTripExpenses(database, trip.id),
+      ...receipts.map((receipt) => restoreExpensePurpose(database, receipt)),
     ];
   }
 

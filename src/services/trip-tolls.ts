@@ -3,77 +3,84 @@ import type Big from 'big.js';
 import type { Database, Statement } from '../database/database';
 import { requireSettings } from '../database/settings';
 import {
-  deleteProvisionalTolls,
-  insertTripToll,
+  deleteProvisionalToll,
+  insertProvisionalToll,
   linkExpense,
   selectTripExpenses,
   selectUnlinkedTolls,
-  updateTripToll,
+  updateProvisionalToll,
 } from '../database/trip-expenses';
+import { addCalendarDays, type CalendarDate } from '../domain/calendar-date';
 import type { Expense } from '../domain/expenses/expense';
 import type { UnpricedTrip } from '../domain/trips/trip';
-import { isProvisionalToll, isTollReceipt } from '../domain/trips/trip-toll';
+import { isProvisionalToll, isTollReceipt, matchTollReceipts } from '../domain/trips/trip-toll';
+import type { Clock } from '../ports/clock';
 import { getLocalDate } from './local-time';
 import type { ServiceContext } from './service-context';
 
-/** Run these with the statement that saves `expense`. If it is a linked toll, they delete the toll that it replaces. */
-export async function buildTollReplacementStatements(
-  database: Database,
-  expense: Pick<Expense, 'id' | 'tripId' | 'category'>,
-): Promise<Statement[]> {
-  if (expense.tripId === null || expense.category !== 'toll') return [];
-  const tripExpenses = await selectTripExpenses(database, expense.tripId);
-  const otherExpenses = tripExpenses.filter(({ id }) => id !== expense.id);
-  return [deleteProvisionalTolls(database, otherExpenses)];
+/** The last date that a toll of `trip` can have. It counts from `trip.date`, which no time zone change moves. */
+export function getTripEndDate(clock: Clock, { date, startAt, endAt }: UnpricedTrip): CalendarDate {
+  const isOvernight = getLocalDate(clock, startAt) !== getLocalDate(clock, endAt);
+  return isOvernight ? addCalendarDays(date, 1) : date;
 }
 
-/** Run these when `trip` starts to count. They add its planned toll, if it has one. */
-export async function buildPlannedTollStatements(
+/** Run these after the statement that saves `expense`. A linked toll receipt replaces the provisional toll. */
+export function buildTollReplacementStatements(database: Database, expense: Expense): Statement[] {
+  return expense.tripId !== null && isTollReceipt(expense)
+    ? [deleteProvisionalToll(database, expense.tripId)]
+    : [];
+}
+
+/** The receipts for the planned toll that were saved at the booth or on arrival, with no trip to link to yet. */
+export async function listPlannedTollReceipts(
   { database, ports }: ServiceContext,
   trip: UnpricedTrip,
+): Promise<Expense[]> {
+  if (trip.plannedTollPrice === null) return [];
+  const unlinkedTolls = await selectUnlinkedTolls(database, trip, getTripEndDate(ports.clock, trip));
+  const receipts = unlinkedTolls.filter((toll) => toll.createdAt >= trip.startAt);
+  return matchTollReceipts(receipts, trip.plannedTollPrice);
+}
+
+/** Run these when `trip` starts to count. They add its planned toll, or link the receipts for it. */
+export async function buildPlannedTollStatements(
+  context: ServiceContext,
+  trip: UnpricedTrip,
 ): Promise<Statement[]> {
+  const { database, ports } = context;
   const { plannedTollPrice: amount, plannedTollCurrency: currency } = trip;
   if (amount === null || currency === null) return [];
 
-  // A receipt that was saved at the toll booth or on arrival had no trip to be linked to yet.
-  const receipts = await selectUnlinkedTolls(database, trip, getLocalDate(ports.clock, trip.endAt));
+  const receipts = await listPlannedTollReceipts(context, trip);
   if (receipts.length > 0) return receipts.map((receipt) => linkExpense(database, receipt.id, trip));
 
+  const id = ports.createId();
   return [
-    insertTripToll(database, trip, {
-      id: ports.createId(),
-      amount,
-      currency,
-      source: 'plan',
-      createdAt: trip.endAt,
-    }),
+    insertProvisionalToll(database, trip, { id, amount, currency, source: 'plan', createdAt: trip.endAt }),
   ];
 }
 
-/** Stores the toll field of `trip`. A null `amount` removes the toll. */
+/**
+ * Stores the toll field of `trip`. A null `amount` removes the toll. An unlinked receipt of the same vehicle,
+ * date and amount is taken to be this toll, and is linked instead.
+ */
 export async function buildTypedTollStatements(
   { database, ports }: ServiceContext,
   trip: UnpricedTrip,
   amount: Big | null,
 ): Promise<Statement[]> {
+  if (amount === null) return [deleteProvisionalToll(database, trip.id)];
   const tripExpenses = await selectTripExpenses(database, trip.id);
-  if (amount === null || tripExpenses.some(isTollReceipt))
-    return [deleteProvisionalTolls(database, tripExpenses)];
+  const storedToll = tripExpenses.find(isProvisionalToll);
+  if (storedToll?.amount.eq(amount) || tripExpenses.some(isTollReceipt)) return [];
 
-  const toll = tripExpenses.find(isProvisionalToll);
-  if (toll) {
-    const source = amount.eq(toll.amount) ? toll.source : 'trip';
-    return [updateTripToll(database, toll.id, { amount, source, date: trip.date })];
-  }
+  const { currency } = storedToll ?? (await requireSettings(database));
+  const unlinkedTolls = await selectUnlinkedTolls(database, trip, getTripEndDate(ports.clock, trip));
+  const receipt = unlinkedTolls.find((toll) => toll.currency === currency && toll.amount.eq(amount));
+  if (receipt) return [deleteProvisionalToll(database, trip.id), linkExpense(database, receipt.id, trip)];
+  if (storedToll) return [updateProvisionalToll(database, trip.id, { amount, source: 'trip' })];
 
-  const { currency } = await requireSettings(database);
-  return [
-    insertTripToll(database, trip, {
-      id: ports.createId(),
-      amount,
-      currency,
-      source: 'trip',
-      createdAt: ports.clock.getNow(),
-    }),
-  ];
+  const id = ports.createId();
+  const createdAt = ports.clock.getNow();
+  return [insertProvisionalToll(database, trip, { id, amount, currency, source: 'trip', createdAt })];
 }

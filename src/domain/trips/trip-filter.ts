@@ -1,15 +1,15 @@
 import type { CalendarDate } from '../calendar-date';
 import type { Purpose } from './trip';
 
-/** Business trips that are not ready for a tax log. Both dates are inclusive; an absent field limits nothing. */
-export interface IncompleteTripFilter {
-  kind: 'incomplete';
+/** Both dates are inclusive. An absent or null field limits nothing. */
+export interface TripScope {
   startDate?: CalendarDate;
   endDate?: CalendarDate;
-  vehicleIds?: string[];
+  vehicleIds?: readonly string[] | null;
 }
 
-export type TripFilter = { kind: 'all' | 'to-review' | Purpose } | IncompleteTripFilter;
+/** `incomplete` selects the business trips that are not ready for a tax log. */
+export type TripFilter = { kind: 'all' | 'to-review' | Purpose } | ({ kind: 'incomplete' } & TripScope);
 
 /** Trips to review are counted up to here, so that the count stays fast for a driver who never reviews. */
 export const REVIEW_COUNT_LIMIT = 100;

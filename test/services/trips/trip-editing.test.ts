@@ -26,6 +26,17 @@ test.each([
   expect((await addManualTrip(app, { date })).cost.toString()).toBe(expectedCost);
 });
 
+test('keeps the manual trips of a past date in the order of entry', async () => {
+  const app = await createTestApp();
+  const descendingIds = ['c', 'b', 'a'];
+  app.ports.createId = () => descendingIds.shift();
+
+  for (const reason of ['First', 'Second', 'Third']) await addManualTrip(app, { date: '2026-03-10', reason });
+
+  const trips = await app.services.trips.listTrips({ kind: 'all' }, null);
+  expect(trips.map((trip) => trip.reason)).toEqual(['Third', 'Second', 'First']);
+});
+
 test('saves a manual trip with no cost when there is no price', async () => {
   expect((await addManualTrip(await createTestApp())).cost).toBeNull();
 });

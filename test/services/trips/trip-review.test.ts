@@ -80,6 +80,16 @@ describe('classifyTrip', () => {
     });
   });
 
+  test('drops the reason of the journey when a swipe is corrected by another', async () => {
+    await recordAuditTrip();
+    const { id } = await recordTrip(app);
+    await app.services.tripReview.classifyTrip(id, 'business');
+
+    await app.services.tripReview.classifyTrip(id, 'personal');
+
+    expect((await readTrip(app, id)).reason).toBeNull();
+  });
+
   test('keeps a reason that the driver typed', async () => {
     const id = await recordAuditTrip();
 

@@ -1,7 +1,6 @@
 import Big from 'big.js';
-import { expenses } from '../../../src/database/schema/expenses';
-import { buildTollReplacementStatements } from '../../../src/services/trip-tolls';
-import { buildExpense, buildVehicle } from '../../support/builders';
+import { buildVehicle } from '../../support/builders';
+import { addExpense } from '../../support/expenses';
 import { createTestApp } from '../../support/test-app';
 import {
   editTrip,
@@ -26,10 +25,13 @@ async function describeExpenses() {
   );
 }
 
-async function saveReceipt(overrides) {
-  const receipt = buildExpense({ category: 'toll', source: 'scan', amount: new Big(5), ...overrides });
-  const replacementStatements = await buildTollReplacementStatements(app.database, receipt);
-  await app.context.write([app.database.insert(expenses).values(receipt), ...replacementStatements]);
+function saveReceipt(overrides = {}) {
+  return addExpense(app, { category: 'toll', amount: new Big(5), ...overrides });
+}
+
+function saveReceiptAt(time, overrides = {}) {
+  app.ports.clock.setTime(time);
+  return saveReceipt(overrides);
 }
 
 describe('a route that was handed off at 07:55', () => {
@@ -117,13 +119,50 @@ describe('the toll field', () => {
     ]);
   });
 
+  test('follows a corrected date of its trip', async () => {
+    await app.services.tripEditing.addManualTrip(parseManualTrip(app, { distance: '10', toll: '3' }));
+    const [{ tripId }] = await readExpenses(app);
+
+    await editTrip(app, tripId, { date: '2026-02-27' });
+
+    expect(await readExpenses(app)).toMatchObject([{ date: '2026-02-27' }]);
+  });
+
+  test.each([
+    ['the same payment', {}, ['manual 5']],
+    ['another amount', { amount: new Big(6) }, ['manual 6 unlinked', 'trip 5']],
+    ['another currency', { currency: 'GBP' }, ['manual 5 unlinked', 'trip 5']],
+    ['another date', { date: '2026-03-18' }, ['manual 5 unlinked', 'trip 5']],
+    ['another vehicle', { vehicleId: 'van' }, ['manual 5 unlinked', 'trip 5']],
+  ])(
+    'is compared with an unlinked receipt that has %s',
+    async (_description, overrides, expectedExpenses) => {
+      await saveReceipt(overrides);
+
+      await app.services.tripEditing.addManualTrip(
+        parseManualTrip(app, { date: '2026-03-17', distance: '10', toll: '5' }),
+      );
+
+      expect(await describeExpenses()).toEqual(expectedExpenses);
+    },
+  );
+
+  test('corrected to the amount of an unlinked receipt gives way to that receipt', async () => {
+    const { id } = await recordTrip(app);
+    await saveReceipt();
+
+    await editTrip(app, id, { toll: '5' });
+
+    expect(await describeExpenses()).toEqual(['manual 5']);
+  });
+
   test('adds nothing beside a toll receipt', async () => {
     const { id } = await recordTrip(app);
     await saveReceipt({ tripId: id });
 
     await editTrip(app, id, { toll: '4.50' });
 
-    expect(await describeExpenses()).toEqual(['scan 5']);
+    expect(await describeExpenses()).toEqual(['manual 5']);
   });
 });
 
@@ -133,16 +172,16 @@ describe('a receipt', () => {
 
     await saveReceipt({ tripId: id });
 
-    expect(await describeExpenses()).toEqual(['scan 5']);
+    expect(await describeExpenses()).toEqual(['manual 5']);
   });
 
   test('for a second toll keeps the first', async () => {
     const { id } = await recordTrip(app);
-    await saveReceipt({ tripId: id, source: 'manual' });
+    await saveReceipt({ tripId: id, amount: new Big(2) });
 
     await saveReceipt({ tripId: id });
 
-    expect(await describeExpenses()).toEqual(['manual 5', 'scan 5']);
+    expect(await describeExpenses()).toEqual(['manual 2', 'manual 5']);
   });
 
   test('for parking keeps the planned toll', async () => {
@@ -150,23 +189,52 @@ describe('a receipt', () => {
 
     await saveReceipt({ tripId: id, category: 'parking' });
 
-    expect(await describeExpenses()).toEqual(['plan 4.5', 'scan 5']);
+    expect(await describeExpenses()).toEqual(['plan 4.5', 'manual 5']);
   });
 
   test('that was saved during the drive is linked in place of the planned toll', async () => {
-    await saveReceipt({ createdAt: Date.parse('2026-03-17T08:30Z') });
+    await saveReceiptAt('2026-03-17T08:30Z');
 
     await recordTrip(app);
 
-    expect(await describeExpenses()).toEqual(['scan 5']);
+    expect(await describeExpenses()).toEqual(['manual 5']);
+  });
+
+  test('from each booth of the route is linked', async () => {
+    await saveReceiptAt('2026-03-17T08:20Z', { amount: new Big(2) });
+    await saveReceiptAt('2026-03-17T08:40Z', { amount: new Big(3) });
+
+    await recordTrip(app);
+
+    expect(await describeExpenses()).toEqual(['manual 2', 'manual 3']);
+  });
+
+  test('from the way back stays unlinked when the outward trip is confirmed later', async () => {
+    const { id } = await recordTrip(app, { isConfirmed: false });
+    await saveReceiptAt('2026-03-17T09:10Z');
+    await saveReceiptAt('2026-03-17T18:00Z');
+
+    await app.services.tripReview.confirmTrip(id);
+
+    expect(await describeExpenses()).toEqual(['manual 5', 'manual 5 unlinked']);
+  });
+
+  test('gets its own purpose back when the confirmation that linked it is undone', async () => {
+    const trip = await recordTrip(app, { isConfirmed: false });
+    const receipt = await saveReceipt({ purpose: 'business' });
+    await app.services.tripReview.classifyTrip(trip.id, 'personal');
+
+    await app.services.tripReview.restoreReview(trip);
+
+    expect(await readExpenses(app)).toEqual([receipt]);
   });
 
   test('that was saved before the drive stays unlinked', async () => {
-    await saveReceipt({ createdAt: Date.parse('2026-03-17T07:00Z') });
+    await saveReceiptAt('2026-03-17T07:00Z');
 
     await recordTrip(app);
 
-    expect(await describeExpenses()).toEqual(['scan 5 unlinked', 'plan 4.5']);
+    expect(await describeExpenses()).toEqual(['manual 5 unlinked', 'plan 4.5']);
   });
 
   test('outlives its trip, unlike the planned toll', async () => {
@@ -175,7 +243,7 @@ describe('a receipt', () => {
 
     await app.services.tripEditing.deleteTrip(id);
 
-    expect(await describeExpenses()).toEqual(['scan 5 unlinked']);
+    expect(await describeExpenses()).toEqual(['manual 5 unlinked']);
   });
 });
 
