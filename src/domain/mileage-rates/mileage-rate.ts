@@ -1,8 +1,8 @@
 import type Big from 'big.js';
 import { addCalendarDays, type CalendarDate } from '../calendar-date';
+import { containsDate, type DateRange } from '../date-range';
 import { MONEY_DECIMAL_PLACES } from '../money';
 import type { DistanceUnit } from '../units';
-import { containsDate, type DateRange } from '../date-range';
 import { getCountryTaxYearStart, getTaxYear, type MonthDay } from './tax-year';
 
 export const RATE_DECIMAL_PLACES = 4;

@@ -1,8 +1,8 @@
 import Big from 'big.js';
 import type { CalendarDate } from '../calendar-date';
+import { containsDate, type DateRange } from '../date-range';
 import type { DistanceUnit } from '../units';
 import { getRatePeriods, type MileageRate, type RatePeriod, type RateTier } from './mileage-rate';
-import { containsDate, type DateRange } from '../date-range';
 import { getCountryTaxYearStart, getTaxYear } from './tax-year';
 
 interface RateSchedule {

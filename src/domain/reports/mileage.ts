@@ -1,11 +1,11 @@
 import type Big from 'big.js';
+import { containsDate, type DateRange } from '../date-range';
 import {
   RATE_DECIMAL_PLACES,
   type MileageRate,
   type RatePeriod,
   type RateTier,
 } from '../mileage-rates/mileage-rate';
-import { containsDate, type DateRange } from '../date-range';
 import { fromHundredths, fromTenths } from './fixed-point';
 import { includesRow, type ReportFilter } from './report-filter';
 import type { ReportTrip } from './report-rows';

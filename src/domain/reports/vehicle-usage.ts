@@ -16,10 +16,16 @@ export interface OdometerReading {
 export interface VehicleUsage {
   vehicle: Vehicle;
   distances: Record<Purpose, Big>;
-  lowestOdometer: OdometerReading | null;
-  highestOdometer: OdometerReading | null;
+  firstOdometer: OdometerReading | null;
+  lastOdometer: OdometerReading | null;
 }
 
+function compareReadings(first: OdometerReading, second: OdometerReading): number {
+  if (first.date === second.date) return first.tenths - second.tenths;
+  return first.date < second.date ? -1 : 1;
+}
+
+/** Goes by date, so that a mistyped reading in the middle of the period is never printed as one of its ends. */
 function findOdometerRange(trips: readonly ReportTrip[], expenses: readonly ReportExpense[]) {
   const readings = [
     ...trips.map(({ date, startOdometerTenths }) => ({ date, tenths: startOdometerTenths })),
@@ -27,8 +33,8 @@ function findOdometerRange(trips: readonly ReportTrip[], expenses: readonly Repo
     ...expenses.map(({ date, odometerTenths }) => ({ date, tenths: odometerTenths })),
   ]
     .filter((reading): reading is OdometerReading => reading.tenths !== null)
-    .sort((first, second) => first.tenths - second.tenths);
-  return { lowestOdometer: readings[0] ?? null, highestOdometer: readings.at(-1) ?? null };
+    .sort(compareReadings);
+  return { firstOdometer: readings[0] ?? null, lastOdometer: readings.at(-1) ?? null };
 }
 
 /** One entry for each of `vehicles` with a trip. `trips` and `expenses` must include both purposes. */

@@ -198,6 +198,18 @@ describe('vehicle usage', () => {
     expect(report.vehicleUsage[0].distances).toEqual({ business: new Big(100), personal: new Big(30) });
   });
 
+  test('ignores a mistyped odometer reading in the middle of the period', async () => {
+    const report = await loadReport({
+      trips: [
+        buildBusinessTrip({ date: '2026-01-02', startOdometerKm: new Big(40_000) }),
+        buildBusinessTrip({ date: '2026-12-30', endOdometerKm: new Big(50_000) }),
+      ],
+      expenses: [buildBusinessExpense({ date: '2026-06-01', odometerKm: new Big(4500) })],
+    });
+
+    expect(report.vehicleUsage[0].firstOdometer).toEqual({ date: '2026-01-02', tenths: 400_000 });
+  });
+
   test('takes the odometer range from trips and fill-ups', async () => {
     const report = await loadReport({
       trips: [buildBusinessTrip({ startOdometerKm: new Big(900), endOdometerKm: new Big(1000) })],
@@ -205,8 +217,8 @@ describe('vehicle usage', () => {
     });
 
     expect(report.vehicleUsage[0]).toMatchObject({
-      lowestOdometer: { date: '2026-03-17', tenths: 9000 },
-      highestOdometer: { date: '2026-03-18', tenths: 10_200 },
+      firstOdometer: { date: '2026-03-17', tenths: 9000 },
+      lastOdometer: { date: '2026-03-18', tenths: 10_200 },
     });
   });
 });

@@ -50,7 +50,7 @@ function estimateHeightPt(text: string, widthPt: number): number {
 
 function estimateFittedWidthPt(texts: readonly string[]): number {
   // All digits are equally wide, so a column of figures has only a few distinct lines to measure.
-  const lines = new Set(texts.join('\n').replace(/\d/g, '0').split('\n'));
+  const lines = new Set([...new Set(texts)].join('\n').replace(/\d/g, '0').split('\n'));
   const widthEm = [...lines].reduce((maximum, line) => Math.max(maximum, estimateWidthEm(line)), 0);
   return widthEm * BOLD_WIDTH_RATIO * METRICS.fontSize + CELL_PADDING_PT;
 }
@@ -87,8 +87,11 @@ function renderColumn({
   const cellCache = new Map<string, Block>();
 
   function renderCell(text: string): Block {
+    const cachedCell = cellCache.get(text);
+    if (cachedCell) return cachedCell;
+
     const isOneLine = flex === 0 && !text.includes('\n');
-    const cell = cellCache.get(text) ?? {
+    const cell = {
       html: `<td${classAttribute}>${escapeHtml(text)}</td>`,
       heightPt: isOneLine ? METRICS.lineHeight : estimateHeightPt(text, widthPt),
     };
@@ -106,11 +109,14 @@ function renderColumn({
   };
 }
 
-function renderRow(cells: Block[]): Block {
-  return {
-    html: `<tr>${cells.map((cell) => cell.html).join('')}</tr>`,
-    heightPt: Math.max(...cells.map((cell) => cell.heightPt)) + METRICS.rowSpacing,
-  };
+function renderRow(cells: readonly Block[]): Block {
+  let html = '';
+  let heightPt = 0;
+  for (const cell of cells) {
+    html += cell.html;
+    heightPt = Math.max(heightPt, cell.heightPt);
+  }
+  return { html: `<tr>${html}</tr>`, heightPt: heightPt + METRICS.rowSpacing };
 }
 
 function renderNote(text: string, className: string, widthPt: number): Block {

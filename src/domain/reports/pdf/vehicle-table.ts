@@ -36,12 +36,12 @@ export function layOutVehicleUsage({ vehicleUsage, units }: Report, widthPt: num
         {
           heading: 'First odometer reading',
           isNumeric: true,
-          getCell: (usage) => formatReading(usage.lowestOdometer),
+          getCell: (usage) => formatReading(usage.firstOdometer),
         },
         {
           heading: 'Last odometer reading',
           isNumeric: true,
-          getCell: (usage) => formatReading(usage.highestOdometer),
+          getCell: (usage) => formatReading(usage.lastOdometer),
         },
         ...PURPOSES.map((purpose) =>
           createDistanceColumn(PURPOSE_LABELS[purpose], (usage) => usage.distances[purpose]),
