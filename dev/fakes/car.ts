@@ -1,4 +1,4 @@
-import { MS_PER_HOUR } from '../../src/domain/calendar-date';
+import { MS_PER_HOUR, MS_PER_SECOND } from '../../src/domain/calendar-date';
 import type { Coordinates } from '../../src/domain/coordinates';
 import type { ObdValues } from '../../src/domain/obd/sample';
 import type { Clock } from '../../src/ports/clock';
@@ -22,21 +22,29 @@ export function createFakeCar({ clock, bluetooth, locationTracker }: CarPorts, s
   let speedKmh = 0;
   let updatedAt = clock.getNow();
 
+  /** Moves at the previous speed up to now, then applies `values` and emits one fix. */
+  async function updateState(values: Partial<ObdValues> & { speedKmh: number }) {
+    const recordedAt = clock.getNow();
+    const distanceKm = (speedKmh * (recordedAt - updatedAt)) / MS_PER_HOUR;
+    lat += (northSign * distanceKm) / KM_PER_LATITUDE_DEGREE;
+    odometerKm += distanceKm;
+    speedKmh = values.speedKmh;
+    updatedAt = recordedAt;
+    bluetooth.adapter.setCarState({ odometerKm, ...values });
+    await locationTracker.emitFixes([{ lat, lng: start.lng, recordedAt, accuracyMeters: 5, speedKmh }]);
+  }
+
   return {
+    updateState,
     turnAround() {
       northSign = -northSign;
     },
 
-    /** Moves at the previous speed up to now, then applies `values` and emits one fix. */
-    async updateState(values: Partial<ObdValues> & { speedKmh: number }) {
-      const recordedAt = clock.getNow();
-      const distanceKm = (speedKmh * (recordedAt - updatedAt)) / MS_PER_HOUR;
-      lat += (northSign * distanceKm) / KM_PER_LATITUDE_DEGREE;
-      odometerKm += distanceKm;
-      speedKmh = values.speedKmh;
-      updatedAt = recordedAt;
-      bluetooth.adapter.setCarState({ odometerKm, ...values });
-      await locationTracker.emitFixes([{ lat, lng: start.lng, recordedAt, accuracyMeters: 5, speedKmh }]);
+    /** Turns the ignition off. A second fix shows the standstill, without which it would look like a tunnel. */
+    stopCar() {
+      bluetooth.adapter.setIgnition(false);
+      void updateState({ speedKmh: 0 });
+      clock.startTimer(MS_PER_SECOND, () => void updateState({ speedKmh }));
     },
   };
 }

@@ -7,7 +7,7 @@ import { formatMessage, type FakeProtocol } from './elm327-frames';
 const CHUNK_LENGTH = 20;
 const PROTOCOL_DIGITS: Record<FakeProtocol, string> = { kwp: '5', can11: '6', can29: '7' };
 const CHARGING_VOLTAGE = 14.2;
-const RESTING_VOLTAGE = 12.4;
+export const RESTING_VOLTAGE = 12.4;
 
 interface FakeElm327Options {
   supportedSignals: readonly ObdSignal[];

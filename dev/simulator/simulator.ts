@@ -59,9 +59,8 @@ export function createSimulator(ports: SimulatedPorts) {
 
     endDrive() {
       cancelDrive?.();
-      void car.updateState({ speedKmh: 0, rpm: 0 });
+      car.stopCar();
       car.turnAround();
-      bluetooth.adapter.setIgnition(false);
       updateState({ isDriving: false });
     },
 

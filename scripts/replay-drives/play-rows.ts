@@ -1,3 +1,4 @@
+import { RESTING_VOLTAGE } from '../../dev/fakes/elm327';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../../src/domain/calendar-date';
 import type { ObdSignal } from '../../src/domain/obd/sample';
 import type { GpsFix } from '../../src/domain/recording/gps-fix';
@@ -60,6 +61,7 @@ export async function playRows(ports: TestPorts, rows: DriveRow[]): Promise<void
     await clock.advanceTime(intervalMs - leadMs);
     SIGNAL_COLUMNS.forEach(([signal, column]) => bluetooth.adapter.setCarState({ [signal]: row[column] }));
     bluetooth.adapter.setIgnition(true);
+    if (row.rpm === 0 && !row.speedKmh) bluetooth.adapter.setVoltage(RESTING_VOLTAGE);
     bluetooth.setInRange(true);
     await clock.advanceTime(leadMs);
 

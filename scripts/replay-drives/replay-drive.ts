@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { FAKE_ADAPTER_ID } from '../../dev/fakes/bluetooth';
 import { trips } from '../../src/database/schema/trips';
+import { MAX_TUNNEL_MS } from '../../src/domain/recording/gps-fix';
 import { buildVehicle } from '../../test/support/builders';
 import { createTestApp } from '../../test/support/test-app';
 import type { Drive } from './drive-files';
@@ -19,11 +20,13 @@ export async function replayDrive(drive: Drive, { isGpsOnly }: { isGpsOnly: bool
   ports.bluetooth.setInRange(false);
 
   let sampleCount = 0;
-  services.adapterSupervisor.subscribeToEvents((event) => {
-    if (event.kind === 'sample') sampleCount += 1;
+  services.adapterSupervisor.subscribeToSamples(() => {
+    sampleCount += 1;
   });
   await services.recorder.activate();
   await playRows(ports, drive.rows);
+  // A recording that ends with no usable fix leaves its trip open as a possible tunnel.
+  if (services.recorder.getSnapshot().liveTrip) await ports.clock.advanceTime(MAX_TUNNEL_MS);
 
   const storedTrips = await database.select().from(trips).orderBy(trips.startAt);
   return {

@@ -8,7 +8,7 @@ export async function selectCheckpoint(database: Database): Promise<RecordingSta
   return checkpoint?.state ?? null;
 }
 
-/** Plain SQL, because this runs every second and the query builder costs more than the statement. */
+/** Plain SQL, because this can run every second and the query builder costs more than the statement. */
 export function upsertCheckpoint(database: Database, state: RecordingState): Statement {
   return database.run(
     sql`replace into recorder_checkpoints (id, state) values (1, ${JSON.stringify(state)})`,

@@ -1,15 +1,33 @@
-import { sql } from 'drizzle-orm';
+import { gt, sql } from 'drizzle-orm';
+import type { ObdSample } from '../domain/obd/sample';
 import type { Database, Statement } from './database';
 import { tripSamples } from './schema/recording';
 
-export type TripSample = typeof tripSamples.$inferSelect;
+/** Oldest first. */
+export async function selectTripSamplesAfter(database: Database, recordedAt: number): Promise<ObdSample[]> {
+  return database
+    .select()
+    .from(tripSamples)
+    .where(gt(tripSamples.recordedAt, recordedAt))
+    .orderBy(tripSamples.recordedAt);
+}
 
-/** Plain SQL, because this runs every second and the query builder costs more than the statement. */
-export function insertTripSample(database: Database, sample: TripSample): Statement {
-  return database.run(
-    sql`insert into trip_samples (recorded_at, rpm, speed_kmh, fuel_rate_lph)
-      values (${sample.recordedAt}, ${sample.rpm}, ${sample.speedKmh}, ${sample.fuelRateLph})`,
-  );
+/** Returns a function that commits one sample. It runs every second, so its statement is built once. */
+export function prepareTripSampleInsert(database: Database) {
+  const statement = database
+    .insert(tripSamples)
+    .values({
+      recordedAt: sql.placeholder('recordedAt'),
+      rpm: sql.placeholder('rpm'),
+      speedKmh: sql.placeholder('speedKmh'),
+      fuelRateLph: sql.placeholder('fuelRateLph'),
+      fuelRateGramsPerSecond: sql.placeholder('fuelRateGramsPerSecond'),
+      airflowGramsPerSecond: sql.placeholder('airflowGramsPerSecond'),
+      absoluteLoadPercent: sql.placeholder('absoluteLoadPercent'),
+      odometerKm: sql.placeholder('odometerKm'),
+    })
+    .prepare();
+  return (sample: ObdSample) => statement.run({ ...sample });
 }
 
 export function deleteTripSamples(database: Database): Statement {

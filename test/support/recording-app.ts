@@ -23,8 +23,7 @@ export function createDriver(ports: TestPorts) {
       }
     },
     async parkCar(seconds: number) {
-      ports.bluetooth.adapter.setIgnition(false);
-      void car.updateState({ speedKmh: 0 });
+      car.stopCar();
       await ports.clock.advanceTime(seconds * 1000);
     },
   };

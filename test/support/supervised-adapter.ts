@@ -1,6 +1,6 @@
 import { FAKE_ADAPTER_ID } from '../../dev/fakes/bluetooth';
 import type { FakeElm327 } from '../../dev/fakes/elm327';
-import type { AdapterEvent } from '../../src/services/adapter/adapter-events';
+import type { VehicleSample } from '../../src/services/adapter/paired-adapter';
 import { VEHICLE_ID } from './builders';
 import { createTestApp, type TestApp } from './test-app';
 
@@ -10,8 +10,8 @@ export const PAIRED_ADAPTER = { vehicleId: VEHICLE_ID, adapterId: FAKE_ADAPTER_I
 export async function startSupervisor({ ports, services }: TestApp, adapters = [PAIRED_ADAPTER]) {
   const { bluetooth, clock } = ports;
   const supervisor = services.adapterSupervisor;
-  const events: AdapterEvent[] = [];
-  supervisor.subscribeToEvents((event) => events.push(event));
+  const vehicleSamples: VehicleSample[] = [];
+  supervisor.subscribeToSamples((vehicleSample) => vehicleSamples.push(vehicleSample));
   supervisor.setPairedAdapters(adapters);
   await clock.advanceTime(0);
 
@@ -19,13 +19,12 @@ export async function startSupervisor({ ports, services }: TestApp, adapters = [
     adapter: bluetooth.adapter,
     bluetooth,
     clock,
-    events,
+    vehicleSamples,
     ports,
     supervisor,
     getStatus: () => supervisor.getStatus(VEHICLE_ID),
     listBusRequests: () => bluetooth.adapter.commands.filter((command) => !command.startsWith('AT')),
-    listEventKinds: () => events.map(({ kind }) => kind),
-    listSamples: () => events.flatMap((event) => (event.kind === 'sample' ? [event.sample] : [])),
+    listSamples: () => vehicleSamples.map(({ sample }) => sample),
   };
 }
 
@@ -42,6 +41,6 @@ export async function connectToParkedCar() {
   car.adapter.setIgnition(false);
   await car.clock.advanceTime(60_000);
   car.adapter.clearCommands();
-  car.events.length = 0;
+  car.vehicleSamples.length = 0;
   return car;
 }

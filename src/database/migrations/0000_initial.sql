@@ -100,7 +100,11 @@ CREATE TABLE `trip_samples` (
 	`recorded_at` integer NOT NULL,
 	`rpm` real,
 	`speed_kmh` integer,
-	`fuel_rate_lph` real
+	`fuel_rate_lph` real,
+	`fuel_rate_grams_per_second` real,
+	`airflow_grams_per_second` real,
+	`absolute_load_percent` real,
+	`odometer_km` real
 );
 --> statement-breakpoint
 CREATE TABLE `saved_locations` (

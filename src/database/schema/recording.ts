@@ -13,4 +13,8 @@ export const tripSamples = sqliteTable('trip_samples', {
   rpm: real(),
   speedKmh: integer(),
   fuelRateLph: real(),
+  fuelRateGramsPerSecond: real(),
+  airflowGramsPerSecond: real(),
+  absoluteLoadPercent: real(),
+  odometerKm: real(),
 });

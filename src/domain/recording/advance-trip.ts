@@ -2,18 +2,18 @@ import { MS_PER_MINUTE } from '../calendar-date';
 import type { ObdSample } from '../obd/sample';
 import type { RecordedTrip } from '../trips/recorded-trip';
 import {
-  advanceDepartureWatch,
+  updateDepartureDetection,
   classifyDisplacement,
   getMaxWakeUpKm,
-  INITIAL_DEPARTURE_WATCH,
+  INITIAL_DEPARTURE_DETECTION,
   startVerification,
-  type DepartureWatch,
-} from './departure-watch';
-import { filterFix, type GpsFilter } from './gps-filter';
+  type DepartureDetection,
+} from './departure-detection';
+import { createGpsFilter, filterFix, type GpsFilter } from './gps-filter';
 import { isAccurateFix, isValidFix, type GpsFix } from './gps-fix';
 import type { RecordingVehicle } from './recording-vehicle';
 import { summarizeTrip } from './summarize-trip';
-import { getEndPosition } from './trip-distance';
+import { getEndPosition, isStopConfirmedByObd, type TripDistance } from './trip-distance';
 import {
   applyGpsStep,
   applyObdSample,
@@ -27,11 +27,11 @@ import {
   type TripPhase,
 } from './trip-phase';
 
-/** All that the recorder knows. It is plain JSON, stored as the checkpoint after every change. */
+/** All that the recorder knows. It is plain JSON, so that it can be stored as the checkpoint. */
 export interface RecordingState {
   phase: TripPhase;
   gpsFilter: GpsFilter | null;
-  departureWatch: DepartureWatch;
+  departure: DepartureDetection;
   /** Trips that the caller has yet to store and remove from this list, oldest first. */
   finishedTrips: RecordedTrip[];
   /** Epoch ms at which the last trip ended. A late fix from before then belongs to that trip. */
@@ -53,7 +53,7 @@ export type RecordingEvent =
 export const INITIAL_RECORDING_STATE: RecordingState = {
   phase: PARKED_PHASE,
   gpsFilter: null,
-  departureWatch: INITIAL_DEPARTURE_WATCH,
+  departure: INITIAL_DEPARTURE_DETECTION,
   finishedTrips: [],
   countedUntil: 0,
   updatedAt: 0,
@@ -61,6 +61,13 @@ export const INITIAL_RECORDING_STATE: RecordingState = {
 
 /** After the clock is set back by more than this, stored timestamps cannot be compared with new ones. */
 const MAX_CLOCK_CORRECTION_MS = MS_PER_MINUTE;
+
+function getFilterAfterTrip(filter: GpsFilter | null, distance: TripDistance): GpsFilter | null {
+  // Without an end position the last fix is inside the closed trip, and must not start the next one.
+  if (!filter || !getEndPosition(distance)) return null;
+  // After a stop that the adapter measured, the phone's displacement is neither a tunnel nor a queue.
+  return isStopConfirmedByObd(distance) ? createGpsFilter(filter.track.latest) : filter;
+}
 
 function applyTransition(state: RecordingState, { phase, closedTrip }: PhaseTransition): RecordingState {
   if (!closedTrip) return { ...state, phase };
@@ -70,9 +77,8 @@ function applyTransition(state: RecordingState, { phase, closedTrip }: PhaseTran
   return {
     ...state,
     phase,
-    // Without an end position the last fix is inside the closed trip, and must not start the next one.
-    gpsFilter: parkedPosition ? state.gpsFilter : null,
-    departureWatch: { ...state.departureWatch, parkedPosition, verifyUntil: null },
+    gpsFilter: getFilterAfterTrip(state.gpsFilter, closedTrip.distance),
+    departure: { ...state.departure, parkedPosition, verifyUntil: null },
     finishedTrips: recordedTrip ? [...state.finishedTrips, recordedTrip] : state.finishedTrips,
     countedUntil: recordedTrip?.endAt ?? state.countedUntil,
   };
@@ -83,24 +89,25 @@ function applyTimeouts(state: RecordingState, now: number): RecordingState {
   const nextState = isPhaseExpired(state.phase, now)
     ? applyTransition(state, closePhase(state.phase))
     : state;
-  const { departureWatch } = nextState;
-  if (departureWatch.verifyUntil === null || now < departureWatch.verifyUntil) return nextState;
-  return { ...nextState, departureWatch: { ...departureWatch, verifyUntil: null } };
+  const { departure } = nextState;
+  if (departure.verifyUntil === null || now < departure.verifyUntil) return nextState;
+  return { ...nextState, departure: { ...departure, verifyUntil: null } };
 }
 
-export function hasPendingTimeout({ phase, departureWatch }: RecordingState): boolean {
-  return phase.kind !== 'parked' || departureWatch.verifyUntil !== null;
+export function hasPendingTimeout({ phase, departure }: RecordingState): boolean {
+  return phase.kind !== 'parked' || departure.verifyUntil !== null;
 }
 
 function applyFix(state: RecordingState, fix: GpsFix, context: GpsContext): RecordingState {
-  const { departureWatch, phase } = state;
-  const { filter, steps } = filterFix(state.gpsFilter, fix, getMaxWakeUpKm(departureWatch));
-  const hasWalkedAway =
-    phase.kind === 'parked' && !isAccurateFix(fix) && classifyDisplacement(departureWatch, fix) === 'slow';
+  const { departure, phase } = state;
+  const { filter, steps } = filterFix(state.gpsFilter, fix, getMaxWakeUpKm(departure));
+  // A walk that only coarse fixes saw must not be counted later as a drive before a late wake-up.
+  const isLastPositionStale =
+    phase.kind === 'parked' && !isAccurateFix(fix) && classifyDisplacement(departure, fix) === 'slow';
   const trackedState = {
     ...state,
-    gpsFilter: hasWalkedAway ? null : filter,
-    departureWatch: advanceDepartureWatch(departureWatch, fix),
+    gpsFilter: isLastPositionStale ? null : filter,
+    departure: updateDepartureDetection(departure, fix),
   };
   return steps
     .filter((step) => step.endAt > state.countedUntil)
@@ -134,7 +141,7 @@ function applyEvent(previousState: RecordingState, event: RecordingEvent, now: n
     case 'sample':
       return applyTransition(state, applyObdSample(state.phase, event.sample, event.vehicle));
     case 'geofence-exit':
-      return { ...state, departureWatch: startVerification(state.departureWatch, now) };
+      return { ...state, departure: startVerification(state.departure, now) };
     case 'user-start':
       return {
         ...state,

@@ -1,7 +1,7 @@
 import { MS_PER_HOUR, MS_PER_SECOND } from '../calendar-date';
 import { calculateDistanceKm } from '../coordinates';
 import { calculateSpeedKmh, getErrorRadiusKm, isAccurateFix, type GpsFix } from './gps-fix';
-import { advanceGpsTrack, createGpsTrack, type GpsStep, type GpsTrack } from './gps-track';
+import { updateGpsTrack, createGpsTrack, type GpsStep, type GpsTrack } from './gps-track';
 
 /** Keeps inaccurate, repeated and out-of-order fixes and position jumps out of `track`. */
 export interface GpsFilter {
@@ -9,7 +9,7 @@ export interface GpsFilter {
   /** The speed between the last two accepted positions. */
   speedKmh: number;
   /** A fix that implies a sudden gain in speed. The next fix decides whether it is accepted. */
-  suspect: GpsFix | null;
+  pendingFix: GpsFix | null;
 }
 
 interface FilterResult {
@@ -17,45 +17,66 @@ interface FilterResult {
   steps: GpsStep[];
 }
 
-const SUSPECT_SPEED_GAIN_KMH = 20;
+const SUDDEN_SPEED_GAIN_KMH = 20;
 const MAX_ACCELERATION_KMH_PER_SECOND = 10;
 const MAX_SPEED_GAIN_KMH = 150;
 const MAX_AIRCRAFT_SPEED_KMH = 1200;
+/** A position that is repeated for longer than this is a stop. */
+const MAX_REPEAT_MS = 30 * MS_PER_SECOND;
 
-function createGpsFilter(fix: GpsFix): GpsFilter {
-  return { track: createGpsTrack(fix), speedKmh: 0, suspect: null };
+export function createGpsFilter(fix: GpsFix): GpsFilter {
+  return { track: createGpsTrack(fix), speedKmh: 0, pendingFix: null };
 }
 
 function acceptFix(filter: GpsFilter, fix: GpsFix, maxWakeUpKm: number): FilterResult {
-  const { track, step } = advanceGpsTrack(filter.track, fix, maxWakeUpKm);
+  const { track, step } = updateGpsTrack(filter.track, fix, maxWakeUpKm);
   const speedKmh = calculateSpeedKmh(filter.track.latest, fix);
-  return { filter: { track, speedKmh, suspect: null }, steps: [step] };
+  return { filter: { track, speedKmh, pendingFix: null }, steps: [step] };
 }
 
-function isReachable({ track, speedKmh }: GpsFilter, suspect: GpsFix, next: GpsFix): boolean {
-  const elapsedMs = suspect.recordedAt - track.latest.recordedAt;
-  const gainKmh = SUSPECT_SPEED_GAIN_KMH + (elapsedMs / MS_PER_SECOND) * MAX_ACCELERATION_KMH_PER_SECOND;
-  const adjacentSpeedKmh = Math.max(speedKmh, calculateSpeedKmh(suspect, next));
-  const limitKmh = Math.min(adjacentSpeedKmh + Math.min(gainKmh, MAX_SPEED_GAIN_KMH), MAX_AIRCRAFT_SPEED_KMH);
-  const errorKm = getErrorRadiusKm(track.latest) + getErrorRadiusKm(suspect);
-  return calculateDistanceKm(track.latest, suspect) <= (limitKmh * elapsedMs) / MS_PER_HOUR + errorKm;
-}
-
-function resolveSuspect(filter: GpsFilter, next: GpsFix, maxWakeUpKm: number): FilterResult {
-  const { suspect, track } = filter;
-  if (!suspect) return { filter, steps: [] };
-
-  const longerLegKm = Math.max(
-    calculateDistanceKm(track.latest, suspect),
-    calculateDistanceKm(suspect, next),
+/** Whether the speed that `pendingFix` implies fits the speed before it or the speed after it. */
+function isReachable({ track, speedKmh }: GpsFilter, pendingFix: GpsFix, next: GpsFix): boolean {
+  const elapsedMs = pendingFix.recordedAt - track.latest.recordedAt;
+  const gainKmh = SUDDEN_SPEED_GAIN_KMH + (elapsedMs / MS_PER_SECOND) * MAX_ACCELERATION_KMH_PER_SECOND;
+  const errorKm = getErrorRadiusKm(track.latest) + getErrorRadiusKm(pendingFix);
+  const toleranceKmh = Math.min(gainKmh, MAX_SPEED_GAIN_KMH) + (errorKm * MS_PER_HOUR) / elapsedMs;
+  const impliedSpeedKmh = calculateSpeedKmh(track.latest, pendingFix);
+  if (impliedSpeedKmh > MAX_AIRCRAFT_SPEED_KMH) return false;
+  return (
+    impliedSpeedKmh - speedKmh <= toleranceKmh ||
+    Math.abs(impliedSpeedKmh - calculateSpeedKmh(pendingFix, next)) <= toleranceKmh
   );
-  const hasJumpedBack = calculateDistanceKm(track.latest, next) < longerLegKm;
-  if (hasJumpedBack) return { filter: { ...filter, suspect: null }, steps: [] };
-  if (!isReachable(filter, suspect, next)) return { filter: createGpsFilter(suspect), steps: [] };
-  return acceptFix(filter, suspect, maxWakeUpKm);
 }
 
-/** Returns the steps that the valid `fix` settles: none, its own, or also that of the suspect fix before it. */
+function isSuddenSpeedGain({ track, speedKmh }: GpsFilter, fix: GpsFix): boolean {
+  return calculateSpeedKmh(track.latest, fix) - speedKmh > SUDDEN_SPEED_GAIN_KMH;
+}
+
+/** Whether `next` continues from the position before `pendingFix`, and not from `pendingFix`. */
+function isOutlier(filter: GpsFilter, pendingFix: GpsFix, next: GpsFix): boolean {
+  const { latest } = filter.track;
+  const directKm = calculateDistanceKm(latest, next);
+  if (directKm < calculateDistanceKm(pendingFix, next)) return true;
+  return directKm < calculateDistanceKm(latest, pendingFix) && !isSuddenSpeedGain(filter, next);
+}
+
+/** A receiver with no new position in mid-drive may repeat its last one under a new timestamp. */
+function isRepeatedPosition({ track, pendingFix }: GpsFilter, fix: GpsFix): boolean {
+  const previous = pendingFix ?? track.latest;
+  if (fix.lat !== previous.lat || fix.lng !== previous.lng) return false;
+  const isMoving = (track.motion !== null || pendingFix !== null) && fix.speedKmh !== 0;
+  return isMoving && fix.recordedAt - previous.recordedAt <= MAX_REPEAT_MS;
+}
+
+function resolvePendingFix(filter: GpsFilter, next: GpsFix, maxWakeUpKm: number): FilterResult {
+  const { pendingFix } = filter;
+  if (!pendingFix) return { filter, steps: [] };
+  if (isOutlier(filter, pendingFix, next)) return { filter: { ...filter, pendingFix: null }, steps: [] };
+  if (!isReachable(filter, pendingFix, next)) return { filter: createGpsFilter(pendingFix), steps: [] };
+  return acceptFix(filter, pendingFix, maxWakeUpKm);
+}
+
+/** Returns the steps that the valid `fix` settles: none, its own, or also that of the pending fix before it. */
 export function filterFix(
   filter: GpsFilter | null,
   fix: GpsFix,
@@ -63,12 +84,12 @@ export function filterFix(
 ): { filter: GpsFilter | null; steps: GpsStep[] } {
   if (!isAccurateFix(fix)) return { filter, steps: [] };
   if (!filter) return { filter: createGpsFilter(fix), steps: [] };
-  if (fix.recordedAt <= (filter.suspect ?? filter.track.latest).recordedAt) return { filter, steps: [] };
+  if (fix.recordedAt <= (filter.pendingFix ?? filter.track.latest).recordedAt) return { filter, steps: [] };
+  if (isRepeatedPosition(filter, fix)) return { filter, steps: [] };
 
-  const resolved = resolveSuspect(filter, fix, maxWakeUpKm);
-  const speedGainKmh = calculateSpeedKmh(resolved.filter.track.latest, fix) - resolved.filter.speedKmh;
-  if (speedGainKmh > SUSPECT_SPEED_GAIN_KMH) {
-    return { filter: { ...resolved.filter, suspect: fix }, steps: resolved.steps };
+  const resolved = resolvePendingFix(filter, fix, maxWakeUpKm);
+  if (isSuddenSpeedGain(resolved.filter, fix)) {
+    return { filter: { ...resolved.filter, pendingFix: fix }, steps: resolved.steps };
   }
 
   const accepted = acceptFix(resolved.filter, fix, maxWakeUpKm);

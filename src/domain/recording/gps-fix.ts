@@ -16,6 +16,8 @@ export const MAX_WALKING_SPEED_KMH = 10;
 export const MIN_DRIVING_SPEED_KMH = 25;
 /** A vehicle that has not moved for this long is parked. */
 export const PARKED_TIMEOUT_MS = 5 * MS_PER_MINUTE;
+/** A longer gap in fixes is not a tunnel. */
+export const MAX_TUNNEL_MS = 30 * MS_PER_MINUTE;
 
 const MAX_ACCURATE_ERROR_KM = 0.05;
 const DEFAULT_ACCURACY_METERS = 10;

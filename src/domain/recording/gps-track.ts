@@ -1,10 +1,11 @@
 import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../calendar-date';
 import { calculateDistanceKm, type Coordinates } from '../coordinates';
-import { advanceCrawl, NO_CRAWL, type Crawl } from './crawl';
+import { updateSlowMovement, NO_SLOW_MOVEMENT, type SlowMovement } from './slow-movement';
 import {
   calculateSpeedKmh,
   getDriftRadiusKm,
   getMeasuredSpeedKmh,
+  MAX_TUNNEL_MS,
   MAX_WALKING_SPEED_KMH,
   MIN_DRIVING_SPEED_KMH,
   PARKED_TIMEOUT_MS,
@@ -15,14 +16,19 @@ import {
 export interface GpsTrack {
   latest: GpsFix;
   /** Distance is counted up to here. */
-  anchor: GpsFix;
-  /** Epoch ms. Until then slow movement leaves `anchor` in position, and is counted if driving resumes. */
-  anchorExpiresAt: number;
+  origin: GpsFix;
+  /** Epoch ms. Until then slow movement leaves `origin` in position, and is counted if driving resumes. */
+  originExpiresAt: number;
   /** The last fix at rest or at walking speed. */
   rest: GpsFix;
-  crawl: Crawl;
-  /** Null unless the step to `latest` was movement. `fastAt` is the epoch ms of the last step above walking speed. */
-  motion: { stepStart: Coordinates; fastAt: number } | null;
+  slowMovement: SlowMovement;
+  /** Null unless the step to `latest` was movement. */
+  motion: {
+    stepStart: Coordinates;
+    speedKmh: number;
+    /** Epoch ms of the last step above walking speed. */
+    aboveWalkingAt: number;
+  } | null;
 }
 
 /** The movement that one fix adds. `distanceKm` and `speedKmh` are 0 if the vehicle is not moving. */
@@ -36,23 +42,22 @@ export interface GpsStep {
   distanceKm: number;
   speedKmh: number;
   /** Epoch ms of the last progress at walking speed, which postpones the trip's timeout. */
-  crawledAt: number | null;
+  slowProgressAt: number | null;
 }
 
 const MIN_MOVING_SPEED_KMH = 3;
 /** How long a vehicle that slows to walking speed without stopping still counts as moving. */
-const MAX_ROLLING_MS = 30 * MS_PER_SECOND;
-const MAX_TUNNEL_MS = 30 * MS_PER_MINUTE;
+const MAX_DECELERATION_MS = 30 * MS_PER_SECOND;
 /** How soon driving must be seen after a gap in fixes for the distance across the gap to count. */
 const GAP_CONFIRMATION_MS = MS_PER_MINUTE;
 
 export function createGpsTrack(fix: GpsFix): GpsTrack {
   return {
     latest: fix,
-    anchor: fix,
-    anchorExpiresAt: fix.recordedAt,
+    origin: fix,
+    originExpiresAt: fix.recordedAt,
     rest: fix,
-    crawl: NO_CRAWL,
+    slowMovement: NO_SLOW_MOVEMENT,
     motion: null,
   };
 }
@@ -65,52 +70,71 @@ function isTurnOver90Degrees(start: Coordinates, corner: Coordinates, end: Coord
 /** Drift changes direction with nearly every fix, and a vehicle does not. */
 function isStillMoving({ motion, latest }: GpsTrack, fix: GpsFix, speedKmh: number): boolean {
   if (!motion || isTurnOver90Degrees(motion.stepStart, latest, fix)) return false;
-  return speedKmh > MAX_WALKING_SPEED_KMH || fix.recordedAt - motion.fastAt <= MAX_ROLLING_MS;
+  return speedKmh > MAX_WALKING_SPEED_KMH || fix.recordedAt - motion.aboveWalkingAt <= MAX_DECELERATION_MS;
 }
 
-function isDrivingOff({ rest }: GpsTrack, fix: GpsFix): boolean {
+function isDeparting({ rest }: GpsTrack, fix: GpsFix): boolean {
   if ((fix.speedKmh ?? 0) > MAX_WALKING_SPEED_KMH) return true;
   const isBeyondDrift = calculateDistanceKm(rest, fix) > getDriftRadiusKm(rest, fix);
   return isBeyondDrift && calculateSpeedKmh(rest, fix) > MAX_WALKING_SPEED_KMH;
 }
 
-function createStep({ anchor, rest, crawl }: GpsTrack, fix: GpsFix, speedKmh: number): GpsStep {
-  const unobservedMs = (calculateDistanceKm(anchor, rest) / MIN_DRIVING_SPEED_KMH) * MS_PER_HOUR;
+function createStep({ origin, rest, slowMovement }: GpsTrack, fix: GpsFix, speedKmh: number): GpsStep {
+  const unobservedMs = (calculateDistanceKm(origin, rest) / MIN_DRIVING_SPEED_KMH) * MS_PER_HOUR;
   return {
-    start: { lat: anchor.lat, lng: anchor.lng },
+    start: { lat: origin.lat, lng: origin.lng },
     end: { lat: fix.lat, lng: fix.lng },
-    startAt: Math.max(anchor.recordedAt, Math.round(rest.recordedAt - unobservedMs)),
+    startAt: Math.max(origin.recordedAt, Math.round(rest.recordedAt - unobservedMs)),
     endAt: fix.recordedAt,
-    distanceKm: speedKmh > 0 ? calculateDistanceKm(anchor, fix) : 0,
+    distanceKm: speedKmh > 0 ? calculateDistanceKm(origin, fix) : 0,
     speedKmh,
-    crawledAt: crawl.progressAt,
+    slowProgressAt: slowMovement.progressAt,
   };
 }
 
-/** Keeps the position before the gap as the anchor if a long tunnel or a late wake-up explains the distance. */
-function resumeAfterGap({ latest, motion }: GpsTrack, fix: GpsFix, maxWakeUpKm: number): GpsTrack {
-  const isTunnel =
+function isTunnelExit({ latest, motion }: GpsTrack, fix: GpsFix): boolean {
+  return (
     motion !== null &&
     fix.recordedAt - latest.recordedAt <= MAX_TUNNEL_MS &&
-    calculateSpeedKmh(latest, fix) >= MIN_DRIVING_SPEED_KMH;
-  if (!isTunnel && calculateDistanceKm(latest, fix) > maxWakeUpKm) return createGpsTrack(fix);
-  return { ...createGpsTrack(fix), anchor: latest, anchorExpiresAt: fix.recordedAt + GAP_CONFIRMATION_MS };
+    calculateSpeedKmh(latest, fix) >= MIN_DRIVING_SPEED_KMH
+  );
+}
+
+/** The part of the time before `fix` that driving on at the last speed does not explain. */
+function estimateStopMs(track: GpsTrack, fix: GpsFix): number {
+  const { latest, motion } = track;
+  const elapsedMs = fix.recordedAt - latest.recordedAt;
+  if (!motion || !isTunnelExit(track, fix)) return elapsedMs;
+  return elapsedMs - (calculateDistanceKm(latest, fix) / motion.speedKmh) * MS_PER_HOUR;
+}
+
+/** Keeps the position before the gap as the origin if a slow tunnel or a late wake-up explains the distance. */
+function resumeAfterGap(track: GpsTrack, fix: GpsFix, maxWakeUpKm: number): GpsTrack {
+  const { latest } = track;
+  if (!isTunnelExit(track, fix) && calculateDistanceKm(latest, fix) > maxWakeUpKm) return createGpsTrack(fix);
+  return { ...createGpsTrack(fix), origin: latest, originExpiresAt: fix.recordedAt + GAP_CONFIRMATION_MS };
 }
 
 function addStationaryFix(track: GpsTrack, fix: GpsFix, isAtRest: boolean): GpsTrack {
   const walkedKm = (MAX_WALKING_SPEED_KMH * (fix.recordedAt - track.rest.recordedAt)) / MS_PER_HOUR;
   const rest = isAtRest || walkedKm > getDriftRadiusKm(track.rest, fix) ? fix : track.rest;
-  const expiresAt = Math.max(track.anchorExpiresAt, (track.crawl.progressAt ?? 0) + PARKED_TIMEOUT_MS);
-  if (fix.recordedAt >= expiresAt) return { ...createGpsTrack(fix), anchor: rest, rest };
-  return { ...track, latest: fix, rest, crawl: advanceCrawl(track.crawl, track.anchor, fix), motion: null };
+  const expiresAt = Math.max(track.originExpiresAt, (track.slowMovement.progressAt ?? 0) + PARKED_TIMEOUT_MS);
+  if (fix.recordedAt >= expiresAt) return { ...createGpsTrack(fix), origin: rest, rest };
+  return {
+    ...track,
+    latest: fix,
+    rest,
+    slowMovement: updateSlowMovement(track.slowMovement, track.origin, fix),
+    motion: null,
+  };
 }
 
-function addMovingFix({ anchor, motion }: GpsTrack, fix: GpsFix, speedKmh: number): GpsTrack {
-  const fastAt = motion && speedKmh <= MAX_WALKING_SPEED_KMH ? motion.fastAt : fix.recordedAt;
+function addMovingFix({ origin, motion }: GpsTrack, fix: GpsFix, speedKmh: number): GpsTrack {
+  const aboveWalkingAt = motion && speedKmh <= MAX_WALKING_SPEED_KMH ? motion.aboveWalkingAt : fix.recordedAt;
   return {
     ...createGpsTrack(fix),
-    anchorExpiresAt: fix.recordedAt + PARKED_TIMEOUT_MS,
-    motion: { stepStart: anchor, fastAt },
+    originExpiresAt: fix.recordedAt + PARKED_TIMEOUT_MS,
+    motion: { stepStart: origin, speedKmh, aboveWalkingAt },
   };
 }
 
@@ -118,19 +142,19 @@ function addMovingFix({ anchor, motion }: GpsTrack, fix: GpsFix, speedKmh: numbe
  * `fix` must be later than `track.latest`. `maxWakeUpKm` is how far the vehicle can have driven
  * from its parked position before the first accurate fix.
  */
-export function advanceGpsTrack(
+export function updateGpsTrack(
   track: GpsTrack,
   fix: GpsFix,
   maxWakeUpKm: number,
 ): { track: GpsTrack; step: GpsStep } {
-  if (fix.recordedAt - track.latest.recordedAt >= PARKED_TIMEOUT_MS) {
+  if (estimateStopMs(track, fix) >= PARKED_TIMEOUT_MS) {
     return { track: resumeAfterGap(track, fix, maxWakeUpKm), step: createStep(track, fix, 0) };
   }
 
   const positionSpeedKmh = calculateSpeedKmh(track.latest, fix);
   const speedKmh = getMeasuredSpeedKmh(fix) ?? positionSpeedKmh;
   const isAtRest = positionSpeedKmh < MIN_MOVING_SPEED_KMH;
-  const isMoving = !isAtRest && (isStillMoving(track, fix, speedKmh) || isDrivingOff(track, fix));
+  const isMoving = !isAtRest && (isStillMoving(track, fix, speedKmh) || isDeparting(track, fix));
   if (isMoving) return { track: addMovingFix(track, fix, speedKmh), step: createStep(track, fix, speedKmh) };
 
   const stationaryTrack = addStationaryFix(track, fix, isAtRest);

@@ -2,8 +2,9 @@ import { MS_PER_SECOND } from '../calendar-date';
 import type { ObdSample } from '../obd/sample';
 import { calculateFuelRate } from './fuel-rate';
 import { addEarlierDistance, addFuelRate, INITIAL_FUEL_TOTALS, type FuelTotals } from './fuel-totals';
+import { MAX_TUNNEL_MS, MIN_DRIVING_SPEED_KMH, PARKED_TIMEOUT_MS } from './gps-fix';
 import type { GpsStep } from './gps-track';
-import { advancePeakSpeed, INITIAL_PEAK_SPEED, type PeakSpeed } from './peak-speed';
+import { updatePeakSpeed, INITIAL_PEAK_SPEED, type PeakSpeed } from './peak-speed';
 import { isContinuous, type Reading } from './reading';
 import type { RecordingVehicle } from './recording-vehicle';
 import { classifyRpm } from './rpm-zone';
@@ -11,7 +12,7 @@ import {
   addGpsDistance,
   addObdSpeed,
   INITIAL_TRIP_DISTANCE,
-  isStopSeenByObd,
+  isLastMovementCoveredByObd,
   type TripDistance,
 } from './trip-distance';
 
@@ -29,7 +30,7 @@ export interface LiveTrip {
   fuel: FuelTotals;
   peakSpeed: PeakSpeed;
   gpsSpeed: Reading | null;
-  crawledAt: GpsStep['crawledAt'];
+  slowProgressAt: GpsStep['slowProgressAt'];
   /** Epoch ms of the last OBD sample. Null for a GPS-only trip. */
   sampledAt: number | null;
   engine: { rpm: Reading | null; runningMs: number; greenBandMs: number };
@@ -50,7 +51,7 @@ export function createLiveTrip(vehicle: RecordingVehicle, createdAt: number): Li
     fuel: INITIAL_FUEL_TOTALS,
     peakSpeed: INITIAL_PEAK_SPEED,
     gpsSpeed: null,
-    crawledAt: null,
+    slowProgressAt: null,
     sampledAt: null,
     engine: { rpm: null, runningMs: 0, greenBandMs: 0 },
     odometerOffsets: null,
@@ -108,15 +109,26 @@ export function addGpsStep(trip: LiveTrip, step: GpsStep, adapterSearch: Adapter
     fuel: isBeforeReconnect
       ? addEarlierDistance(trip.fuel, distance.totalKm - trip.distance.totalKm)
       : trip.fuel,
-    peakSpeed: isGpsOnlyMovement ? advancePeakSpeed(trip.peakSpeed, totalDistance) : trip.peakSpeed,
+    peakSpeed: isGpsOnlyMovement ? updatePeakSpeed(trip.peakSpeed, totalDistance) : trip.peakSpeed,
     gpsSpeed: { recordedAt: step.endAt, value: step.speedKmh },
-    crawledAt: isStopSeenByObd(distance) ? null : step.crawledAt,
+    slowProgressAt: isLastMovementCoveredByObd(distance) ? null : step.slowProgressAt,
   };
 }
 
-/** Epoch ms from which the trip's timeout runs. */
-export function getLastActivityAt({ distance, createdAt, crawledAt }: LiveTrip): number {
-  return Math.max(createdAt, distance.movement?.endAt ?? 0, crawledAt ?? 0);
+/** Epoch ms from which the trip's timeout runs. A warm-up is activity, so that its fuel stays in the trip. */
+export function getLastActivityAt({ distance, createdAt, slowProgressAt, engine }: LiveTrip): number {
+  const engineRunningAt = engine.rpm && engine.rpm.value > 0 ? engine.rpm.recordedAt : 0;
+  return Math.max(createdAt, distance.movement?.endAt ?? engineRunningAt, slowProgressAt ?? 0);
+}
+
+/** A GPS-only trip whose last fix was at driving speed may be in a tunnel, which only the next fix can tell. */
+export function getTimeoutMs({ sampledAt, gpsSpeed }: LiveTrip): number {
+  const mayBeInTunnel = sampledAt === null && gpsSpeed !== null && gpsSpeed.value >= MIN_DRIVING_SPEED_KMH;
+  return mayBeInTunnel ? MAX_TUNNEL_MS : PARKED_TIMEOUT_MS;
+}
+
+export function isAdapterResponding({ sampledAt }: LiveTrip, now: number): boolean {
+  return sampledAt !== null && now - sampledAt <= MAX_AGE_MS.obd;
 }
 
 /** Returns null if `reading` is missing or stale at `now`. */

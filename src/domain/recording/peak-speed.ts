@@ -15,7 +15,7 @@ const WINDOW_MS = 30 * MS_PER_SECOND;
 const MIN_READING_INTERVAL_MS = 3 * MS_PER_SECOND;
 const MIN_AIRCRAFT_SPEED_KMH = 280;
 
-export function advancePeakSpeed(peak: PeakSpeed, distance: Reading): PeakSpeed {
+export function updatePeakSpeed(peak: PeakSpeed, distance: Reading): PeakSpeed {
   const getAgeMs = (reading: Reading) => distance.recordedAt - reading.recordedAt;
   if (peak.distances.some((reading) => getAgeMs(reading) < MIN_READING_INTERVAL_MS)) return peak;
 

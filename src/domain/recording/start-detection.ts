@@ -13,7 +13,7 @@ export const INITIAL_START_DETECTION: StartDetection = { aboveWalkingSince: null
 const ABOVE_WALKING_START_MS = 60 * MS_PER_SECOND;
 const DRIVING_START_MS = 10 * MS_PER_SECOND;
 
-export function advanceStartDetection(
+export function updateStartDetection(
   detection: StartDetection,
   { speedKmh, endAt }: GpsStep,
 ): StartDetection {

@@ -16,7 +16,7 @@ export function hasPreciseLocation(access: LocationAccess): boolean {
 }
 
 export function planTracking(
-  { phase, departureWatch }: RecordingState,
+  { phase, departure }: RecordingState,
   { autoConnect, locationAccess }: { autoConnect: boolean; locationAccess: LocationAccess },
 ): TrackingPlan {
   if (!autoConnect || locationAccess !== 'background') {
@@ -27,7 +27,7 @@ export function planTracking(
   const isStationary =
     phase.kind === 'parked' || (phase.kind === 'suppressed' && phase.activity === 'idling');
   return {
-    accuracy: isStationary && departureWatch.verifyUntil === null ? 'low-power' : 'high',
-    geofenceCenter: departureWatch.parkedPosition,
+    accuracy: isStationary && departure.verifyUntil === null ? 'low-power' : 'high',
+    geofenceCenter: departure.parkedPosition,
   };
 }

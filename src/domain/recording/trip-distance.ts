@@ -74,20 +74,24 @@ export function addGpsDistance(distance: TripDistance, step: GpsStep): TripDista
   if (step.distanceKm === 0) return isCoveredByObd ? distance : commitPendingGps(distance);
 
   const isNearStart = totalKm - step.distanceKm <= MAX_ENDPOINT_OFFSET_KM;
-  const moved = {
+  const nextDistance = {
     ...distance,
     start: distance.start ?? (isNearStart ? step.start : null),
     lastPosition: step.end,
     obdKmSincePosition: 0,
     pendingGpsKm: distance.pendingGpsKm + Math.max(0, step.distanceKm - obdKmSincePosition),
   };
-  if (isCoveredByObd) return moved;
-  return { ...commitPendingGps(moved), movement: extendMovement(distance, step.startAt, step.endAt) };
+  if (isCoveredByObd) return nextDistance;
+  return { ...commitPendingGps(nextDistance), movement: extendMovement(distance, step.startAt, step.endAt) };
 }
 
 /** Whether the adapter was still answering when the vehicle last moved. */
-export function isStopSeenByObd({ obdSpeed, movement }: TripDistance): boolean {
+export function isLastMovementCoveredByObd({ obdSpeed, movement }: TripDistance): boolean {
   return obdSpeed !== null && obdSpeed.recordedAt >= (movement?.endAt ?? 0);
+}
+
+export function isStopConfirmedByObd(distance: TripDistance): boolean {
+  return distance.obdSpeed?.value === 0 && isLastMovementCoveredByObd(distance);
 }
 
 export function getEndPosition({ lastPosition, obdKmSincePosition }: TripDistance): Coordinates | null {

@@ -7,20 +7,21 @@ import {
   addObdSample,
   createLiveTrip,
   getCurrentSpeedKmh,
-  getCurrentValue,
   getLastActivityAt,
+  getTimeoutMs,
+  isAdapterResponding,
   type AdapterSearch,
   type LiveTrip,
 } from './live-trip';
 import { isContinuous } from './reading';
 import type { RecordingVehicle } from './recording-vehicle';
 import {
-  advanceStartDetection,
+  updateStartDetection,
   INITIAL_START_DETECTION,
   isStartDetected,
   type StartDetection,
 } from './start-detection';
-import { isStopSeenByObd } from './trip-distance';
+import { isStopConfirmedByObd } from './trip-distance';
 
 export type TripPhase =
   | { kind: 'parked' }
@@ -43,7 +44,6 @@ export interface GpsContext {
 
 export const PARKED_PHASE: TripPhase = { kind: 'parked' };
 
-const MAX_DETECTION_MS = 10 * MS_PER_MINUTE;
 const MAX_IDENTIFICATION_DELAY_MS = MS_PER_MINUTE;
 
 export function getLiveTrip(phase: TripPhase): LiveTrip | null {
@@ -56,9 +56,9 @@ export function closePhase(phase: TripPhase): PhaseTransition {
 
 export function isPhaseExpired(phase: TripPhase, now: number): boolean {
   if (phase.kind === 'parked') return false;
-  if (phase.kind === 'detecting' && now - phase.trip.createdAt >= MAX_DETECTION_MS) return true;
   const lastActivityAt = phase.kind === 'suppressed' ? phase.lastActivityAt : getLastActivityAt(phase.trip);
-  return now - lastActivityAt >= PARKED_TIMEOUT_MS;
+  const timeoutMs = phase.kind === 'live' ? getTimeoutMs(phase.trip) : PARKED_TIMEOUT_MS;
+  return now - lastActivityAt >= timeoutMs;
 }
 
 /** Whether an adapter that first answers at `now` is in the vehicle that makes the GPS trip. */
@@ -80,8 +80,7 @@ export function applyObdSample(
 
   if (phase.kind === 'live' && phase.trip.sampledAt !== null) {
     if (phase.trip.vehicle.id === vehicle.id) return { phase: continueTrip(phase.trip) };
-    const isOwnAdapterResponding = getCurrentValue(phase.trip.engine.rpm, 'obd', now) !== null;
-    if (isOwnAdapterResponding) return { phase };
+    if (isAdapterResponding(phase.trip, now)) return { phase };
   }
   if (!isMoving && !sample.rpm) return { phase };
   if (phase.kind === 'suppressed' && (phase.activity === 'driving' || !isMoving)) {
@@ -92,15 +91,19 @@ export function applyObdSample(
 }
 
 /** The adapter fell silent at a standstill and the driver walked off, so `step` is on a bus or a train. */
-function hasLeftVehicle({ distance }: LiveTrip, step: GpsStep): boolean {
+function isInAnotherVehicle({ distance }: LiveTrip, step: GpsStep): boolean {
   const { obdSpeed } = distance;
-  const isParked = obdSpeed?.value === 0 && isStopSeenByObd(distance) && !isContinuous(obdSpeed, step.endAt);
-  return isParked && step.crawledAt !== null && step.distanceKm > 0;
+  const isParked = obdSpeed !== null && isStopConfirmedByObd(distance) && !isContinuous(obdSpeed, step.endAt);
+  return isParked && step.slowProgressAt !== null && step.distanceKm > 0;
 }
 
 export function applyGpsStep(phase: TripPhase, step: GpsStep, context: GpsContext): PhaseTransition {
   if (phase.kind === 'live') {
-    if (hasLeftVehicle(phase.trip, step)) return closePhase(phase);
+    if (step.startAt - getLastActivityAt(phase.trip) >= PARKED_TIMEOUT_MS) {
+      // The trip outlasted the parked timeout as a possible tunnel, and `step` does not continue it.
+      return { ...applyGpsStep(PARKED_PHASE, step, context), closedTrip: phase.trip };
+    }
+    if (isInAnotherVehicle(phase.trip, step)) return closePhase(phase);
     return { phase: { kind: 'live', trip: addGpsStep(phase.trip, step, context.adapterSearch) } };
   }
   if (phase.kind !== 'detecting' && step.distanceKm === 0) return { phase };
@@ -113,7 +116,7 @@ export function applyGpsStep(phase: TripPhase, step: GpsStep, context: GpsContex
       ? phase
       : { trip: createLiveTrip(context.vehicle, step.endAt), detection: INITIAL_START_DETECTION };
   const trip = addGpsStep(candidate.trip, step, context.adapterSearch);
-  const detection = advanceStartDetection(candidate.detection, step);
+  const detection = updateStartDetection(candidate.detection, step);
   if (isStartDetected(detection, step.endAt)) return { phase: { kind: 'live', trip } };
   return { phase: { kind: 'detecting', trip, detection } };
 }

@@ -1,7 +1,7 @@
 import { createEventEmitter } from '../../domain/event-emitter';
 import type { AdapterStatus } from '../../domain/obd/adapter-status';
 import type { BluetoothState } from '../../ports/bluetooth';
-import type { AdapterEvent, PairedAdapter } from './adapter-events';
+import type { VehicleSample, PairedAdapter } from './paired-adapter';
 import {
   maintainConnection,
   type AdapterDependencies,
@@ -12,17 +12,12 @@ export type AdapterSupervisor = ReturnType<typeof createAdapterSupervisor>;
 
 /** Keeps one connection for each paired adapter while Bluetooth is ready. */
 export function createAdapterSupervisor(dependencies: AdapterDependencies) {
-  const events = createEventEmitter<AdapterEvent>();
+  const samples = createEventEmitter<VehicleSample>();
   const statusChanges = createEventEmitter();
   const connectionByVehicleId = new Map<string, MaintainedConnection>();
   let adapterIdByVehicleId = new Map<string, string>();
   let bluetoothState: BluetoothState | null = null;
-  let stopWatchingState: (() => void) | null = null;
-  let isStopped = false;
-
-  function emitEvent(event: AdapterEvent) {
-    if (!isStopped) events.emit(event);
-  }
+  let isWatchingState = false;
 
   function updateConnections() {
     for (const [vehicleId, connection] of connectionByVehicleId) {
@@ -33,7 +28,7 @@ export function createAdapterSupervisor(dependencies: AdapterDependencies) {
     }
     for (const [vehicleId, adapterId] of adapterIdByVehicleId) {
       if (bluetoothState !== 'ready' || connectionByVehicleId.has(vehicleId)) continue;
-      const observer = { onEvent: emitEvent, onStatusChange: () => statusChanges.emit() };
+      const observer = { onVehicleSample: samples.emit, onStatusChange: statusChanges.emit };
       connectionByVehicleId.set(
         vehicleId,
         maintainConnection(dependencies, { vehicleId, adapterId }, observer),
@@ -48,14 +43,17 @@ export function createAdapterSupervisor(dependencies: AdapterDependencies) {
   }
 
   return {
-    subscribeToEvents: events.subscribe,
+    /** About one a second from each car that answers. */
+    subscribeToSamples: samples.subscribe,
     subscribeToStatus: statusChanges.subscribe,
 
     /** Unchanged pairs keep their connection. Bluetooth is not accessed until `adapters` has an entry. */
     setPairedAdapters(adapters: readonly PairedAdapter[]) {
-      if (isStopped) return;
       adapterIdByVehicleId = new Map(adapters.map(({ vehicleId, adapterId }) => [vehicleId, adapterId]));
-      if (adapters.length > 0) stopWatchingState ??= dependencies.bluetooth.watchState(setBluetoothState);
+      if (adapters.length > 0 && !isWatchingState) {
+        isWatchingState = true;
+        dependencies.bluetooth.watchState(setBluetoothState);
+      }
       updateConnections();
     },
 
@@ -68,14 +66,6 @@ export function createAdapterSupervisor(dependencies: AdapterDependencies) {
       if (!adapterIdByVehicleId.has(vehicleId) || bluetoothState === null) return 'inactive';
       if (bluetoothState !== 'ready') return bluetoothState;
       return connectionByVehicleId.get(vehicleId)?.getStatus() ?? 'inactive';
-    },
-
-    /** Closes every connection for good, and emits no further event. */
-    stop() {
-      isStopped = true;
-      stopWatchingState?.();
-      adapterIdByVehicleId.clear();
-      updateConnections();
     },
   };
 }

@@ -3,7 +3,7 @@ import type { ConnectionStatus } from '../../domain/obd/adapter-status';
 import type { Bluetooth } from '../../ports/bluetooth';
 import type { Clock } from '../../ports/clock';
 import type { CrashReporter } from '../../ports/crash-reporter';
-import type { AdapterEvent, PairedAdapter } from './adapter-events';
+import type { VehicleSample, PairedAdapter } from './paired-adapter';
 import { AdapterConnectionError, createElm327Client } from './elm327-client';
 import { monitorEngine } from './monitor-engine';
 
@@ -23,7 +23,7 @@ export interface AdapterDependencies {
 }
 
 interface ConnectionObserver {
-  onEvent: (event: AdapterEvent) => void;
+  onVehicleSample: (vehicleSample: VehicleSample) => void;
   onStatusChange: () => void;
 }
 
@@ -33,7 +33,7 @@ export type MaintainedConnection = ReturnType<typeof maintainConnection>;
 export function maintainConnection(
   { bluetooth, clock, crashReporter, database }: AdapterDependencies,
   adapter: PairedAdapter,
-  { onEvent, onStatusChange }: ConnectionObserver,
+  { onVehicleSample, onStatusChange }: ConnectionObserver,
 ) {
   const { vehicleId, adapterId } = adapter;
   let status: ConnectionStatus = 'searching';
@@ -44,11 +44,7 @@ export function maintainConnection(
 
   function setStatus(nextStatus: ConnectionStatus) {
     if (nextStatus === status) return;
-    const hasEndedSamples = status === 'engine-responding';
     status = nextStatus;
-    if (hasEndedSamples) {
-      onEvent({ kind: status === 'adapter-connected' ? 'engine-silent' : 'disconnected', vehicleId });
-    }
     onStatusChange();
   }
 
@@ -98,7 +94,7 @@ export function maintainConnection(
         onSample(sample) {
           if (isCancelled) return;
           setStatus('engine-responding');
-          onEvent({ kind: 'sample', vehicleId, sample });
+          onVehicleSample({ vehicleId, sample });
         },
       }).catch((error: unknown) => {
         if (!(error instanceof AdapterConnectionError)) crashReporter.reportError(error);
@@ -119,9 +115,6 @@ export function maintainConnection(
     reportMovement() {
       lastMovementAt = clock.getNow();
     },
-    stop() {
-      cancelCurrentStep();
-      setStatus('searching');
-    },
+    stop: () => cancelCurrentStep(),
   };
 }

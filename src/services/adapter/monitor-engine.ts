@@ -1,7 +1,7 @@
 import { selectAdapterProfile, upsertAdapterProfile } from '../../database/adapter-profiles';
 import { runBatch, type Database } from '../../database/database';
 import { parseVoltage } from '../../domain/obd/elm327-text';
-import type { PairedAdapter } from './adapter-events';
+import type { PairedAdapter } from './paired-adapter';
 import { discoverProfile, initializeAdapter } from './discover-profile';
 import type { Elm327Client } from './elm327-client';
 import { pollEngine, type PollingContext, type PollingOutcome } from './poll-engine';
@@ -9,11 +9,13 @@ import { pollEngine, type PollingContext, type PollingOutcome } from './poll-eng
 const VOLTAGE_INTERVAL_MS = 2000;
 /** A rise, not a level, because the voltmeter of a clone is uncalibrated. */
 const ENGINE_START_RISE_VOLTS = 0.5;
+/** A battery at rest is about a volt below this, and an alternator above it. */
+const MIN_CHARGING_VOLTS = 13.7;
 /** Any command keeps the adapter awake at about 55 mA, which would drain the battery of an unused car. */
-const MAX_VOLTAGE_WATCH_MS = 24 * 60 * 60 * 1000;
+const MAX_VOLTAGE_POLLING_MS = 24 * 60 * 60 * 1000;
 /** The voltage rises only once, and the ECU may still be booting then. */
 const VOLTAGE_RISE_RETRY_COUNT = 2;
-/** A car that went silent in motion is still running, so no voltage rise will follow. */
+/** No voltage rise follows when a car that is still running goes silent. */
 const INTERRUPTION_RETRY_COUNT = 10;
 const PROBE_RETRY_DELAY_MS = 3000;
 const MIN_MOVEMENT_PROBE_INTERVAL_MS = 10_000;
@@ -53,12 +55,20 @@ async function probeAndPoll(context: MonitorContext, trigger: ProbeTrigger): Pro
   return pollEngine(context, discovery.profile);
 }
 
+async function isStillRunning(client: Elm327Client, outcome: PollingOutcome): Promise<boolean> {
+  if (outcome !== 'silent-at-standstill') return outcome === 'silent-in-motion';
+  const voltage = await readVoltage(client);
+  return voltage !== null && voltage >= MIN_CHARGING_VOLTS;
+}
+
 async function probeWithRetries(context: MonitorContext, trigger: ProbeTrigger): Promise<void> {
   let remainingRetryCount = trigger === 'voltage-rise' ? VOLTAGE_RISE_RETRY_COUNT : 0;
   while (true) {
     const outcome = await probeAndPoll(context, trigger);
-    if (outcome === 'interrupted') remainingRetryCount = INTERRUPTION_RETRY_COUNT;
-    if (outcome === 'parked' || remainingRetryCount === 0) return;
+    if (outcome !== 'unanswered') {
+      remainingRetryCount = (await isStillRunning(context.client, outcome)) ? INTERRUPTION_RETRY_COUNT : 0;
+    }
+    if (remainingRetryCount === 0) return;
     remainingRetryCount -= 1;
     await context.client.waitIdle(PROBE_RETRY_DELAY_MS);
   }
@@ -75,7 +85,7 @@ async function waitForProbeTrigger(
     const elapsedMs = clock.getNow() - startedAt;
     if (elapsedMs >= MIN_MOVEMENT_PROBE_INTERVAL_MS && getLastMovementAt() >= startedAt) return 'movement';
 
-    const voltage = elapsedMs < MAX_VOLTAGE_WATCH_MS ? await readVoltage(client) : null;
+    const voltage = elapsedMs < MAX_VOLTAGE_POLLING_MS ? await readVoltage(client) : null;
     if (voltage !== null) {
       if (voltage - lowestVoltage >= ENGINE_START_RISE_VOLTS) return 'voltage-rise';
       lowestVoltage = Math.min(lowestVoltage, voltage);

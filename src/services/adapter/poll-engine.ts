@@ -13,8 +13,8 @@ const MAX_STANDSTILL_MS = 330_000;
 /** Without multi-PID requests the odometer costs a round trip of its own. */
 const SAMPLES_PER_ODOMETER_REQUEST = 10;
 
-/** `interrupted`: the car stopped answering while it was moving. */
-export type PollingOutcome = 'unanswered' | 'interrupted' | 'parked';
+export type PollingOutcome =
+  'unanswered' | 'silent-in-motion' | 'silent-at-standstill' | 'standstill-timeout';
 
 export interface PollingContext {
   client: Elm327Client;
@@ -67,7 +67,9 @@ export async function pollEngine(
     if (sample.rpm === null && sample.speedKmh === null) {
       unansweredPollCount += 1;
       if (sampleCount === 0) return 'unanswered';
-      if (unansweredPollCount === MAX_UNANSWERED_POLL_COUNT) return isMoving ? 'interrupted' : 'parked';
+      if (unansweredPollCount === MAX_UNANSWERED_POLL_COUNT) {
+        return isMoving ? 'silent-in-motion' : 'silent-at-standstill';
+      }
     } else {
       unansweredPollCount = 0;
       sampleCount += 1;
@@ -75,7 +77,7 @@ export async function pollEngine(
       if (isMoving || (sample.rpm ?? 0) > 0) lastActiveAt = sample.recordedAt;
       onSample(sample);
     }
-    if (sample.recordedAt - lastActiveAt >= MAX_STANDSTILL_MS) return 'parked';
+    if (sample.recordedAt - lastActiveAt >= MAX_STANDSTILL_MS) return 'standstill-timeout';
 
     // The elapsed time is negative if the device's clock was set back.
     const elapsedMs = Math.max(0, clock.getNow() - requestedAt);

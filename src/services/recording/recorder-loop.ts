@@ -6,7 +6,7 @@ import { summarizeTrip } from '../../domain/recording/summarize-trip';
 import { hasPreciseLocation } from '../../domain/recording/tracking-plan';
 import { getLiveTrip } from '../../domain/recording/trip-phase';
 import type { LocationEvent } from '../../ports/location-tracker';
-import type { AdapterEvent } from '../adapter/adapter-events';
+import type { VehicleSample } from '../adapter/paired-adapter';
 import type { AdapterSupervisor } from '../adapter/adapter-supervisor';
 import type { ServiceContext } from '../service-context';
 import { createHardwareControl } from './hardware-control';
@@ -73,10 +73,9 @@ export function createRecorderLoop(
     saveChanges,
     handleTick: (now: number) => handleEvent({ kind: 'tick' }, now),
 
-    async handleAdapterEvent(event: AdapterEvent, now: number) {
-      const vehicle = findVehicle(setup, event.vehicleId);
-      if (event.kind === 'sample' && vehicle)
-        await handleEvent({ kind: 'sample', sample: event.sample, vehicle }, now);
+    async handleSample({ vehicleId, sample }: VehicleSample, now: number) {
+      const vehicle = findVehicle(setup, vehicleId);
+      if (vehicle) await handleEvent({ kind: 'sample', sample, vehicle }, now);
     },
 
     async handleLocationEvent(event: LocationEvent, now: number) {

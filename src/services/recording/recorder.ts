@@ -56,9 +56,7 @@ export function createRecorder(context: ServiceContext, supervisor: AdapterSuper
   function subscribeToInputs() {
     ports.locationTracker.setListener(receiveLocationEvent);
     return [
-      supervisor.subscribeToEvents(
-        (event) => void enqueueInput((now) => loop.handleAdapterEvent(event, now)),
-      ),
+      supervisor.subscribeToSamples((sample) => void enqueueInput((now) => loop.handleSample(sample, now))),
       dataChanges.subscribe(() => void refreshSetup()),
       ports.backgroundExecution.subscribeToForeground(() => void refreshSetup()),
     ];

@@ -2,7 +2,7 @@ import type { Database } from '../../database/database';
 import { selectSettings } from '../../database/settings';
 import { selectVehicles } from '../../database/vehicles';
 import { toRecordingVehicle, type RecordingVehicle } from '../../domain/recording/recording-vehicle';
-import type { PairedAdapter } from '../adapter/adapter-events';
+import type { PairedAdapter } from '../adapter/paired-adapter';
 
 /** The vehicles and settings that recording depends on, kept in memory so that a sample needs no query. */
 export interface RecordingSetup {

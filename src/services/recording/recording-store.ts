@@ -1,13 +1,19 @@
 import { runBatch } from '../../database/database';
 import { deleteCheckpoint, selectCheckpoint, upsertCheckpoint } from '../../database/recorder-checkpoints';
-import { deleteTripSamples, insertTripSample, type TripSample } from '../../database/trip-samples';
+import {
+  deleteTripSamples,
+  prepareTripSampleInsert,
+  selectTripSamplesAfter,
+} from '../../database/trip-samples';
+import type { ObdSample } from '../../domain/obd/sample';
 import {
   advanceTrip,
   INITIAL_RECORDING_STATE,
   type RecordingEvent,
   type RecordingState,
 } from '../../domain/recording/advance-trip';
-import { calculateFuelRate } from '../../domain/recording/fuel-rate';
+import { hasLiveTripChanged, isCheckpointDue, restoreState } from '../../domain/recording/checkpoint';
+import { getLiveTrip } from '../../domain/recording/trip-phase';
 import { createSerialQueue } from '../../domain/serial-queue';
 import { buildRecordedTripStatements } from '../recorded-trips';
 import type { ServiceContext } from '../service-context';
@@ -17,15 +23,16 @@ function removeOldestTrip(state: RecordingState): RecordingState {
 }
 
 /**
- * Holds the recording state. Every write includes the checkpoint in its transaction, so a process that is
- * killed at any point neither loses nor repeats a trip.
+ * Holds the recording state. The checkpoint and the samples stored after it restore the live trip, and a finished
+ * trip leaves the checkpoint in the transaction that inserts it, so a kill neither loses nor repeats a trip.
  */
 export function createRecordingStore(context: ServiceContext) {
-  const { database } = context;
+  const { database, ports } = context;
+  const insertTripSample = prepareTripSampleInsert(database);
   const enqueueWrite = createSerialQueue();
   let state = INITIAL_RECORDING_STATE;
   let savedState = state;
-  let unsavedSamples: TripSample[] = [];
+  let unsavedSamples: ObdSample[] = [];
   let hasWriteFailed = false;
 
   async function writeFinishedTrips() {
@@ -40,23 +47,28 @@ export function createRecordingStore(context: ServiceContext) {
     }
   }
 
-  async function writeCheckpoint() {
-    const checkpoint = state;
-    const sampleStatements = unsavedSamples.splice(0).map((sample) => insertTripSample(database, sample));
-    const hasTripEnded = savedState.phase.kind === 'live' && checkpoint.phase.kind !== 'live';
-    // Not `context.write`, which would reload every screen each second.
+  async function writeCheckpoint(checkpoint: RecordingState) {
+    // Not `context.write`, which would reload every screen.
     await runBatch(database, [
-      ...(hasTripEnded ? [deleteTripSamples(database)] : sampleStatements),
+      ...(hasLiveTripChanged(savedState, checkpoint) ? [deleteTripSamples(database)] : []),
       upsertCheckpoint(database, checkpoint),
     ]);
     savedState = checkpoint;
+  }
+
+  async function writeLiveState() {
+    const samples = unsavedSamples.splice(0);
+    // A failed write has dropped samples, so only a checkpoint can store their totals.
+    if (hasWriteFailed || isCheckpointDue(savedState, state, ports.clock.getNow()))
+      await writeCheckpoint(state);
+    for (const sample of samples) await insertTripSample(sample);
   }
 
   async function writeChanges() {
     if (state === savedState) return;
     try {
       await writeFinishedTrips();
-      await writeCheckpoint();
+      await writeLiveState();
       hasWriteFailed = false;
     } catch (error) {
       if (!hasWriteFailed) context.reportError(error);
@@ -71,16 +83,16 @@ export function createRecordingStore(context: ServiceContext) {
 
     async loadCheckpoint() {
       savedState = (await selectCheckpoint(database)) ?? INITIAL_RECORDING_STATE;
-      state = savedState;
+      const sampledAt = getLiveTrip(savedState.phase)?.sampledAt;
+      state = restoreState(savedState, sampledAt ? await selectTripSamplesAfter(database, sampledAt) : []);
     },
 
     applyEvent(event: RecordingEvent, now: number) {
+      const previousState = state;
       state = advanceTrip(state, event, now);
-      if (state.phase.kind !== 'live') {
-        unsavedSamples = [];
-      } else if (event.kind === 'sample') {
-        const fuelRateLph = calculateFuelRate(event.sample, event.vehicle)?.value ?? null;
-        unsavedSamples.push({ ...event.sample, fuelRateLph });
+      if (hasLiveTripChanged(previousState, state)) unsavedSamples = [];
+      if (event.kind === 'sample' && event.vehicle.id === getLiveTrip(state.phase)?.vehicle.id) {
+        unsavedSamples.push(event.sample);
       }
     },
 

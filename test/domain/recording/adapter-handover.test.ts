@@ -91,9 +91,9 @@ describe('the adapter of another vehicle', () => {
     expect(trips).toMatchObject([{ vehicleId: 'vehicle-1' }, { vehicleId: 'van' }]);
   });
 
-  test('is ignored while the adapter of the trip responds', () => {
+  test.each([2000, null])('is ignored while the adapter of the trip responds with %s rpm', (rpm) => {
     const drive = createSimulatedDrive();
-    drive.playLeg(OBD_KM);
+    drive.playLeg({ ...GPS_KM, obd: { rpm } });
 
     drive.setAdapterVehicle({ id: 'van' });
     drive.playLeg({ speedKmh: 0, seconds: 1, obd: {} });

@@ -100,7 +100,7 @@ export function createSimulatedDrive(adapterSearch: AdapterSearch = 'none') {
 
     /** Waits until any live trip has timed out, and returns all trips. */
     finishTrips() {
-      waitSeconds(600);
+      waitSeconds(1800);
       return state.finishedTrips;
     },
   };

@@ -66,13 +66,13 @@ describe('fuel', () => {
     expect(trips).toMatchObject([{ fuelL: expect.closeTo(1.3), fuelMethod: 'estimated' }]);
   });
 
-  test('includes idling', () => {
+  test('includes a warm-up that outlasts the parked timeout', () => {
     const [trip] = recordLegs(
-      { speedKmh: 0, seconds: 180, obd: { fuelRateLph: 1 } },
+      { speedKmh: 0, seconds: 540, obd: { fuelRateLph: 1 } },
       { ...TEN_KM, obd: { fuelRateLph: 3 } },
     );
 
-    expect(trip.fuelL).toBeCloseTo(0.55);
+    expect(trip.fuelL).toBeCloseTo(0.65);
   });
 
   test('keeps the airflow estimate before and after the correction factor', () => {

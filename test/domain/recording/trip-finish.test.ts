@@ -20,7 +20,8 @@ describe.each([
     const drive = createSimulatedDrive();
     drive.playLeg({ ...ONE_KM, obd });
 
-    drive.waitSeconds(stopSeconds);
+    drive.playLeg({ speedKmh: 0, seconds: 5 });
+    drive.waitSeconds(stopSeconds - 5);
 
     expect(drive.getPhaseKind()).toBe(expectedKind);
   });

@@ -36,6 +36,17 @@ test('dates a GPS trip from its first movement and counts the detection window',
   });
 });
 
+test('counts 15 minutes of stop-and-go traffic before the start is detected', () => {
+  const hundredMeters = [
+    { speedKmh: 18, seconds: 20 },
+    { speedKmh: 0, seconds: 40 },
+  ];
+
+  const trips = recordLegs(...Array(15).fill(hundredMeters).flat(), { speedKmh: 60, seconds: 60 });
+
+  expect(trips).toMatchObject([{ distanceKm: expect.closeTo(2.5), startAt: START_AT }]);
+});
+
 test('dates an adapter trip from its first movement, not from the engine start', () => {
   const [trip] = recordLegs({ speedKmh: 0, seconds: 90, obd: {} }, { speedKmh: 60, seconds: 60, obd: {} });
 

@@ -4,7 +4,7 @@ import { createEmptyApp, createTestApp } from '../../support/test-app';
 const HOUR_MS = 3_600_000;
 
 async function restartApp(car) {
-  car.supervisor.stop();
+  car.supervisor.setPairedAdapters([]);
   car.adapter.clearCommands();
   return startSupervisor(createEmptyApp(car.ports));
 }
@@ -39,31 +39,35 @@ test('discovers again when a moving car does not answer on the cached protocol',
   expect(car.getStatus()).toBe('engine-responding');
 });
 
-test('reports a silent engine once', async () => {
+test.each([50, 0])(
+  'resumes without GPS after a running car at %i km/h is silent for 20 s',
+  async (speedKmh) => {
+    const car = await connectToRunningCar();
+    car.adapter.setCarState({ speedKmh });
+    await car.clock.advanceTime(1000);
+    car.adapter.configure({
+      overrideReply: (command) => (command.startsWith('01') ? 'CAN ERROR\r>' : undefined),
+    });
+    await car.clock.advanceTime(20_000);
+
+    car.adapter.configure({ overrideReply: () => undefined });
+    await car.clock.advanceTime(3000);
+
+    expect(car.getStatus()).toBe('engine-responding');
+  },
+);
+
+test('sends 3 polls and no probe to a car that is switched off at a standstill', async () => {
   const car = await connectToRunningCar();
+  car.adapter.clearCommands();
 
   car.adapter.setIgnition(false);
   await car.clock.advanceTime(60_000);
 
-  expect(car.listEventKinds()).toEqual(['sample', 'engine-silent']);
+  expect(car.listBusRequests()).toHaveLength(3);
 });
 
-test('resumes without GPS after a moving car is silent for 20 seconds', async () => {
-  const car = await connectToRunningCar();
-  car.adapter.setCarState({ speedKmh: 50 });
-  await car.clock.advanceTime(1000);
-  car.adapter.configure({
-    overrideReply: (command) => (command.startsWith('01') ? 'CAN ERROR\r>' : undefined),
-  });
-  await car.clock.advanceTime(20_000);
-
-  car.adapter.configure({ overrideReply: () => undefined });
-  await car.clock.advanceTime(3000);
-
-  expect(car.getStatus()).toBe('engine-responding');
-});
-
-test('gives up on a car that went silent in motion after 3 polls and 10 probes', async () => {
+test('stops probing a car that went silent in motion after 3 polls and 10 probes', async () => {
   const car = await connectToRunningCar();
   car.adapter.setCarState({ speedKmh: 50 });
   await car.clock.advanceTime(1000);

@@ -45,7 +45,7 @@ test.each(ALL_SIGNALS)('reads %s when the car supports it', async (signal) => {
 test.each(['can11', 'can29'])('takes one round trip a sample on %s', async (protocol) => {
   const car = await connectToRunningCar({ protocol, supportedSignals: ALL_SIGNALS });
   car.adapter.clearCommands();
-  car.events.length = 0;
+  car.vehicleSamples.length = 0;
 
   await car.clock.advanceTime(60_000);
 
