@@ -43,16 +43,14 @@ export async function createSampleApp(): Promise<TestApp> {
     database.insert(savedLocations).values({ id: 'location-1', name: 'Office', lat: 53.3, lng: -6.2 }),
     database.insert(favouriteStations).values({ stationId: 'station-1', name: 'Main St Fuel' }),
     database.insert(favouriteBrands).values({ brand: 'Acme' }),
-    database
-      .insert(feedback)
-      .values({
-        id: 'feedback-1',
-        text: 'Thanks',
-        appVersion: '1.0.0',
-        status: 'sent',
-        createdAt: 1,
-        sentAt: 2,
-      }),
+    database.insert(feedback).values({
+      id: 'feedback-1',
+      text: 'Thanks',
+      appVersion: '1.0.0',
+      status: 'sent',
+      createdAt: 1,
+      sentAt: 2,
+    }),
   ]);
   return app;
 }

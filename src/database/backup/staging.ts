@@ -36,10 +36,11 @@ export function createEmptyStagingTables(database: Database): Statement[] {
 /** Throws `BackupError` for an invalid page. The rows are bound as one JSON text, not one parameter a value. */
 export function insertStagedPage(database: Database, page: RecordPage): Statement {
   const table = validatePage(page);
-  const values = getBackedUpColumns(table).map(({ name }) => `value ->> ${page.columns.indexOf(name)}`);
+  const values = getBackedUpColumns(table).map(({ name }) => `fields ->> ${page.columns.indexOf(name)}`);
+  // Without `materialized`, SQLite would convert each row again for every column.
   return database.run(sql`
-    insert into ${getStagingTable(table)}
-    select ${sql.raw(values.join(', '))} from json_each(${JSON.stringify(page.rows)})`);
+    with page as materialized (select jsonb(value) as fields from json_each(${JSON.stringify(page.rows)}))
+    insert into ${getStagingTable(table)} select ${sql.raw(values.join(', '))} from page`);
 }
 
 export async function countStagedRows(database: Database, table: Table): Promise<number> {

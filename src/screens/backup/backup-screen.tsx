@@ -1,7 +1,9 @@
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/card';
 import { Figure } from '../../components/figure';
 import { Screen } from '../../components/screen';
 import { Text } from '../../components/text';
+import { SPACING } from '../../components/theme';
 import { useLastBackupDate } from '../../hooks/use-last-backup-date';
 import { BackupButton } from './backup-button';
 import { RestoreButton } from './restore-button';
@@ -9,15 +11,7 @@ import { RestoreButton } from './restore-button';
 export function BackupScreen() {
   const lastBackupDate = useLastBackupDate();
   return (
-    <Screen
-      title="Back up and restore"
-      footer={
-        <>
-          <BackupButton />
-          <RestoreButton />
-        </>
-      }
-    >
+    <Screen title="Backup">
       <Card>
         <Figure label="Last backup" value={lastBackupDate ?? 'Never'} />
       </Card>
@@ -28,6 +22,13 @@ export function BackupScreen() {
       <Text variant="secondary" tone="muted">
         The file has no password and shows where you drove, so keep it private.
       </Text>
+      {/* Not the footer, which does not scroll: a failure message in large text would overflow it. */}
+      <View style={styles.actions}>
+        <BackupButton />
+        <RestoreButton />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ actions: { gap: SPACING.sm, marginTop: 'auto' } });

@@ -20,12 +20,11 @@ function describeContents(manifest: Manifest, { clock, device }: Services): stri
   });
   const { createdAt, vehicleCount, tripCount, expenseCount, photoCount } = manifest;
   const date = toCalendarDate(createdAt, clock.getUtcOffsetMinutes(createdAt));
-  const recordCounts = [
-    formatCount(vehicleCount, 'vehicle'),
-    formatCount(tripCount, 'trip'),
-    formatCount(expenseCount, 'expense'),
-  ].join(', ');
-  return `Made on ${formatDate(date)} at ${formatTime(createdAt)}, with ${recordCounts} and ${formatCount(photoCount, 'photo')}.`;
+  return [
+    `Made on ${formatDate(date)} at ${formatTime(createdAt)}`,
+    `${formatCount(vehicleCount, 'vehicle')} and ${formatCount(tripCount, 'trip')}`,
+    `${formatCount(expenseCount, 'expense')} and ${formatCount(photoCount, 'photo')}`,
+  ].join('\n');
 }
 
 /** Uses neither the settings nor the formatter context, which do not exist during first run. */

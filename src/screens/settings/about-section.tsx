@@ -26,11 +26,13 @@ export function AboutSection() {
       {crashReports.isAvailable && (
         <SwitchRow
           label="Send crash reports"
+          icon="bug-outline"
           description="Anonymous, with none of your records"
           value={isCrashReportingEnabled}
           onChange={setCrashReporting.mutate}
         />
       )}
+      <ListRow title="Data credits" icon="copyright" onPress={() => router.push('/credits')} />
     </Section>
   );
 }

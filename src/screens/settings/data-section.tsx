@@ -38,7 +38,7 @@ export function DataSection() {
       />
       <ListRow
         title={deleteAllData.isPending ? 'Deleting…' : 'Delete all data'}
-        icon="delete-outline"
+        icon="trash-can-outline"
         tone="error"
         trailing={null}
         isDisabled={deleteAllData.isPending}

@@ -11,7 +11,12 @@ import { DataSection } from './data-section';
 
 const DRIVING_LINKS = [
   { title: 'Vehicles', icon: 'car-outline', href: '/vehicles' },
-  { title: 'Recording and OBD-II adapter', icon: 'bluetooth', href: '/adapter-settings' },
+  {
+    title: 'Adapter settings',
+    description: 'OBD-II and automatic recording',
+    icon: 'bluetooth',
+    href: '/adapter-settings',
+  },
   { title: 'Fuel prices', icon: 'gas-station-outline', href: '/fuel-prices' },
   { title: 'Mileage rates', icon: 'cash', href: '/mileage-rates' },
   { title: 'Saved locations', icon: 'map-marker-outline', href: '/locations' },
