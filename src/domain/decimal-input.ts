@@ -18,6 +18,21 @@ const GROUPED_NUMBER = /^([1-9]\d{0,2}([.,'’\s])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,
 
 const MAX_INPUT_LENGTH = 32;
 
+/** 0 to 9 as the Arabic, Persian, Devanagari, Bengali and full-width keypads type them. */
+const NATIVE_DIGITS = '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९০১২৩৪৫৬৭৮৯０１２３４５６７８９';
+/** The decimal and thousands separators of the Arabic and full-width keypads. */
+const NATIVE_SEPARATORS: Record<string, string> = {
+  '\u066B': '.',
+  '\u066C': ',',
+  '\uFF0E': '.',
+  '\uFF0C': ',',
+};
+
+function toAsciiCharacter(character: string): string {
+  const digitIndex = NATIVE_DIGITS.indexOf(character);
+  return digitIndex === -1 ? (NATIVE_SEPARATORS[character] ?? character) : String(digitIndex % 10);
+}
+
 function toParsedInput(integerPart: string, fractionDigits = ''): DecimalInput {
   return { kind: 'parsed', value: new Big(`0${integerPart.replace(/\D/g, '')}.${fractionDigits}0`) };
 }
@@ -25,7 +40,8 @@ function toParsedInput(integerPart: string, fractionDigits = ''): DecimalInput {
 /** Parses a non-negative number as typed on a phone, whose keypad gives a decimal comma or a decimal point. */
 export function parseDecimalInput(input: string, threeDigitRule: ThreeDigitRule): DecimalInput {
   if (input.length > MAX_INPUT_LENGTH) return { kind: 'invalid' };
-  const text = input.replace(SURROUNDING_SYMBOLS, '').replace(SPACED_SEPARATOR, '$1');
+  const asciiInput = Array.from(input, toAsciiCharacter).join('');
+  const text = asciiInput.replace(SURROUNDING_SYMBOLS, '').replace(SPACED_SEPARATOR, '$1');
 
   if (ONE_THREE_DIGIT_GROUP.test(text) && threeDigitRule !== 'decimals') {
     return threeDigitRule === 'thousands' ? toParsedInput(text) : { kind: 'ambiguous' };

@@ -50,8 +50,11 @@ export function createTextField(maxLength: number) {
   return z.string().trim().min(1, 'Fill this in').max(maxLength, `Use at most ${maxLength} characters`);
 }
 
-export function createPastDateField(today: CalendarDate) {
-  return z.iso.date('Choose a date').refine((date) => date <= today, 'The date can’t be in the future');
+/** `storedDate` stays valid, because a move to an earlier time zone can put it after `today`. */
+export function createPastDateField(today: CalendarDate, storedDate?: CalendarDate) {
+  return z.iso
+    .date('Choose a date')
+    .refine((date) => date <= today || date === storedDate, 'The date can’t be in the future');
 }
 
 function createAmountField(threeDigitRule: ThreeDigitRule, decimalPlaces: number) {
@@ -73,10 +76,19 @@ export function createMinorUnitCheck(currency: string, threshold: number) {
   };
 }
 
+/** For a price per litre, gallon, kilometre or mile, which has three decimals in most currencies. */
+export function getUnitPriceDigitRule(currency: string): ThreeDigitRule {
+  return LOW_VALUE_CURRENCIES.includes(currency) ? 'thousands' : 'decimals';
+}
+
+/** No litre or gallon costs this much. */
+export function getUnitPriceLimit(currency: string): number {
+  return HIGH_VALUE_CURRENCIES.includes(currency) ? MINOR_UNIT_PRICE_THRESHOLD : AMOUNT_LIMIT;
+}
+
 /** A price per litre or gallon, in major units of `currency`. */
 export function createUnitPriceField(currency: string) {
-  const threeDigitRule = LOW_VALUE_CURRENCIES.includes(currency) ? 'thousands' : 'decimals';
-  return createAmountField(threeDigitRule, UNIT_PRICE_DECIMAL_PLACES).superRefine(
+  return createAmountField(getUnitPriceDigitRule(currency), UNIT_PRICE_DECIMAL_PLACES).superRefine(
     createMinorUnitCheck(currency, MINOR_UNIT_PRICE_THRESHOLD),
   );
 }

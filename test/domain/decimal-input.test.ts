@@ -16,6 +16,11 @@ test.each([
   ['1\u202f234', '1234'],
   ["1'234.50", '1234.5'],
   ['1.234.567', '1234567'],
+  ['٩٠٫٥', '90.5'],
+  ['۹۰', '90'],
+  ['९०', '90'],
+  ['৯০', '90'],
+  ['９０．５', '90.5'],
 ])('reads %j as %s', (text, expected) => {
   expect(parseDecimalInput(text, 'ambiguous').value.toString()).toBe(expected);
 });

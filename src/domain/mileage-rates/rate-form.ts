@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import type { CalendarDate } from '../calendar-date';
-import { createDecimalField, createMinorUnitCheck, makeOptional } from '../form-fields';
+import {
+  createDecimalField,
+  createMinorUnitCheck,
+  getUnitPriceDigitRule,
+  makeOptional,
+} from '../form-fields';
 import { DISTANCE_UNITS } from '../units';
 import { formatRateAmount, RATE_DECIMAL_PLACES, TIER_SCOPES, type MileageRate } from './mileage-rate';
 
@@ -14,7 +19,7 @@ const MINOR_UNIT_RATE_THRESHOLD = 5;
 export type RateDraft = Omit<MileageRate, 'amountPerUnit'> & Partial<Pick<MileageRate, 'amountPerUnit'>>;
 
 function createRateField(currency: string) {
-  return createDecimalField('decimals')
+  return createDecimalField(getUnitPriceDigitRule(currency))
     .refine(
       (amount) => amount.round(RATE_DECIMAL_PLACES).eq(amount),
       `Use at most ${RATE_DECIMAL_PLACES} decimals`,

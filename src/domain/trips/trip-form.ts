@@ -41,11 +41,9 @@ const tollField = z
 
 /** `storedTrip` is null for a new manual trip. */
 export function createTripFormSchema(storedTrip: Trip | null, unit: DistanceUnit, today: CalendarDate) {
-  // After a move to an earlier time zone, a stored date can be later than today.
-  const latestDate = storedTrip && storedTrip.date > today ? storedTrip.date : today;
   return z
     .object({
-      date: createPastDateField(latestDate),
+      date: createPastDateField(today, storedTrip?.date),
       vehicleId: z.string(),
       purpose: z.enum(PURPOSES),
       startLabel: makeOptional(locationNameField),
