@@ -7,6 +7,7 @@ import {
   createPastDateField,
   createTextField,
   createUnitPriceField,
+  getUnitPriceLimit,
   makeOptional,
   odometerField,
 } from '../form-fields';
@@ -38,6 +39,8 @@ interface SchemaOptions {
   vehicle: Vehicle;
   currency: string;
 }
+
+type ExpenseFields = z.output<ReturnType<typeof createFieldsSchema>>;
 
 /** The filler neck holds some fuel beyond the nominal tank size. */
 const MAX_VOLUME_TO_TANK_RATIO = 1.1;
@@ -73,12 +76,12 @@ function createVolumeField(tankL: Big, unit: VolumeUnit) {
     );
 }
 
-function createFieldsSchema({ units, today, vehicle, currency }: SchemaOptions) {
+function createFieldsSchema({ draft, units, today, vehicle, currency }: SchemaOptions) {
   return z.object({
     tripId: z.string().nullable(),
     vehicleId: z.string(),
     purpose: z.enum(PURPOSES),
-    date: createPastDateField(today),
+    date: createPastDateField(today, draft.date),
     category: z.enum(EXPENSE_CATEGORIES),
     amount: amountField,
     currency: z.string(),
@@ -94,7 +97,7 @@ function createFieldsSchema({ units, today, vehicle, currency }: SchemaOptions) 
 }
 
 function toExpenseDetails(
-  { volume, unitPrice, odometer, ...details }: z.output<ReturnType<typeof createFieldsSchema>>,
+  { volume, unitPrice, odometer, ...details }: ExpenseFields,
   { draft, units, vehicle }: SchemaOptions,
 ): ExpenseDetails {
   // A prefilled figure is rounded, so while it is unchanged the exact one is saved.
@@ -114,10 +117,19 @@ function toExpenseDetails(
   };
 }
 
+/** Catches a dropped decimal separator, which would inflate the expense and the fuel price of later trips. */
+function isAmountPlausible({ amount, volume, currency }: ExpenseFields): boolean {
+  return !volume?.gt(0) || amount.div(volume).lt(getUnitPriceLimit(currency));
+}
+
 export function createExpenseFormSchema(options: SchemaOptions) {
+  const fieldsSchema = createFieldsSchema(options).refine(isAmountPlausible, {
+    path: ['amount'],
+    message: 'That’s too much for this volume. Check both, and the currency',
+  });
   return z
     .custom<ExpenseFormValues>()
     .transform(clearHiddenFields)
-    .pipe(createFieldsSchema(options))
+    .pipe(fieldsSchema)
     .transform((fields) => toExpenseDetails(fields, options));
 }

@@ -47,7 +47,7 @@ function findTripToll(details: ExpenseDetails, dayExpenses: readonly Expense[]):
     .sort((first, second) => getDifference(first).cmp(getDifference(second)))[0];
 }
 
-/** `dayExpenses` are the other expenses with the date of `details`. */
+/** `dayExpenses` are the other expenses with the date of `details`, or of a trip that ended on it. */
 export function findSimilarExpenses(
   details: ExpenseDetails,
   dayExpenses: readonly Expense[],

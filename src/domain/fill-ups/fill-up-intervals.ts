@@ -49,18 +49,20 @@ function sortByOdometerWithinDates(fillUps: readonly FillUp[]): FillUp[] {
  * interval, and any other volume is carried forward. An interval with a missed fill or an unknown volume is dropped.
  */
 export function findFillUpIntervals(fillUps: readonly FillUp[]): FillUpInterval[] {
+  const sortedFillUps = sortByOdometerWithinDates(fillUps);
   const intervals: FillUpInterval[] = [];
   let start: { date: CalendarDate; odometerKm: Big } | null = null;
   let volumeL = new Big(0);
 
-  for (const fillUp of sortByOdometerWithinDates(fillUps)) {
+  for (const [index, fillUp] of sortedFillUps.entries()) {
     const { date, odometerKm } = fillUp;
     if (fillUp.hasMissedFill || fillUp.volumeL === null) start = null;
     else volumeL = volumeL.plus(fillUp.volumeL);
 
     if (!fillUp.isFullTank || odometerKm === null) continue;
-    // A second payment at the same stop has no distance of its own.
-    if (start?.odometerKm.eq(odometerKm)) continue;
+    // With two payments at one stop, as when a pump has a card limit, the tank is full only after the second.
+    const nextFillUp = sortedFillUps[index + 1];
+    if (nextFillUp?.isFullTank && nextFillUp.odometerKm?.eq(odometerKm)) continue;
 
     if (start) {
       intervals.push({

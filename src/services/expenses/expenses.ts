@@ -1,37 +1,28 @@
-import {
-  deleteExpense,
-  selectDayExpenses,
-  selectExpense,
-  selectExpenses,
-  upsertExpense,
-} from '../../database/expenses';
+import { deleteExpense, selectExpense, selectExpenses, upsertExpense } from '../../database/expenses';
 import { deleteFuelPrice, selectExpenseFuelPrice } from '../../database/fuel-prices';
 import { selectDayTrips, selectTrip } from '../../database/trips';
 import { addCalendarDays } from '../../domain/calendar-date';
 import type { Expense, ExpenseDetails } from '../../domain/expenses/expense';
-import {
-  findSimilarExpenses,
-  isSamePayment,
-  type SimilarExpenses,
-} from '../../domain/expenses/similar-expenses';
+import { isSamePayment } from '../../domain/expenses/similar-expenses';
 import type { Trip } from '../../domain/trips/trip';
 import { isProvisionalToll } from '../../domain/trips/trip-toll';
 import type { ServiceContext } from '../service-context';
 import { buildTollReplacementStatements } from '../trip-tolls';
 import { buildFuelPriceStatements } from './expense-fuel-price';
 import { writeAndReleasePhotos } from './receipt-photos';
+import { getSimilarExpenses } from './similar-expenses';
 
 function listPhotoPaths(expense: Expense | null): string[] {
   return expense?.photoPath ? [expense.photoPath] : [];
 }
 
-/** A planned or typed toll becomes an expense of its own once it gets another payment or trip, or a photo. */
+/** A provisional toll becomes an expense of its own once it gets another category or trip, or a photo. */
 function getEditedSource(storedExpense: Expense, details: ExpenseDetails): Expense['source'] {
-  const isUnchanged =
-    isSamePayment(storedExpense, details) &&
-    details.tripId === storedExpense.tripId &&
-    details.photoPath === null;
-  return isProvisionalToll(storedExpense) && !isUnchanged ? 'manual' : storedExpense.source;
+  if (!isProvisionalToll(storedExpense)) return storedExpense.source;
+  const isStillProvisional =
+    details.category === 'toll' && details.tripId === storedExpense.tripId && details.photoPath === null;
+  if (!isStillProvisional) return 'manual';
+  return isSamePayment(storedExpense, details) ? storedExpense.source : 'trip';
 }
 
 export function createExpenseService(context: ServiceContext) {
@@ -57,17 +48,6 @@ export function createExpenseService(context: ServiceContext) {
     return otherTrips.concat(linkedTrip ?? []).sort((first, second) => second.startAt - first.startAt);
   }
 
-  /** Finds none for an edit that keeps the payment of `storedExpense`, so that the user is asked only once. */
-  async function getSimilarExpenses(
-    details: ExpenseDetails,
-    storedExpense?: Expense,
-  ): Promise<SimilarExpenses> {
-    if (storedExpense && isSamePayment(storedExpense, details)) return {};
-    const dayExpenses = await selectDayExpenses(database, details.date);
-    const otherExpenses = dayExpenses.filter((expense) => expense.id !== storedExpense?.id);
-    return findSimilarExpenses(details, otherExpenses);
-  }
-
   async function applyLinkedTrip(expense: Expense): Promise<Expense> {
     const trip = await getLinkableTrip(expense.tripId);
     return trip
@@ -79,7 +59,7 @@ export function createExpenseService(context: ServiceContext) {
     const expense = await applyLinkedTrip(enteredExpense);
     const statements = [
       upsertExpense(database, expense),
-      ...(await buildTollReplacementStatements(database, expense)),
+      ...buildTollReplacementStatements(database, expense),
       ...(await buildFuelPriceStatements(context, expense, storedExpense)),
     ];
     await writeAndReleasePhotos(context, statements, listPhotoPaths(storedExpense));
@@ -90,7 +70,8 @@ export function createExpenseService(context: ServiceContext) {
     getExpense: (expenseId: string) => selectExpense(database, expenseId),
     getLinkableTrip,
     listLinkableTrips,
-    getSimilarExpenses,
+    getSimilarExpenses: (details: ExpenseDetails, storedExpense?: Expense) =>
+      getSimilarExpenses(context, details, storedExpense),
 
     addExpense: (details: ExpenseDetails, source: 'manual' | 'scan') =>
       saveExpense({ ...details, id: ports.createId(), source, createdAt: ports.clock.getNow() }, null),

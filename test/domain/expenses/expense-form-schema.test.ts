@@ -22,6 +22,7 @@ test.each([
   ['amount', '', 'Enter a number'],
   ['amount', '0', 'Must be more than 0'],
   ['amount', '100000', 'Must be less than 100,000'],
+  ['volume', 'abc', 'Use digits only, like 12.5'],
   ['volume', '0.0001', 'Must be more than 0'],
   ['volume', '55.01', 'This vehicle’s tank takes at most 55 L'],
   ['unitPrice', '175.9', 'That looks like cents. Enter it as 1.759'],
@@ -39,6 +40,16 @@ test.each([
   ['date', TODAY],
 ])('accepts %s %j', (field, text) => {
   expect(submitForm({ [field]: text }).errors).toEqual({});
+});
+
+test('refuses an amount that lost its decimal separator', () => {
+  expect(submitForm({ amount: '5420', volume: '36.13' }).errors).toEqual({
+    amount: 'That’s too much for this volume. Check both, and the currency',
+  });
+});
+
+test('accepts a stored date that a time zone change has put after today', () => {
+  expect(submitForm({}, { draft: { ...DRAFT, date: '2026-03-19' } }).errors).toEqual({});
 });
 
 test('reports all invalid fields at once', () => {

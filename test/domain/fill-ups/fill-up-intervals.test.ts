@@ -79,7 +79,7 @@ test('orders the fill-ups of one date by odometer reading', () => {
   expect(intervals).toEqual(['40 L, 500 km', '30 L, 400 km']);
 });
 
-test('keeps the volume of a second payment at the same odometer reading', () => {
+test('counts both payments at one odometer reading in the interval that they end', () => {
   const intervals = describeIntervals(
     FIRST_FILL_UP,
     buildFillUp('2026-03-08', 1500, 35),
@@ -87,7 +87,7 @@ test('keeps the volume of a second payment at the same odometer reading', () => 
     buildFillUp('2026-03-15', 2000, 40),
   );
 
-  expect(intervals).toEqual(['35 L, 500 km', '45 L, 500 km']);
+  expect(intervals).toEqual(['40 L, 500 km', '40 L, 500 km']);
 });
 
 test('averages as total volume over total distance', () => {

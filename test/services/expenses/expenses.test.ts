@@ -13,10 +13,10 @@ const PLANNED_TOLL = buildExpense({
   source: 'plan',
 });
 
-function createAppWithPlannedToll() {
+function createAppWithPlannedToll(trip = TRIP) {
   return createTestApp({
     vehicles: [buildVehicle(), buildVehicle({ id: 'van' })],
-    trips: [TRIP],
+    trips: [trip],
     expenses: [PLANNED_TOLL],
   });
 }
@@ -64,8 +64,15 @@ test('saves an expense unlinked if its trip was deleted', async () => {
   expect((await addExpense(app, { category: 'toll', tripId: 'deleted-trip' })).tripId).toBeNull();
 });
 
-test('replaces the planned toll with a linked toll receipt', async () => {
+test('saves an expense unlinked if its trip is unconfirmed', async () => {
+  const app = await createTestApp({ trips: [buildTrip({ id: 'trip-1', reviewState: 'unconfirmed' })] });
+
+  expect((await addExpense(app, { category: 'toll', tripId: 'trip-1' })).tripId).toBeNull();
+});
+
+test('replaces a planned toll that was corrected in the expense form with its receipt', async () => {
   const app = await createAppWithPlannedToll();
+  await editExpense(app, PLANNED_TOLL, { amount: new Big(4) });
 
   const receipt = await addExpense(app, { category: 'toll', tripId: TRIP.id });
 
@@ -81,17 +88,10 @@ test('replaces the planned toll when a stored receipt is linked later', async ()
   expect(await app.services.expenses.getExpense(PLANNED_TOLL.id)).toBeNull();
 });
 
-test('keeps the planned toll beside linked parking', async () => {
-  const app = await createAppWithPlannedToll();
-
-  await addExpense(app, { category: 'parking', tripId: TRIP.id });
-
-  expect(await app.services.expenses.getExpense(PLANNED_TOLL.id)).toEqual(PLANNED_TOLL);
-});
-
 test.each([
   ['no change', {}, 'plan'],
-  ['another amount', { amount: new Big(4) }, 'manual'],
+  ['another amount', { amount: new Big(4) }, 'trip'],
+  ['another category', { category: 'parking' }, 'manual'],
   ['no trip', { tripId: null }, 'manual'],
   ['a photo', { photoPath: 'photos/toll.jpg' }, 'manual'],
 ])('sets the source of a planned toll that is saved with %s', async (_, changes, expectedSource) => {
@@ -139,3 +139,32 @@ test('finds a duplicate for an edit that takes the amount of another expense', a
 
   expect(duplicate).toEqual(otherExpense);
 });
+
+test('finds the planned toll when an unlinked receipt is moved to its vehicle', async () => {
+  const app = await createAppWithPlannedToll();
+  const receipt = await addExpense(app, { category: 'toll' });
+
+  const { tripToll } = await app.services.expenses.getSimilarExpenses(
+    { ...receipt, vehicleId: 'van' },
+    receipt,
+  );
+
+  expect(tripToll).toEqual(PLANNED_TOLL);
+});
+
+test.each([
+  ['22:30', undefined],
+  ['23:30', PLANNED_TOLL],
+])(
+  'compares a receipt with the toll of a one-hour trip from %s the day before',
+  async (time, expectedToll) => {
+    const startAt = Date.parse(`2026-03-17T${time}Z`);
+    const { services } = await createAppWithPlannedToll({ ...TRIP, startAt, endAt: startAt + 3_600_000 });
+
+    const { tripToll } = await services.expenses.getSimilarExpenses(
+      buildExpense({ category: 'toll', vehicleId: 'van', date: '2026-03-18' }),
+    );
+
+    expect(tripToll).toEqual(expectedToll);
+  },
+);
