@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { sumDecimals } from '../../src/domain/money';
 import type { Edition, ModelIndex, ModelRecord, TrimRecord } from '../../src/domain/vehicles/catalog-format';
-import { normalizeForSearch } from '../../src/domain/vehicles/search';
+import { normalizeForSearch } from '../../src/domain/text-search';
 import type { SourceRow } from './source-row';
 import { joinTrimParts } from './trim-names';
 

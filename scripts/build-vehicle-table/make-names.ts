@@ -1,4 +1,4 @@
-import { normalizeForSearch } from '../../src/domain/vehicles/search';
+import { normalizeForSearch } from '../../src/domain/text-search';
 
 /** Makes whose name is not the title case of the source's spelling, by normalized source spelling. */
 const MAKE_NAMES: Record<string, string> = {

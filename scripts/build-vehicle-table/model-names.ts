@@ -1,4 +1,4 @@
-import { normalizeForSearch } from '../../src/domain/vehicles/search';
+import { normalizeForSearch } from '../../src/domain/text-search';
 import { KNOWN_MODELS, MODEL_PATTERNS } from './known-models';
 
 interface ModelName {

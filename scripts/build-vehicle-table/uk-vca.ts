@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { CO2_KG_PER_LITRE } from '../../src/domain/fuel/consumption';
 import type { FuelType } from '../../src/domain/fuel/grades';
 import { convertConsumption } from '../../src/domain/units';
-import { normalizeForSearch } from '../../src/domain/vehicles/search';
+import { normalizeForSearch } from '../../src/domain/text-search';
 import { type CsvRecord, parseCsv } from './csv-files';
 import { normalizeMake } from './make-names';
 import { removeLeadingWords, splitModelName } from './model-names';

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { Icon } from 'react-native-paper';
-import { matchesSearch } from '../domain/vehicles/search';
+import { matchesSearch } from '../domain/text-search';
 import type { Option } from './choice-group';
 import { EmptyState } from './empty-state';
 import { ListRow } from './list-row';
+import { RowDivider } from './row-divider';
 import { SearchModal } from './search-modal';
 import { Section } from './section';
 import { Sheet } from './sheet';
@@ -63,6 +64,7 @@ export function OptionPicker<Value>({
       <FlatList
         data={options.filter((option) => matchesSearch(`${option.label} ${option.description ?? ''}`, query))}
         renderItem={({ item, index }) => renderOption(item, index)}
+        ItemSeparatorComponent={RowDivider}
         initialNumToRender={16}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={<EmptyState icon="magnify" title="No matches" message="Try fewer words." />}

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { matchesSearch } from '../../domain/vehicles/search';
+import { matchesSearch } from '../../domain/text-search';
 import { Button } from '../button';
 import { TextField } from '../form/text-field';
 import { SPACING } from '../theme';

@@ -1,7 +1,7 @@
 import { getDefaultListId, listMakes, listModels, listTrims } from '../../../src/domain/vehicles/catalog';
 import { VEHICLE_LISTS } from '../../../src/domain/vehicles/catalog-data/loaders';
 import { VEHICLE_LIST_IDS } from '../../../src/domain/vehicles/catalog-format';
-import { normalizeForSearch } from '../../../src/domain/vehicles/search';
+import { normalizeForSearch } from '../../../src/domain/text-search';
 
 function findModel(listId, year, make, modelName) {
   return listModels({ listId, year }, make).find((model) => model.name === modelName);

@@ -1,4 +1,4 @@
-import { matchesSearch } from '../../../src/domain/vehicles/search';
+import { matchesSearch } from '../../src/domain/text-search';
 
 test.each([
   ['Toyota', ''],
