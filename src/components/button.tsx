@@ -1,13 +1,13 @@
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator, Icon } from 'react-native-paper';
 import { Text } from './text';
-import { CORNER_RADIUS, MIN_TOUCH_TARGET, SPACING, useAppTheme } from './theme';
+import { CORNER_RADIUS, MIN_TOUCH_TARGET, PRESSED_OPACITY, SPACING, useAppTheme } from './theme';
 
 interface Props {
   label: string;
   onPress: () => void;
   /** A screen has one `primary` button. */
-  variant?: 'primary' | 'secondary' | 'text' | 'destructive';
+  variant?: 'primary' | 'secondary' | 'text' | 'destructive' | 'destructive-filled';
   icon?: string;
   /** Set this where `label` alone is ambiguous, as in a list row. */
   accessibilityLabel?: string;
@@ -25,6 +25,7 @@ export function Button(props: Props) {
     secondary: { backgroundColor: colors.primaryContainer, color: colors.onPrimaryContainer },
     text: { backgroundColor: 'transparent', color: colors.primary },
     destructive: { backgroundColor: 'transparent', color: colors.error },
+    'destructive-filled': { backgroundColor: colors.errorContainer, color: colors.error },
   }[variant];
 
   return (
@@ -61,6 +62,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: CORNER_RADIUS,
   },
-  dimmed: { opacity: 0.55 },
+  dimmed: { opacity: PRESSED_OPACITY },
   label: { flexShrink: 1, textAlign: 'center' },
 });

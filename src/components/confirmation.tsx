@@ -1,10 +1,10 @@
 import { createContext, useCallback, useContext, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { Button } from './button';
 import { Sheet } from './sheet';
+import { SheetHost } from './sheet-host';
 import { Text } from './text';
-import { SPACING, useAppTheme } from './theme';
+import { SPACING } from './theme';
 
 interface Question {
   title: string;
@@ -23,9 +23,8 @@ export function useConfirmation(): AskConfirmation {
   return useContext(ConfirmationContext);
 }
 
-/** Renders the sheets of its descendants, which therefore see only the contexts above this component. */
-export function SheetHost({ children }: { children: ReactNode }) {
-  const { colors } = useAppTheme();
+/** Contains the `SheetHost`, so that a sheet's content can ask for confirmation too. */
+export function ConfirmationProvider({ children }: { children: ReactNode }) {
   const [pending, setPending] = useState<(Question & { resolve: (isConfirmed: boolean) => void }) | null>(
     null,
   );
@@ -41,7 +40,7 @@ export function SheetHost({ children }: { children: ReactNode }) {
 
   return (
     <ConfirmationContext value={askConfirmation}>
-      <Portal.Host>
+      <SheetHost>
         {children}
         {pending && (
           <Sheet title={pending.title} onDismiss={() => answerQuestion(false)}>
@@ -49,8 +48,7 @@ export function SheetHost({ children }: { children: ReactNode }) {
             <View style={styles.actions}>
               <Button
                 label={pending.confirmLabel}
-                variant={pending.isDestructive ? 'destructive' : 'primary'}
-                style={pending.isDestructive && { backgroundColor: colors.errorContainer }}
+                variant={pending.isDestructive ? 'destructive-filled' : 'primary'}
                 onPress={() => answerQuestion(true)}
               />
               <Button
@@ -61,7 +59,7 @@ export function SheetHost({ children }: { children: ReactNode }) {
             </View>
           </Sheet>
         )}
-      </Portal.Host>
+      </SheetHost>
     </ConfirmationContext>
   );
 }

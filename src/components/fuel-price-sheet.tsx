@@ -25,18 +25,21 @@ export function FuelPriceSheet({ hint, price, onSave, ...sheetProps }: Props) {
   const formatter = useFormatter();
   const volumeUnit = formatter.units.volume;
   const currency = price?.currency ?? formatter.currency;
-  const unitPrice = price && convertFromPricePerLitre(price.pricePerLitre, volumeUnit);
+  const unitPrice =
+    price && convertFromPricePerLitre(price.pricePerLitre, volumeUnit).round(UNIT_PRICE_DECIMAL_PLACES);
   const form = useForm({
     resolver: zodResolver(z.object({ unitPrice: createUnitPriceField(currency) })),
     defaultValues: { unitPrice: unitPrice?.toFixed(UNIT_PRICE_DECIMAL_PLACES) ?? '' },
   });
 
+  function savePrice(values: { unitPrice: Big }) {
+    // The prefilled price is rounded, so while it is unchanged the exact one is saved.
+    const isUnchanged = price && unitPrice?.eq(values.unitPrice);
+    return onSave(isUnchanged ? price.pricePerLitre : convertToPricePerLitre(values.unitPrice, volumeUnit));
+  }
+
   return (
-    <FormSheet
-      {...sheetProps}
-      form={form}
-      onSubmit={(values) => onSave(convertToPricePerLitre(values.unitPrice, volumeUnit))}
-    >
+    <FormSheet {...sheetProps} form={form} onSubmit={savePrice}>
       <NumberField
         control={form.control}
         name="unitPrice"

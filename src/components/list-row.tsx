@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { Text, type Tone } from './text';
-import { MIN_TOUCH_TARGET, SPACING, useAppTheme } from './theme';
+import { MIN_TOUCH_TARGET, SPACING, useAppTheme, useIsTextLarge } from './theme';
 
 interface Props extends AccessibilityProps {
   title: string;
@@ -32,6 +32,7 @@ export function ListRow({
   ...accessibilityProps
 }: Props) {
   const { colors } = useAppTheme();
+  const hasTwoColumns = !useIsTextLarge();
   return (
     <Pressable
       role={onPress || isDisabled ? 'button' : undefined}
@@ -47,26 +48,28 @@ export function ListRow({
       {icon !== undefined && (
         <Icon source={icon} size={24} color={tone === 'error' ? colors.error : colors.onSurfaceVariant} />
       )}
-      <View style={styles.titles}>
-        <Text tone={isDisabled ? 'muted' : tone}>{title}</Text>
-        {Boolean(description) && (
-          <Text variant="secondary" tone="muted">
-            {description}
-          </Text>
-        )}
-      </View>
-      {value !== undefined && (
-        <View style={styles.values}>
-          <Text variant="strong" style={styles.value}>
-            {value}
-          </Text>
-          {Boolean(valueCaption) && (
-            <Text variant="secondary" tone={valueCaptionTone} style={styles.value}>
-              {valueCaption}
+      <View style={[styles.content, hasTwoColumns && styles.columns]}>
+        <View style={hasTwoColumns && styles.titles}>
+          <Text tone={isDisabled ? 'muted' : tone}>{title}</Text>
+          {Boolean(description) && (
+            <Text variant="secondary" tone="muted">
+              {description}
             </Text>
           )}
         </View>
-      )}
+        {value !== undefined && (
+          <View style={hasTwoColumns && styles.values}>
+            <Text variant="strong" style={hasTwoColumns && styles.value}>
+              {value}
+            </Text>
+            {Boolean(valueCaption) && (
+              <Text variant="secondary" tone={valueCaptionTone} style={hasTwoColumns && styles.value}>
+                {valueCaption}
+              </Text>
+            )}
+          </View>
+        )}
+      </View>
       {trailing}
       {onPress && trailing === undefined && <Icon source="chevron-right" size={20} color={colors.outline} />}
     </Pressable>
@@ -82,6 +85,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm + SPACING.xs,
   },
+  content: { flex: 1 },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm + SPACING.xs },
   titles: { flex: 1 },
   values: { maxWidth: '50%' },
   value: { textAlign: 'right' },

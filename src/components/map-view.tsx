@@ -2,6 +2,8 @@ import type { MapContent } from '../domain/map-content';
 import { useNativeViews } from '../hooks/use-native-views';
 import { useAppTheme } from './theme';
 
+export const MAP_ATTRIBUTION = 'OpenFreeMap © OpenMapTiles, data © OpenStreetMap contributors';
+
 interface Props extends MapContent {
   onMarkerPress?: (markerId: string) => void;
 }

@@ -1,7 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { useHeaderHeight } from 'expo-router/react-navigation';
 import { useLayoutEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { ScrollContainer } from './scroll-container';
 import { SPACING } from './theme';
 
 interface Props {
@@ -25,9 +26,7 @@ export function Screen({ title, headerRight, footer, isScrollable = true, childr
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={headerHeight} style={styles.fill}>
       {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <ScrollContainer>{children}</ScrollContainer>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
@@ -38,6 +37,5 @@ export function Screen({ title, headerRight, footer, isScrollable = true, childr
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.md },
   footer: { gap: SPACING.sm, padding: SPACING.md, paddingTop: SPACING.sm },
 });

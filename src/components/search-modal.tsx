@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TextBox } from './form/text-box';
-import { IconButton } from './icon-button';
-import { Text } from './text';
+import { ModalHeader } from './modal-header';
 import { SPACING, useAppTheme } from './theme';
 
 interface Props {
@@ -36,12 +35,7 @@ export function SearchModal({
         behavior="padding"
         style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}
       >
-        <View style={styles.header}>
-          <Text role="heading" variant="title" style={styles.fill}>
-            {title}
-          </Text>
-          <IconButton icon="close" accessibilityLabel="Close" onPress={onDismiss} />
-        </View>
+        <ModalHeader title={title} onClose={onDismiss} />
         <View style={styles.search}>
           <TextBox
             role="searchbox"
@@ -63,6 +57,5 @@ export function SearchModal({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm, paddingLeft: SPACING.md },
   search: { padding: SPACING.md, paddingTop: 0 },
 });

@@ -2,9 +2,9 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from './icon-button';
-import { Text } from './text';
-import { CORNER_RADIUS, MIN_TOUCH_TARGET, SPACING, useAppTheme } from './theme';
+import { ModalHeader } from './modal-header';
+import { useSheetStackEntry } from './sheet-host';
+import { CORNER_RADIUS, SPACING, useAppTheme } from './theme';
 
 interface Props {
   title: string;
@@ -17,13 +17,14 @@ interface Props {
 export function Sheet({ title, onDismiss, children }: Props) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const { isCovered } = useSheetStackEntry();
   // KeyboardAvoidingView ignores a keyboard that is already open, which would cover the sheet.
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={styles.fill}>
+        <View aria-hidden={isCovered} collapsable={false} style={styles.fill}>
           <Modal
             visible
             dismissable={onDismiss !== undefined}
@@ -32,15 +33,14 @@ export function Sheet({ title, onDismiss, children }: Props) {
             style={styles.modal}
             contentContainerStyle={[
               styles.sheet,
-              { backgroundColor: colors.background, paddingBottom: insets.bottom },
+              {
+                backgroundColor: colors.background,
+                borderColor: colors.outlineVariant,
+                paddingBottom: insets.bottom,
+              },
             ]}
           >
-            <View style={styles.header}>
-              <Text role="heading" variant="title" style={styles.fill}>
-                {title}
-              </Text>
-              {onDismiss && <IconButton icon="close" accessibilityLabel="Close" onPress={onDismiss} />}
-            </View>
+            <ModalHeader title={title} onClose={onDismiss} />
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
@@ -58,15 +58,10 @@ const styles = StyleSheet.create({
   sheet: {
     flexShrink: 1,
     maxHeight: '100%',
+    // In the dark theme the backdrop is as dark as the sheet.
+    borderTopWidth: 1,
     borderTopLeftRadius: 2 * CORNER_RADIUS,
     borderTopRightRadius: 2 * CORNER_RADIUS,
-  },
-  header: {
-    minHeight: MIN_TOUCH_TARGET + SPACING.md,
-    flexDirection: 'row',
-    alignItems: 'center',
-    padding: SPACING.sm,
-    paddingLeft: SPACING.md,
   },
   content: { gap: SPACING.md, padding: SPACING.md, paddingTop: 0 },
 });

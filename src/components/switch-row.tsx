@@ -5,12 +5,21 @@ import { ListRow } from './list-row';
 interface Props {
   label: string;
   description?: string;
+  icon?: string;
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
-/** The whole row is the switch, for touch and for screen readers. */
-export function SwitchRow({ label, description, value, onChange }: Props) {
+/** Only shows `value`. The pressable around it takes the touch and the `switch` role. */
+export function SwitchIndicator({ value }: { value: boolean }) {
+  return (
+    <View aria-hidden style={styles.indicator}>
+      <Switch value={value} />
+    </View>
+  );
+}
+
+export function SwitchRow({ label, description, icon, value, onChange }: Props) {
   return (
     <ListRow
       role="switch"
@@ -19,12 +28,9 @@ export function SwitchRow({ label, description, value, onChange }: Props) {
       accessibilityHint={description}
       title={label}
       description={description}
+      icon={icon}
       onPress={() => onChange(!value)}
-      trailing={
-        <View aria-hidden style={styles.indicator}>
-          <Switch value={value} />
-        </View>
-      }
+      trailing={<SwitchIndicator value={value} />}
     />
   );
 }

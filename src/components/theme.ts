@@ -1,8 +1,12 @@
+import { useWindowDimensions } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
 export const SPACING = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
 export const CORNER_RADIUS = 12;
 export const MIN_TOUCH_TARGET = 48;
+export const PRESSED_OPACITY = 0.55;
+
+const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 const LIGHT_PALETTE = {
   background: '#F3F4F2',
@@ -96,4 +100,9 @@ export const DARK_THEME = createTheme(MD3DarkTheme, DARK_PALETTE);
 
 export function useAppTheme() {
   return useTheme<typeof LIGHT_THEME>();
+}
+
+/** Whether the system text size is too large for two columns of text. */
+export function useIsTextLarge(): boolean {
+  return useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
 }

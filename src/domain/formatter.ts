@@ -38,12 +38,13 @@ export function createFormatter(options: FormatterOptions) {
   const dateFormat = createDateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
   const shortDateFormat = createDateFormat({ day: 'numeric', month: 'short' });
   const weekdayDateFormat = createDateFormat({ weekday: 'short', day: 'numeric', month: 'short' });
+  const monthFormat = createDateFormat({ month: 'long', year: 'numeric' });
   const timeFormat = createDateFormat({ hour: 'numeric', minute: '2-digit' });
 
   // Constructing an Intl.NumberFormat costs far more than using one.
   const numberFormats = new Map<string, Intl.NumberFormat>();
 
-  function formatDecimal(value: Big, decimalPlaces: number, currency?: string): string {
+  function formatNumber(value: Big, decimalPlaces: number, currency?: string): string {
     const cacheKey = `${decimalPlaces}${currency ?? ''}`;
     const numberFormat =
       numberFormats.get(cacheKey) ??
@@ -57,9 +58,8 @@ export function createFormatter(options: FormatterOptions) {
     return numberFormat.format(value.round(decimalPlaces).toNumber() + 0);
   }
 
-  const formatNumber = (value: Big, decimalPlaces: number) => formatDecimal(value, decimalPlaces);
   const formatMoney = (amount: Big, currency = homeCurrency, decimalPlaces = MONEY_DECIMAL_PLACES) =>
-    formatDecimal(amount, decimalPlaces, currency);
+    formatNumber(amount, decimalPlaces, currency);
 
   return {
     units,
@@ -75,7 +75,7 @@ export function createFormatter(options: FormatterOptions) {
       formatMoney(new Big(0)),
     formatUnitPrice: (pricePerLitre: Big, currency = homeCurrency) => {
       const unitPrice = convertFromPricePerLitre(pricePerLitre, units.volume);
-      return `${formatDecimal(unitPrice, UNIT_PRICE_DECIMAL_PLACES, currency)}/${units.volume}`;
+      return `${formatNumber(unitPrice, UNIT_PRICE_DECIMAL_PLACES, currency)}/${units.volume}`;
     },
     formatDistance: (distanceKm: Big) =>
       `${formatNumber(convertFromKm(distanceKm, units.distance), 1)} ${units.distance}`,
@@ -93,6 +93,7 @@ export function createFormatter(options: FormatterOptions) {
     formatDate: (date: CalendarDate) => dateFormat.format(Date.parse(date)),
     formatShortDate: (date: CalendarDate) => shortDateFormat.format(Date.parse(date)),
     formatWeekdayDate: (date: CalendarDate) => weekdayDateFormat.format(Date.parse(date)),
+    formatMonth: (date: CalendarDate) => monthFormat.format(Date.parse(date)),
     formatTime: (epochMs: number) =>
       timeFormat.format(epochMs + options.getUtcOffsetMinutes(epochMs) * MS_PER_MINUTE),
 
@@ -106,5 +107,7 @@ export function createFormatter(options: FormatterOptions) {
 function formatDuration(durationSeconds: number): string {
   const totalMinutes = Math.round(durationSeconds / 60);
   const hours = Math.floor(totalMinutes / 60);
-  return hours === 0 ? `${totalMinutes} min` : `${hours} h ${totalMinutes % 60} min`;
+  const minutes = totalMinutes % 60;
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }

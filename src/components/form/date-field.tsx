@@ -16,9 +16,13 @@ export function DateField<Input extends FieldValues, Output>({
   name,
   label,
   hint,
+  deps,
   maximumDate,
 }: Props<Input, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name, rules: { deps } });
   const { DatePicker } = useNativeViews();
   const { formatDate } = useFormatter();
   const { colors } = useAppTheme();
@@ -26,21 +30,22 @@ export function DateField<Input extends FieldValues, Output>({
   return (
     <>
       <SelectBox
+        ref={ref}
         label={label}
         hint={hint}
-        error={fieldState.error?.message}
-        valueLabel={formatDate(field.value)}
+        error={error?.message}
+        valueLabel={formatDate(value)}
         icon="calendar-outline"
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <DatePicker
-          value={field.value}
+          value={value}
           maximumDate={maximumDate}
           colors={{ accent: colors.primary, surface: colors.surface, backdrop: colors.backdrop }}
           onSelect={(date) => {
             setIsOpen(false);
-            field.onChange(date);
+            onChange(date);
           }}
           onDismiss={() => setIsOpen(false)}
         />

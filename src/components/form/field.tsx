@@ -1,21 +1,26 @@
-import type { ReactNode } from 'react';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { useScrollToView } from '../scroll-container';
 import { Text } from '../text';
 import { CORNER_RADIUS, MIN_TOUCH_TARGET, SPACING, useAppTheme } from '../theme';
 import { useAnnouncement } from '../use-announcement';
 
-interface Props {
+export interface FieldProps {
   label: string;
   hint?: string;
   error?: string;
-  children: ReactNode;
+  /** For an input that cannot take focus. The form calls `focus` on its first invalid field, which scrolls to it. */
+  ref?: Ref<{ focus: () => void }>;
 }
 
 /** The label above an input, and its error or hint below. */
-export function Field({ label, hint, error, children }: Props) {
+export function Field({ label, hint, error, ref, children }: FieldProps & { children: ReactNode }) {
+  const viewRef = useRef<View>(null);
+  const scrollToView = useScrollToView();
+  useImperativeHandle(ref, () => ({ focus: () => scrollToView(viewRef.current) }), [scrollToView]);
   useAnnouncement(error);
   return (
-    <View style={styles.field}>
+    <View ref={viewRef} style={styles.field}>
       <Text variant="label" tone="muted">
         {label}
       </Text>

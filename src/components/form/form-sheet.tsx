@@ -6,6 +6,7 @@ import { useFormSubmit, type FormProps } from './use-form-submit';
 
 interface Props<Input extends FieldValues, Output> extends FormProps<Input, Output> {
   title: string;
+  submitLabel?: string;
   /** Shown below Save. */
   secondaryAction?: ReactNode;
   /** Also called after `onSubmit` succeeds. */
@@ -16,6 +17,7 @@ interface Props<Input extends FieldValues, Output> extends FormProps<Input, Outp
 /** A sheet for a form of one or two fields. */
 export function FormSheet<Input extends FieldValues, Output>({
   title,
+  submitLabel = 'Save',
   form,
   secondaryAction,
   onSubmit,
@@ -32,7 +34,7 @@ export function FormSheet<Input extends FieldValues, Output>({
   return (
     <Sheet title={title} onDismiss={onDismiss}>
       {children}
-      <Button label="Save" isBusy={isSubmitting} onPress={submitForm} />
+      <Button label={submitLabel} isBusy={isSubmitting} onPress={submitForm} />
       {secondaryAction}
     </Sheet>
   );

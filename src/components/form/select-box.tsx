@@ -2,12 +2,9 @@ import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { Text } from '../text';
 import { SPACING, useAppTheme } from '../theme';
-import { Field, useInputBoxStyle } from './field';
+import { Field, useInputBoxStyle, type FieldProps } from './field';
 
-interface Props {
-  label: string;
-  hint?: string;
-  error?: string;
+interface Props extends FieldProps {
   /** Undefined until a value is chosen. */
   valueLabel: string | undefined;
   icon?: string;
@@ -20,6 +17,7 @@ export function SelectBox({
   label,
   hint,
   error,
+  ref,
   valueLabel,
   icon = 'chevron-down',
   isDisabled,
@@ -28,7 +26,7 @@ export function SelectBox({
   const { colors } = useAppTheme();
   const boxStyle = useInputBoxStyle(error !== undefined);
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field ref={ref} label={label} hint={hint} error={error}>
       <Pressable
         role="button"
         aria-label={valueLabel === undefined ? label : `${label}, ${valueLabel}`}

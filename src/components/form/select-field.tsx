@@ -18,17 +18,22 @@ export function SelectField<Input extends FieldValues, Output>({
   name,
   label,
   hint,
+  deps,
   options,
 }: Props<Input, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name, rules: { deps } });
   const [isOpen, setIsOpen] = useState(false);
-  const valueLabel = options.find((option) => option.value === field.value)?.label;
+  const valueLabel = options.find((option) => option.value === value)?.label;
   return (
     <>
       <SelectBox
+        ref={ref}
         label={label}
         hint={hint}
-        error={fieldState.error?.message}
+        error={error?.message}
         valueLabel={valueLabel}
         onPress={() => setIsOpen(true)}
       />
@@ -36,8 +41,8 @@ export function SelectField<Input extends FieldValues, Output>({
         <OptionPicker
           title={label}
           options={options}
-          value={field.value}
-          onSelect={field.onChange}
+          value={value}
+          onSelect={onChange}
           onDismiss={() => setIsOpen(false)}
         />
       )}
@@ -51,17 +56,16 @@ export function ChoiceField<Input extends FieldValues, Output>({
   name,
   label,
   hint,
+  deps,
   options,
 }: Props<Input, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name, rules: { deps } });
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
-      <ChoiceGroup
-        accessibilityLabel={label}
-        options={options}
-        value={field.value}
-        onChange={field.onChange}
-      />
+    <Field ref={ref} label={label} hint={hint} error={error?.message}>
+      <ChoiceGroup accessibilityLabel={label} options={options} value={value} onChange={onChange} />
     </Field>
   );
 }

@@ -1,4 +1,10 @@
-import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
 import { Field } from './field';
 import { TextBox, type TextBoxProps } from './text-box';
 
@@ -7,6 +13,8 @@ export interface FormFieldProps<Input extends FieldValues, Output, Value> {
   name: FieldPathByValue<Input, Value>;
   label: string;
   hint?: string;
+  /** Fields whose errors depend on this one. After a failed Save, a change here validates them again. */
+  deps?: FieldPath<Input>[];
 }
 
 type Props<Input extends FieldValues, Output> = FormFieldProps<Input, Output, string> & TextBoxProps;
@@ -16,12 +24,13 @@ export function TextField<Input extends FieldValues, Output>({
   name,
   label,
   hint,
+  deps,
   ...textBoxProps
 }: Props<Input, Output>) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps } });
   return (
     <Field label={label} hint={hint} error={error?.message}>
       <TextBox

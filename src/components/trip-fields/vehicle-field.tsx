@@ -1,5 +1,6 @@
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { SelectField } from '../form/select-field';
+import { listVehicleOptions } from '../options';
 import type { TripControl } from './trip-control';
 
 interface Props {
@@ -11,9 +12,7 @@ interface Props {
 
 /** Renders nothing if there is no other vehicle to choose. */
 export function VehicleField({ control, vehicles, initialVehicleId }: Props) {
-  const options = vehicles
-    .filter((vehicle) => !vehicle.isArchived || vehicle.id === initialVehicleId)
-    .map((vehicle) => ({ value: vehicle.id, label: vehicle.nickname }));
+  const options = listVehicleOptions(vehicles, initialVehicleId);
   return (
     options.length > 1 && <SelectField control={control} name="vehicleId" label="Vehicle" options={options} />
   );

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { SheetHost } from '../../components/confirmation';
+import { ConfirmationProvider } from '../../components/confirmation';
 import { EmptyState } from '../../components/empty-state';
 import { isDiskFullError } from '../../domain/storage-errors';
 import { LOCAL_QUERY_KEY } from '../../hooks/use-local-query';
@@ -53,13 +53,13 @@ export function RootScreen({ firstRun }: { firstRun: ReactNode }) {
       />
     );
   }
-  if (!data.settings) return <SheetHost>{firstRun}</SheetHost>;
+  if (!data.settings) return <ConfirmationProvider>{firstRun}</ConfirmationProvider>;
 
   return (
     <UserDataProvider settings={data.settings} vehicles={data.vehicles}>
-      <SheetHost>
+      <ConfirmationProvider>
         <RootStack />
-      </SheetHost>
+      </ConfirmationProvider>
     </UserDataProvider>
   );
 }
