@@ -1,6 +1,6 @@
 /** Bundles the production entry for both platforms, and fails if a bundle holds development or test code. */
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { z } from 'zod';
 
@@ -11,14 +11,11 @@ const FORBIDDEN_SOURCE = /^\/(dev|test|scripts|server)\/|\/node_modules\/react-n
 
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
-function readBundleSources(platform: string): string[] {
+function findBundlePath(platform: string): string {
   const directory = join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
-  return readdirSync(directory)
-    .filter((fileName) => fileName.endsWith('.map'))
-    .flatMap(
-      (fileName) =>
-        sourceMapSchema.parse(JSON.parse(readFileSync(join(directory, fileName), 'utf8'))).sources,
-    );
+  const bundleName = readdirSync(directory).find((fileName) => !fileName.endsWith('.map'));
+  if (!bundleName) throw new Error(`No bundle in ${directory}`);
+  return join(directory, bundleName);
 }
 
 // The Hermes compiler has no build for Linux on Arm.
@@ -33,11 +30,13 @@ execFileSync(
 );
 
 for (const platform of PLATFORMS) {
-  const sources = readBundleSources(platform);
+  const bundlePath = findBundlePath(platform);
+  const { sources } = sourceMapSchema.parse(JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')));
   if (!sources.includes(ENTRY_SOURCE)) throw new Error(`The ${platform} source map lacks ${ENTRY_SOURCE}`);
 
   const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE.test(source));
   if (forbiddenSources.length > 0)
     throw new Error(`The ${platform} bundle holds ${forbiddenSources.join(', ')}`);
-  console.log(`${platform}: ${sources.length} modules, none from dev/ or test/`);
+  const sizeMegabytes = (statSync(bundlePath).size / 1e6).toFixed(1);
+  console.log(`${platform}: ${sizeMegabytes} MB, ${sources.length} modules, none from dev/ or test/`);
 }
