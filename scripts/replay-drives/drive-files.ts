@@ -28,15 +28,28 @@ const rowSchema = z.object({
 export type DriveRow = z.infer<typeof rowSchema>;
 export type Drive = z.infer<typeof driveSchema> & { rows: DriveRow[] };
 
-function parseRecords<Record>(schema: z.ZodType<Record>, records: unknown, path: string): Record[] {
-  const result = z.array(schema).safeParse(records);
+function parseRecords<Parsed>(schema: z.ZodType<Parsed>, records: unknown, path: string): Parsed[] {
+  const result = z
+    .array(schema)
+    .min(1, 'Expected at least one record')
+    .safeParse(records, { reportInput: true });
   if (result.success) return result.data;
-  throw new Error(`${path} is invalid:\n${z.prettifyError({ issues: result.error.issues.slice(0, 1) })}`);
+  const issues = result.error.issues.slice(0, 1);
+  throw new Error(
+    `${path} has the invalid value ${JSON.stringify(issues[0]?.input)}:\n${z.prettifyError({ issues })}`,
+  );
+}
+
+function normalizeHeader(header: string): string {
+  const lowerCaseHeader = header.trim().toLowerCase();
+  return Object.keys(rowSchema.shape).find((column) => column.toLowerCase() === lowerCaseHeader) ?? header;
 }
 
 function readRows(path: string): DriveRow[] {
-  const { data } = parseCsv(readFileSync(path, 'utf8'), {
+  const { data } = parseCsv(readFileSync(path, 'utf8').replace(/\r\n?/g, '\n'), {
     header: true,
+    transformHeader: normalizeHeader,
+    transform: (cell) => cell.trim(),
     dynamicTyping: true,
     skipEmptyLines: 'greedy',
   });

@@ -80,7 +80,8 @@ export function applyObdSample(
 
   if (phase.kind === 'live' && phase.trip.sampledAt !== null) {
     if (phase.trip.vehicle.id === vehicle.id) return { phase: continueTrip(phase.trip) };
-    if (isAdapterResponding(phase.trip, now)) return { phase };
+    const isFirstToMove = isMoving && phase.trip.distance.movement === null;
+    if (isAdapterResponding(phase.trip, now) && !isFirstToMove) return { phase };
   }
   if (!isMoving && !sample.rpm) return { phase };
   if (phase.kind === 'suppressed' && (phase.activity === 'driving' || !isMoving)) {

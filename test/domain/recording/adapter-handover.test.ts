@@ -91,6 +91,12 @@ describe('the adapter of another vehicle', () => {
     expect(trips).toMatchObject([{ vehicleId: 'vehicle-1' }, { vehicleId: 'van' }]);
   });
 
+  test('replaces a trip that has only idled, as soon as it moves', () => {
+    const trips = recordVanAfter({ speedKmh: 0, seconds: 30, obd: {} });
+
+    expect(trips).toMatchObject([{ vehicleId: 'van', isMixed: false, fuelSignalKm: expect.closeTo(1) }]);
+  });
+
   test.each([2000, null])('is ignored while the adapter of the trip responds with %s rpm', (rpm) => {
     const drive = createSimulatedDrive();
     drive.playLeg({ ...GPS_KM, obd: { rpm } });

@@ -77,6 +77,14 @@ test('parked drift of up to 20 m each way adds no distance', () => {
   fc.assert(property, { seed: 1, numRuns: 50 });
 });
 
+test('drift that begins with no stationary fix before it adds no distance', () => {
+  const alternateEastAndWest = (fix) => [shiftFix(fix, 0, fix.recordedAt % 10_000 === 0 ? 0.01 : -0.01)];
+
+  const trips = recordLegs(ONE_KM, { speedKmh: 0, seconds: 600, mapFix: alternateEastAndWest });
+
+  expect(sumDistanceKm(trips)).toBeCloseTo(1, 1);
+});
+
 test('one late batch in reverse order gives the same trips as prompt fixes', () => {
   const legs = [ONE_KM, { speedKmh: 0, seconds: 400 }, ONE_KM];
   const drive = createSimulatedDrive();

@@ -20,6 +20,13 @@ test('gives fuel per hour when stopped', () => {
   expect(consumption).toEqual({ kind: 'per-hour', fuelRateLph: new Big('0.8') });
 });
 
+test.each([
+  { speedKmh: 4, expectedKind: 'per-hour' },
+  { speedKmh: 5, expectedKind: 'per-distance' },
+])('gives consumption $expectedKind at $speedKmh km/h', ({ speedKmh, expectedKind }) => {
+  expect(getFiguresAfter({ ...TEN_KM, speedKmh }).consumption.kind).toBe(expectedKind);
+});
+
 test('gives fuel per hour when coasting, which has no value in mpg', () => {
   const { consumption } = getFiguresAfter({ ...TEN_KM, obd: { fuelRateLph: 0 } });
 

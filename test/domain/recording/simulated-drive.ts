@@ -42,12 +42,13 @@ interface Leg {
   seconds: number;
   /** The values that the adapter gives every second besides the speed. Without them there are no samples. */
   obd?: Partial<ObdValues>;
+  adapterSearch?: AdapterSearch;
   /** Replaces each true fix with the batch that the phone delivers. */
   mapFix?: (fix: GpsFix) => GpsFix[];
 }
 
 /** A vehicle that heads north from latitude 0, longitude 10, with a fix every 5 s. */
-export function createSimulatedDrive(adapterSearch: AdapterSearch = 'none') {
+export function createSimulatedDrive() {
   let state = INITIAL_RECORDING_STATE;
   let vehicle = PETROL_VEHICLE;
   let now = START_AT;
@@ -57,7 +58,7 @@ export function createSimulatedDrive(adapterSearch: AdapterSearch = 'none') {
     state = advanceTrip(state, event, now);
   }
 
-  function sendFixes(fixes: GpsFix[]) {
+  function sendFixes(fixes: GpsFix[], adapterSearch: AdapterSearch = 'none') {
     if (fixes.length > 0) sendEvent({ kind: 'fixes', fixes, vehicle: PETROL_VEHICLE, adapterSearch });
   }
 
@@ -85,7 +86,7 @@ export function createSimulatedDrive(adapterSearch: AdapterSearch = 'none') {
       vehicle = { ...PETROL_VEHICLE, ...changes };
     },
 
-    playLeg({ speedKmh, seconds, obd, mapFix = (fix) => [fix] }: Leg) {
+    playLeg({ speedKmh, seconds, obd, adapterSearch, mapFix = (fix) => [fix] }: Leg) {
       const sendSample = () =>
         obd &&
         sendEvent({ kind: 'sample', vehicle, sample: buildSample({ recordedAt: now, speedKmh, ...obd }) });
@@ -94,7 +95,7 @@ export function createSimulatedDrive(adapterSearch: AdapterSearch = 'none') {
         now += 1000;
         positionKm += speedKmh / 3600;
         sendSample();
-        if (second % FIX_INTERVAL_SECONDS === 0) sendFixes(mapFix(buildFix(speedKmh)));
+        if (second % FIX_INTERVAL_SECONDS === 0) sendFixes(mapFix(buildFix(speedKmh)), adapterSearch);
       }
     },
 

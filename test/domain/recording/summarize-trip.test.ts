@@ -6,7 +6,8 @@ describe('confirmation of a GPS trip', () => {
   test.each([
     { speedKmh: 24, isConfirmed: false },
     { speedKmh: 26, isConfirmed: true },
-    { speedKmh: 250, isConfirmed: true },
+    { speedKmh: 279, isConfirmed: true },
+    { speedKmh: 281, isConfirmed: false },
     { speedKmh: 800, isConfirmed: false },
   ])('is $isConfirmed at $speedKmh km/h', ({ speedKmh, isConfirmed }) => {
     expect(recordLegs({ speedKmh, seconds: 120 })).toMatchObject([{ isConfirmed }]);
@@ -27,18 +28,23 @@ describe('confirmation of a GPS trip', () => {
     { adapterSearch: 'found', isConfirmed: true },
     { adapterSearch: 'none', isConfirmed: true },
   ])('is $isConfirmed when the adapter search is $adapterSearch', ({ adapterSearch, isConfirmed }) => {
-    const drive = createSimulatedDrive(adapterSearch);
+    expect(recordLegs({ ...TEN_KM, adapterSearch })).toMatchObject([{ isConfirmed }]);
+  });
 
-    drive.playLeg(TEN_KM);
+  test('is true when the adapter was found and then lost', () => {
+    const trips = recordLegs(
+      { ...TEN_KM, adapterSearch: 'found' },
+      { ...TEN_KM, adapterSearch: 'searching' },
+    );
 
-    expect(drive.finishTrips()).toMatchObject([{ isConfirmed }]);
+    expect(trips).toMatchObject([{ isConfirmed: true }]);
   });
 
   test('is true for a slow trip without its adapter that the user started', () => {
-    const drive = createSimulatedDrive('searching');
+    const drive = createSimulatedDrive();
 
     drive.sendEvent({ kind: 'user-start', vehicle: PETROL_VEHICLE });
-    drive.playLeg({ speedKmh: 15, seconds: 120 });
+    drive.playLeg({ speedKmh: 15, seconds: 120, adapterSearch: 'searching' });
 
     expect(drive.finishTrips()).toMatchObject([{ isConfirmed: true }]);
   });

@@ -20,6 +20,18 @@ test('records a drive for the vehicle of the adapter, not the active one', async
   ]);
 });
 
+test('keeps one trip while a second paired vehicle starts its engine in range', async () => {
+  const van = buildVehicle({ id: 'van', adapterId: 'van-adapter' });
+  const app = await startRecordingApp({ vehicles: [van, PAIRED_VEHICLE] });
+  await app.driveCar(10);
+
+  app.ports.bluetooth.addAdapter({ id: 'van-adapter', name: 'OBDII' }).setIgnition(true);
+  await app.driveCar(30);
+  await app.parkCar(300);
+
+  expect(await selectStoredTrips(app)).toMatchObject([{ vehicleId: VEHICLE_ID, distanceKm: ONE_KM }]);
+});
+
 test('keeps one mixed trip through a drop and a reconnect', async () => {
   const app = await startPairedApp();
   await app.driveCar(40);

@@ -44,6 +44,16 @@ test('restores the totals of samples whose write failed', async () => {
   expect(await loadTotals(app)).toEqual(getLiveTotals(app));
 });
 
+test('restores the totals after the green band is edited in mid-trip', async () => {
+  const app = await startPairedApp();
+  await app.driveCar(1);
+
+  await app.services.adapterSettings.saveEngineSettings(PAIRED_VEHICLE.id, { greenMaxRpm: 1800 });
+  await app.driveCar(3);
+
+  expect(await loadTotals(app)).toEqual(getLiveTotals(app));
+});
+
 test('restores a position that is at most 10 s old', async () => {
   const app = await startPairedApp();
 
