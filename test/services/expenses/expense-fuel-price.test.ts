@@ -27,6 +27,27 @@ test('prices the trips from the date of the expense', async () => {
   expect(await listTripPrices()).toEqual([1.5, 2, 2]);
 });
 
+test.each([
+  ['at local midnight', -480, 2],
+  ['a minute before local midnight', -481, 1.5],
+])(
+  'compares a trip that starts %s with the date of the expense',
+  async (_, utcOffsetMinutes, expectedPrice) => {
+    app.ports.clock.setTimeZone(() => utcOffsetMinutes);
+
+    await addExpense(app, FILL_UP);
+
+    expect(await listTripPrices()).toEqual([1.5, expectedPrice, 2]);
+  },
+);
+
+test('uses the later entry of two expenses with one date', async () => {
+  await addExpense(app, FILL_UP);
+  await addExpense(app, { ...FILL_UP, pricePerLitre: new Big('1.8') });
+
+  expect(await listTripPrices()).toEqual([1.5, 1.8, 1.8]);
+});
+
 test('uses amount ÷ volume when there is no unit price', async () => {
   await addExpense(app, { ...FILL_UP, pricePerLitre: null, amount: new Big(70), volumeL: new Big(40) });
 

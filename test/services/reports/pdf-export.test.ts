@@ -18,6 +18,13 @@ async function exportPdf({ services, ports }, { includesPhotos = false, filter =
   return { result, ...ports.printer.printedDocuments[0] };
 }
 
+/** The text of each row, with `|` between its cells. */
+function listTableRows(html) {
+  return html
+    .match(/<tr>.*?<\/tr>/gs)
+    .map((row) => row.replaceAll('</td><td', '|<td').replace(/<[^>]+>/g, ''));
+}
+
 async function createAppWithPhotos(photoCount) {
   const expenses = Array.from({ length: photoCount }, () => buildBusinessExpense({ photoPath: PHOTO_PATH }));
   const app = await createReportApp({ expenses });
@@ -40,6 +47,33 @@ test.each([
   const { pageFormat } = await exportPdf(await createReportApp({ region }));
 
   expect(pageFormat).toMatchObject(expectedSize);
+});
+
+test.each([
+  'Business distance|1 trip|100.0 km',
+  'Mileage deduction|Business distance × the rate. No other line is included in it|50.00 EUR',
+  'Tolls||4.50 EUR',
+  'Parking||3.00 EUR',
+  'Fuel used on trips|8.00 L, at the price when driven|12.00 EUR',
+  'Fuel bought|40.00 L|60.00 EUR',
+  '2026-01-01 to 2026-12-31|All business distance|100.0 km|0.50 EUR/km|50.00 EUR',
+  '2026-03-17|Office|Acme Ltd|Site visit|1,000.0|1,100.0|100.0|8.00|12.00 EUR|18.48',
+  'Test car|Petrol|2.31 kg/L|8.00|18.48|40.00|92.40',
+])('prints the row %s', async (expectedRow) => {
+  const app = await createReportApp({
+    prices: { regular: '1.5' },
+    rates: [buildRate()],
+    trips: [buildBusinessTrip({ startOdometerKm: new Big(1000), endOdometerKm: new Big(1100) })],
+    expenses: [
+      buildBusinessExpense({ volumeL: new Big(40) }),
+      buildBusinessExpense({ category: 'toll', amount: new Big('4.5') }),
+      buildBusinessExpense({ category: 'parking', amount: new Big(3) }),
+    ],
+  });
+
+  const { html } = await exportPdf(app);
+
+  expect(listTableRows(html)).toContain(expectedRow);
 });
 
 test('escapes every text that the user typed', async () => {

@@ -64,3 +64,13 @@ test('UK: 7,000 miles in each of two cars in 2026–27', async () => {
 
   expect(listAmounts(report.mileageTotals)).toEqual(['6500.00 GBP']);
 });
+
+test('Canada: 6,000 km in 2026', async () => {
+  const report = await loadReport({
+    region: { country: 'CA', currency: 'CAD', units: 'metric' },
+    rates: getPublishedRates('CA', '2026-01-01'),
+    trips: [buildBusinessTrip({ distanceKm: new Big(6000) })],
+  });
+
+  expect(listAmounts(report.mileageTotals)).toEqual(['4320.00 CAD']);
+});

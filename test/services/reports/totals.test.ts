@@ -81,6 +81,12 @@ test('counts the business trips that are unreviewed or lack a destination or a r
   expect(report.incompleteTripCount).toBe(3);
 });
 
+test('counts no incomplete business trip in a personal report', async () => {
+  const report = await loadReport({ trips: [buildBusinessTrip({ reason: null })] }, { purpose: 'personal' });
+
+  expect(report.incompleteTripCount).toBe(0);
+});
+
 test.each([
   ['10.049999', '10'],
   ['10.05', '10.1'],

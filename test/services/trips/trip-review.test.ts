@@ -47,6 +47,13 @@ describe('a recorded trip', () => {
     expect(await recordTrip(app)).toMatchObject({ purpose: 'personal', reason: null });
   });
 
+  test('takes nothing from a later trip that was never reviewed', async () => {
+    await recordTripOn('2026-03-11');
+    await recordAuditTrip();
+
+    expect((await recordTrip(app)).purpose).toBe('business');
+  });
+
   test('takes nothing from the opposite direction', async () => {
     await recordAuditTrip();
 

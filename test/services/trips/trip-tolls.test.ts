@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { buildVehicle } from '../../support/builders';
-import { addExpense } from '../../support/expenses';
 import { createTestApp } from '../../support/test-app';
+import { describeExpenses, saveTollReceipt } from '../../support/tolls';
 import {
   editTrip,
   OFFICE,
@@ -19,21 +19,6 @@ beforeEach(async () => {
   await storePlannedRoute(app);
 });
 
-async function describeExpenses() {
-  return (await readExpenses(app)).map(
-    ({ source, amount, tripId }) => `${source} ${amount}${tripId ? '' : ' unlinked'}`,
-  );
-}
-
-function saveReceipt(overrides = {}) {
-  return addExpense(app, { category: 'toll', amount: new Big(5), ...overrides });
-}
-
-function saveReceiptAt(time, overrides = {}) {
-  app.ports.clock.setTime(time);
-  return saveReceipt(overrides);
-}
-
 describe('a route that was handed off at 07:55', () => {
   test.each([
     ['starts 30 minutes later', { startAt: Date.parse('2026-03-17T08:25Z') }],
@@ -43,7 +28,7 @@ describe('a route that was handed off at 07:55', () => {
   ])('adds its toll to a trip that %s', async (_description, overrides) => {
     await recordTrip(app, overrides);
 
-    expect(await describeExpenses()).toEqual(['plan 4.5']);
+    expect(await describeExpenses(app)).toEqual(['plan 4.5']);
   });
 
   test.each([
@@ -60,7 +45,15 @@ describe('a route that was handed off at 07:55', () => {
   ])('adds no toll to a trip that %s', async (_description, overrides) => {
     await recordTrip(app, overrides);
 
-    expect(await describeExpenses()).toEqual([]);
+    expect(await describeExpenses(app)).toEqual([]);
+  });
+
+  test('adds its toll in the currency of the route', async () => {
+    await storePlannedRoute(app, { currency: 'CHF' });
+
+    await recordTrip(app);
+
+    expect(await readExpenses(app)).toMatchObject([{ currency: 'CHF' }]);
   });
 
   test('adds nothing if its toll price is unknown', async () => {
@@ -68,14 +61,14 @@ describe('a route that was handed off at 07:55', () => {
 
     await recordTrip(app);
 
-    expect(await describeExpenses()).toEqual([]);
+    expect(await describeExpenses(app)).toEqual([]);
   });
 
   test('adds its toll to only the first matching trip', async () => {
     await recordTrip(app);
     await recordTrip(app, { startAt: Date.parse('2026-03-17T08:20Z') });
 
-    expect(await describeExpenses()).toEqual(['plan 4.5']);
+    expect(await describeExpenses(app)).toEqual(['plan 4.5']);
   });
 
   test('adds its toll once when an unconfirmed trip is confirmed with a double tap', async () => {
@@ -83,7 +76,7 @@ describe('a route that was handed off at 07:55', () => {
 
     await Promise.all([app.services.tripReview.confirmTrip(id), app.services.tripReview.confirmTrip(id)]);
 
-    expect(await describeExpenses()).toEqual(['plan 4.5']);
+    expect(await describeExpenses(app)).toEqual(['plan 4.5']);
   });
 
   test('withdraws its toll when the confirmation is undone', async () => {
@@ -92,7 +85,7 @@ describe('a route that was handed off at 07:55', () => {
 
     await app.services.tripReview.restoreReview(trip);
 
-    expect(await describeExpenses()).toEqual([]);
+    expect(await describeExpenses(app)).toEqual([]);
   });
 });
 
@@ -106,7 +99,7 @@ describe('the toll field', () => {
 
     await editTrip(app, id, { toll });
 
-    expect(await describeExpenses()).toEqual(expectedExpenses);
+    expect(await describeExpenses(app)).toEqual(expectedExpenses);
   });
 
   test('of a manual trip becomes an expense with its date and purpose', async () => {
@@ -137,113 +130,32 @@ describe('the toll field', () => {
   ])(
     'is compared with an unlinked receipt that has %s',
     async (_description, overrides, expectedExpenses) => {
-      await saveReceipt(overrides);
+      await saveTollReceipt(app, overrides);
 
       await app.services.tripEditing.addManualTrip(
         parseManualTrip(app, { date: '2026-03-17', distance: '10', toll: '5' }),
       );
 
-      expect(await describeExpenses()).toEqual(expectedExpenses);
+      expect(await describeExpenses(app)).toEqual(expectedExpenses);
     },
   );
 
   test('corrected to the amount of an unlinked receipt gives way to that receipt', async () => {
     const { id } = await recordTrip(app);
-    await saveReceipt();
+    await saveTollReceipt(app);
 
     await editTrip(app, id, { toll: '5' });
 
-    expect(await describeExpenses()).toEqual(['manual 5']);
+    expect(await describeExpenses(app)).toEqual(['manual 5']);
   });
 
   test('adds nothing beside a toll receipt', async () => {
     const { id } = await recordTrip(app);
-    await saveReceipt({ tripId: id });
+    await saveTollReceipt(app, { tripId: id });
 
     await editTrip(app, id, { toll: '4.50' });
 
-    expect(await describeExpenses()).toEqual(['manual 5']);
-  });
-});
-
-describe('a receipt', () => {
-  test('for a toll replaces the planned toll', async () => {
-    const { id } = await recordTrip(app);
-
-    await saveReceipt({ tripId: id });
-
-    expect(await describeExpenses()).toEqual(['manual 5']);
-  });
-
-  test('for a second toll keeps the first', async () => {
-    const { id } = await recordTrip(app);
-    await saveReceipt({ tripId: id, amount: new Big(2) });
-
-    await saveReceipt({ tripId: id });
-
-    expect(await describeExpenses()).toEqual(['manual 2', 'manual 5']);
-  });
-
-  test('for parking keeps the planned toll', async () => {
-    const { id } = await recordTrip(app);
-
-    await saveReceipt({ tripId: id, category: 'parking' });
-
-    expect(await describeExpenses()).toEqual(['plan 4.5', 'manual 5']);
-  });
-
-  test('that was saved during the drive is linked in place of the planned toll', async () => {
-    await saveReceiptAt('2026-03-17T08:30Z');
-
-    await recordTrip(app);
-
-    expect(await describeExpenses()).toEqual(['manual 5']);
-  });
-
-  test('from each booth of the route is linked', async () => {
-    await saveReceiptAt('2026-03-17T08:20Z', { amount: new Big(2) });
-    await saveReceiptAt('2026-03-17T08:40Z', { amount: new Big(3) });
-
-    await recordTrip(app);
-
-    expect(await describeExpenses()).toEqual(['manual 2', 'manual 3']);
-  });
-
-  test('from the way back stays unlinked when the outward trip is confirmed later', async () => {
-    const { id } = await recordTrip(app, { isConfirmed: false });
-    await saveReceiptAt('2026-03-17T09:10Z');
-    await saveReceiptAt('2026-03-17T18:00Z');
-
-    await app.services.tripReview.confirmTrip(id);
-
-    expect(await describeExpenses()).toEqual(['manual 5', 'manual 5 unlinked']);
-  });
-
-  test('gets its own purpose back when the confirmation that linked it is undone', async () => {
-    const trip = await recordTrip(app, { isConfirmed: false });
-    const receipt = await saveReceipt({ purpose: 'business' });
-    await app.services.tripReview.classifyTrip(trip.id, 'personal');
-
-    await app.services.tripReview.restoreReview(trip);
-
-    expect(await readExpenses(app)).toEqual([receipt]);
-  });
-
-  test('that was saved before the drive stays unlinked', async () => {
-    await saveReceiptAt('2026-03-17T07:00Z');
-
-    await recordTrip(app);
-
-    expect(await describeExpenses()).toEqual(['manual 5 unlinked', 'plan 4.5']);
-  });
-
-  test('outlives its trip, unlike the planned toll', async () => {
-    const { id } = await recordTrip(app);
-    await saveReceipt({ tripId: id, category: 'parking' });
-
-    await app.services.tripEditing.deleteTrip(id);
-
-    expect(await describeExpenses()).toEqual(['manual 5 unlinked']);
+    expect(await describeExpenses(app)).toEqual(['manual 5']);
   });
 });
 
