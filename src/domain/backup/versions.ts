@@ -1,7 +1,7 @@
 import type { RecordPage } from './record-page';
 
 /** Converts a page to the next version. It returns no page to drop a table, and several to split one. */
-export type MigrationStep = (page: RecordPage) => RecordPage[];
+type MigrationStep = (page: RecordPage) => RecordPage[];
 
 /** The step at index 0 converts version 1 to version 2. Never edit a released step; see docs/backup.md. */
 const MIGRATION_STEPS: readonly MigrationStep[] = [];
