@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 import type { FileStore } from '../../src/ports/file-store';
-import { decodeDataUri, encodeBase64, encodeDataUri } from './data-uri';
+import { decodeDataUri, encodeDataUri } from './data-uri';
 
 interface FakeFileStore extends FileStore {
   /** Contents by path. */
@@ -38,7 +38,6 @@ export function createFakeFileStore(): FakeFileStore {
     },
     hasFile: (path) => files.has(path),
     readFile: async (path) => requireFile(path),
-    readBase64: async (path) => encodeBase64(requireFile(path)),
     openReader(path) {
       const bytes = requireFile(path);
       return {

@@ -15,7 +15,6 @@ export function createFileStore(rootDirectory: Directory): FileStore {
       new File(sourceUri).move(createParentDirectory(path), { overwrite: true }),
     hasFile: (path) => new File(rootDirectory, path).exists,
     readFile: (path) => new File(rootDirectory, path).bytes(),
-    readBase64: (path) => new File(rootDirectory, path).base64(),
     openReader: (path) => openReader(new File(rootDirectory, path)),
     openWriter: (path) => openWriter(createParentDirectory(path)),
     deleteFile: (path) => deleteIfPresent(new File(rootDirectory, path)),

@@ -21,7 +21,6 @@ export interface FileStore {
   importFile(sourceUri: string, path: string): Promise<void>;
   hasFile(path: string): boolean;
   readFile(path: string): Promise<Uint8Array>;
-  readBase64(path: string): Promise<string>;
   /** For a file that is too large to hold in memory. The caller closes the reader. */
   openReader(path: string): FileReader;
   /** Starts an empty file, with the same rules as `writeFile`. The caller closes the writer. */
