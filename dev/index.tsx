@@ -9,6 +9,7 @@ import { AppProviders } from '../src/screens/root/app-providers';
 import { createApp } from '../src/start-app';
 import { getDevBackendUrl } from './backend-url';
 import { createFakeHardware } from './fakes/hardware';
+import { createHomeCurrencyStations } from './fakes/home-currency-stations';
 import { createSimulator } from './simulator/simulator';
 import { SimulatorPanel } from './simulator/simulator-panel';
 import { createSkippableClock } from './simulator/skippable-clock';
@@ -23,15 +24,21 @@ if (lat !== undefined && lng !== undefined) {
 }
 
 const simulator = createSimulator({ ...hardware, clock });
+const backendPorts = createBackendPorts(createBackendClient(getDevBackendUrl()));
+
+async function getHomeCurrency(): Promise<string | undefined> {
+  return (await services.settings.getSettings())?.currency;
+}
 
 const { App, services } = createApp(
   {
     ...hardware,
-    ...createBackendPorts(createBackendClient(getDevBackendUrl())),
+    ...backendPorts,
     clock,
     createId: randomUUID,
     device: readDevice(),
     openSqlite: openDeviceSqlite,
+    stations: createHomeCurrencyStations(backendPorts.stations, getHomeCurrency),
   },
   devViews,
 );
