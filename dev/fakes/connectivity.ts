@@ -1,7 +1,7 @@
 import { createEventEmitter } from '../../src/domain/event-emitter';
 import type { Connectivity } from '../../src/ports/connectivity';
 
-export interface FakeConnectivity extends Connectivity {
+interface FakeConnectivity extends Connectivity {
   setOnline(isOnline: boolean): void;
 }
 

@@ -2,7 +2,7 @@ import type { CurrentPositionResult } from '../../src/domain/current-position';
 import type { CurrentPosition } from '../../src/ports/current-position';
 import { DEFAULT_POSITION } from './locations';
 
-export interface FakeCurrentPosition extends CurrentPosition {
+interface FakeCurrentPosition extends CurrentPosition {
   setResult(result: CurrentPositionResult): void;
 }
 

@@ -2,7 +2,7 @@ import type { SqliteConnection } from '../ports/sqlite';
 import { runTransaction } from './transaction';
 
 /** The SQL statements of each migration, oldest first. `user_version` counts the applied ones. */
-export type Migrations = readonly (readonly string[])[];
+type Migrations = readonly (readonly string[])[];
 
 /** Applies all pending migrations in one transaction, so that a failure leaves the database as it was. */
 export async function migrateDatabase(connection: SqliteConnection, migrations: Migrations): Promise<void> {

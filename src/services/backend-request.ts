@@ -1,6 +1,6 @@
 import type { Connectivity } from '../ports/connectivity';
 
-export type BackendResult<Reply> =
+type BackendResult<Reply> =
   { kind: 'answered'; reply: Reply } | { kind: 'offline' } | { kind: 'unavailable' };
 
 /** Runs a backend call and tells a missing connection from a failing backend. */

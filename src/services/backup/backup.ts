@@ -4,6 +4,7 @@ import type { Manifest } from '../../domain/backup/manifest';
 import type { ProgressOptions } from '../../domain/backup/progress';
 import { createSerialQueue } from '../../domain/serial-queue';
 import type { FileReader } from '../../ports/file-store';
+import { EXPORT_DIRECTORY } from '../export-directory';
 import { getToday } from '../local-time';
 import type { createRecorder } from '../recording/recorder';
 import type { ServiceContext } from '../service-context';
@@ -20,7 +21,7 @@ type BackupResult = { kind: 'shared'; createdAt: number } | { kind: BackupFailur
 type RestoreResult = { kind: 'restored' | BackupFailure };
 
 /** A shared backup stays until the next one, because Android's receiving app reads it after the sheet closes. */
-const OUTPUT_DIRECTORY = 'exports/backup';
+const OUTPUT_DIRECTORY = `${EXPORT_DIRECTORY}/backup`;
 const PICKED_FILE_PATH = 'picked-backup.zip';
 
 export function createBackupService(context: ServiceContext, recorder: ReturnType<typeof createRecorder>) {

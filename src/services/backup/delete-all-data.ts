@@ -2,6 +2,7 @@ import { compactDatabase, deleteAllRecords } from '../../database/backup/replace
 import { runBatch } from '../../database/database';
 import { selectSettings } from '../../database/settings';
 import { PHOTO_DIRECTORY } from '../expenses/receipt-photos';
+import { EXPORT_DIRECTORY } from '../export-directory';
 import type { ServiceContext } from '../service-context';
 
 /** Removes what deleted records leave on disk. It does nothing once first run is finished. */
@@ -14,7 +15,7 @@ export async function purgeDeletedData({ database, ports }: ServiceContext): Pro
 export async function deleteAllData(context: ServiceContext): Promise<void> {
   const { database, dataChanges, ports, reportError } = context;
   // The copies go first, which on a full disk also makes room for the transaction.
-  ports.cacheFiles.deleteDirectory('exports');
+  ports.cacheFiles.deleteDirectory(EXPORT_DIRECTORY);
   ports.photoPicker.clearCache();
   ports.imageEditor.clearCache();
   await runBatch(database, deleteAllRecords(database));
