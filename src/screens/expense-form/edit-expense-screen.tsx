@@ -1,7 +1,6 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import { Button } from '../../components/button';
-import { useConfirmation } from '../../components/confirmation';
+import { DeleteButton } from '../../components/delete-button';
 import { EmptyState } from '../../components/empty-state';
 import { closeFormScreen, FormScreen } from '../../components/form/form-screen';
 import { QueryView } from '../../components/query-view';
@@ -27,7 +26,6 @@ function EditExpenseForm({ expense }: { expense: Expense }) {
   const draft = createEditDraft(expense, useVehicles());
   const { form, scanner } = useExpenseForm(draft);
   const checkSimilarExpenses = useSimilarExpenseCheck();
-  const askConfirmation = useConfirmation();
 
   async function saveExpense(enteredDetails: ExpenseDetails) {
     const details = await checkSimilarExpenses(enteredDetails, expense);
@@ -36,24 +34,20 @@ function EditExpenseForm({ expense }: { expense: Expense }) {
     closeFormScreen(form);
   }
 
-  const deleteExpense = useMutation({
-    mutationFn: async () => {
-      const isConfirmed = await askConfirmation({
-        title: 'Delete this expense?',
-        message: describeDeletion(expense),
-        confirmLabel: 'Delete',
-        isDestructive: true,
-      });
-      if (!isConfirmed) return;
-      await expenses.deleteExpense(expense.id);
-      closeFormScreen(form);
-    },
-  });
+  async function deleteExpense() {
+    await expenses.deleteExpense(expense.id);
+    closeFormScreen(form);
+  }
 
   return (
-    <FormScreen title="Expense" form={form} isBusy={scanner.isScanning} onSubmit={saveExpense}>
-      <ExpenseFields control={form.control} draft={draft} scanner={scanner} />
-      <Button label="Delete expense" variant="destructive" onPress={deleteExpense.mutate} />
+    <FormScreen title="Edit expense" form={form} isBusy={scanner.isScanning} onSubmit={saveExpense}>
+      <ExpenseFields control={form.control} draft={draft} scanner={scanner} isNew={false} />
+      <DeleteButton
+        label="Delete expense"
+        title="Delete this expense?"
+        message={describeDeletion(expense)}
+        onDelete={deleteExpense}
+      />
     </FormScreen>
   );
 }

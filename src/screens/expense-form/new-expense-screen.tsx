@@ -56,7 +56,7 @@ function NewExpenseForm({ draft, scan }: { draft: ExpenseDraft; scan: ReceiptSca
       onSubmit={addExpense}
     >
       {scan && <ScanNotice scan={scan} />}
-      <ExpenseFields control={form.control} draft={draft} scanner={scanner} />
+      <ExpenseFields control={form.control} draft={draft} scanner={scanner} isNew />
     </FormScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Image, Pressable, StyleSheet } from 'react-native';
 import { Text } from '../../components/text';
-import { MIN_TOUCH_TARGET, SPACING } from '../../components/theme';
+import { MIN_TOUCH_TARGET, PRESSED_OPACITY, SPACING } from '../../components/theme';
 import { useServices } from '../../hooks/use-services';
 import { PhotoViewer } from './photo-viewer';
 
@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     padding: SPACING.sm,
   },
-  pressed: { opacity: 0.55 },
+  pressed: { opacity: PRESSED_OPACITY },
   image: { width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET, borderRadius: SPACING.xs },
   label: { flexShrink: 1 },
 });

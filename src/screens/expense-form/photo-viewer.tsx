@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { Image, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
-import { IconButton } from '../../components/icon-button';
-import { Text } from '../../components/text';
+import { ModalHeader } from '../../components/modal-header';
 import { SPACING, useAppTheme } from '../../components/theme';
 
 const ZOOMED_SCALE = 2;
@@ -47,18 +47,15 @@ export function PhotoViewer({ uri, onDismiss }: { uri: string; onDismiss: () => 
       <View
         style={[styles.fill, { backgroundColor: colors.background, paddingTop: top, paddingBottom: bottom }]}
       >
-        <View style={styles.header}>
-          <Text role="heading" variant="title" style={styles.fill}>
-            Receipt
-          </Text>
-          <IconButton
-            icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
-            accessibilityLabel={isZoomed ? 'Zoom out' : 'Zoom in'}
-            onPress={() => setIsZoomed(!isZoomed)}
-          />
-          <IconButton icon="close" accessibilityLabel="Close" onPress={onDismiss} />
-        </View>
+        <ModalHeader title="Receipt" onClose={onDismiss} />
         <ScaledImage uri={uri} scale={isZoomed ? ZOOMED_SCALE : 1} />
+        <Button
+          label={isZoomed ? 'Zoom out' : 'Zoom in'}
+          icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
+          variant="secondary"
+          style={styles.zoomButton}
+          onPress={() => setIsZoomed(!isZoomed)}
+        />
       </View>
     </Modal>
   );
@@ -66,5 +63,5 @@ export function PhotoViewer({ uri, onDismiss }: { uri: string; onDismiss: () => 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.sm, paddingLeft: SPACING.md },
+  zoomButton: { margin: SPACING.md },
 });

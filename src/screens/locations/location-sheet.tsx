@@ -1,8 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
-import { Button } from '../../components/button';
-import { useConfirmation } from '../../components/confirmation';
+import { DeleteButton } from '../../components/delete-button';
 import { FormSheet } from '../../components/form/form-sheet';
 import { TextField } from '../../components/form/text-field';
 import { locationFormSchema, type SavedLocation } from '../../domain/trips/saved-location';
@@ -10,31 +8,24 @@ import { useServices } from '../../hooks/use-services';
 
 export function LocationSheet({ location, onDismiss }: { location: SavedLocation; onDismiss: () => void }) {
   const { savedLocations } = useServices();
-  const askConfirmation = useConfirmation();
   const form = useForm({ resolver: zodResolver(locationFormSchema), defaultValues: { name: location.name } });
-  const deleteLocation = useMutation({
-    mutationFn: async () => {
-      const message = 'Past trips keep its name. New trips won’t get it.';
-      if (
-        !(await askConfirmation({
-          title: 'Delete this location?',
-          message,
-          confirmLabel: 'Delete',
-          isDestructive: true,
-        }))
-      )
-        return;
-      await savedLocations.deleteLocation(location.id);
-      onDismiss();
-    },
-  });
+
+  async function deleteLocation() {
+    await savedLocations.deleteLocation(location.id);
+    onDismiss();
+  }
 
   return (
     <FormSheet
       title="Rename location"
       form={form}
       secondaryAction={
-        <Button label="Delete location" variant="destructive" onPress={deleteLocation.mutate} />
+        <DeleteButton
+          label="Delete location"
+          title="Delete this location?"
+          message="Past trips keep its name. New trips won’t get it."
+          onDelete={deleteLocation}
+        />
       }
       onSubmit={({ name }) => savedLocations.renameLocation(location, name)}
       onDismiss={onDismiss}

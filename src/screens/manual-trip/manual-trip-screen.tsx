@@ -3,15 +3,14 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useConfirmation } from '../../components/confirmation';
 import { DateField } from '../../components/form/date-field';
 import { closeFormScreen, FormScreen } from '../../components/form/form-screen';
-import { ChoiceField } from '../../components/form/select-field';
+import { PurposeField } from '../../components/form/purpose-field';
 import { NumberField, TextField } from '../../components/form/text-field';
+import { VehicleField } from '../../components/form/vehicle-field';
 import { MoreDetails } from '../../components/more-details';
 import { NoVehicleState } from '../../components/no-vehicle-state';
-import { PURPOSE_OPTIONS } from '../../components/options';
 import { Screen } from '../../components/screen';
 import { DistanceFields } from '../../components/trip-fields/distance-fields';
 import { ReasonField } from '../../components/trip-fields/reason-field';
-import { VehicleField } from '../../components/trip-fields/vehicle-field';
 import type { Formatter } from '../../domain/formatter';
 import { sumDecimals } from '../../domain/money';
 import type { Trip } from '../../domain/trips/trip';
@@ -34,16 +33,13 @@ function describeDuplicates(trips: readonly Trip[], formatter: Formatter): strin
   const distance = formatter.formatDistance(sumDecimals(trips.map((trip) => trip.distanceKm)));
   const recordedTrips =
     trips.length === 1 ? `a trip of ${distance}` : `${trips.length} trips that add up to ${distance}`;
-  const sentences = [
-    `The app recorded ${recordedTrips} that day.`,
-    trips.some((trip) => trip.reviewState === 'unconfirmed')
-      ? 'If it’s the same drive, confirm it under To review instead.'
-      : 'Adding the same drive would count it twice.',
-  ];
-  return sentences.join(' ');
+  const advice = trips.some((trip) => trip.reviewState === 'unconfirmed')
+    ? 'If it’s the same drive, confirm it under To review instead.'
+    : 'Adding the same drive would count it twice.';
+  return `The app recorded ${recordedTrips} that day. ${advice}`;
 }
 
-function ManualTripForm({ vehicle }: { vehicle: Vehicle }) {
+function ManualTripForm({ initialVehicle }: { initialVehicle: Vehicle }) {
   const { tripEditing } = useServices();
   const formatter = useFormatter();
   const vehicles = useVehicles();
@@ -51,10 +47,11 @@ function ManualTripForm({ vehicle }: { vehicle: Vehicle }) {
   const askConfirmation = useConfirmation();
   const form = useForm({
     resolver: zodResolver(createTripFormSchema(null, formatter.units.distance, today)),
-    defaultValues: createBlankTripInput(vehicle, today),
+    defaultValues: createBlankTripInput(initialVehicle, today),
   });
   const { control } = form;
-  const purpose = useWatch({ control, name: 'purpose' });
+  const [purpose, vehicleId] = useWatch({ control, name: ['purpose', 'vehicleId'] });
+  const selectedVehicle = vehicles.find(({ id }) => id === vehicleId);
   const recentReasons = useRecentReasons(purpose);
 
   async function confirmIfDuplicate(details: TripDetails): Promise<boolean> {
@@ -76,10 +73,15 @@ function ManualTripForm({ vehicle }: { vehicle: Vehicle }) {
 
   return (
     <FormScreen title={TITLE} form={form} onSubmit={saveTrip}>
-      <VehicleField control={control} vehicles={vehicles} initialVehicleId={vehicle.id} />
+      <VehicleField
+        control={control}
+        name="vehicleId"
+        vehicles={vehicles}
+        initialVehicleId={initialVehicle.id}
+      />
       <DateField control={control} name="date" label="Date" maximumDate={today} />
       <DistanceFields control={control} hint="Or enter both odometer readings." />
-      <ChoiceField control={control} name="purpose" label="Purpose" options={PURPOSE_OPTIONS} />
+      <PurposeField control={control} name="purpose" defaultPurpose={selectedVehicle?.defaultPurpose} />
       <MoreDetails isForcedOpen={purpose === 'business'}>
         <TextField control={control} name="startLabel" label="From" autoCapitalize="words" />
         <TextField control={control} name="endLabel" label="To" autoCapitalize="words" />
@@ -93,7 +95,7 @@ function ManualTripForm({ vehicle }: { vehicle: Vehicle }) {
 
 export function ManualTripScreen() {
   const vehicle = useActiveVehicle();
-  if (vehicle) return <ManualTripForm vehicle={vehicle} />;
+  if (vehicle) return <ManualTripForm initialVehicle={vehicle} />;
   return (
     <Screen title={TITLE}>
       <NoVehicleState />

@@ -1,8 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useForm, useWatch } from 'react-hook-form';
-import { Button } from '../../components/button';
-import { useConfirmation } from '../../components/confirmation';
+import { DeleteButton } from '../../components/delete-button';
 import { DateField } from '../../components/form/date-field';
 import { closeFormScreen, FormScreen } from '../../components/form/form-screen';
 import { ChoiceField, SelectField } from '../../components/form/select-field';
@@ -35,7 +33,6 @@ const SCOPE_OPTIONS = [
 
 export function RateForm({ title, draft, otherRates, onSave, onDelete }: Props) {
   const { formatDate, formatShortDate } = useFormatter();
-  const askConfirmation = useConfirmation();
   const otherStartDates = otherRates.map((rate) => rate.startDate);
   const form = useForm({
     resolver: zodResolver(createRateFormSchema(draft.currency, otherStartDates)),
@@ -53,19 +50,10 @@ export function RateForm({ title, draft, otherRates, onSave, onDelete }: Props) 
     closeFormScreen(form);
   }
 
-  const deleteRate = useMutation({
-    mutationFn: async () => {
-      const isConfirmed = await askConfirmation({
-        title: 'Delete this rate?',
-        message: 'Reports for its dates will no longer use it.',
-        confirmLabel: 'Delete',
-        isDestructive: true,
-      });
-      if (!isConfirmed) return;
-      await onDelete?.();
-      closeFormScreen(form);
-    },
-  });
+  async function deleteRate() {
+    await onDelete?.();
+    closeFormScreen(form);
+  }
 
   return (
     <FormScreen title={title} form={form} onSubmit={saveRate}>
@@ -88,6 +76,7 @@ export function RateForm({ title, draft, otherRates, onSave, onDelete }: Props) 
         <NumberField
           control={control}
           name="tierThreshold"
+          deps={['tierAmountPerUnit']}
           label="Rate changes after"
           hint="Business distance in a tax year. Leave empty for one flat rate."
           suffix={unit}
@@ -95,6 +84,7 @@ export function RateForm({ title, draft, otherRates, onSave, onDelete }: Props) 
         <NumberField
           control={control}
           name="tierAmountPerUnit"
+          deps={['tierThreshold']}
           label={`Second rate per ${UNIT_NAMES[unit]}`}
           suffix={draft.currency}
         />
@@ -105,7 +95,14 @@ export function RateForm({ title, draft, otherRates, onSave, onDelete }: Props) 
           options={SCOPE_OPTIONS}
         />
       </MoreDetails>
-      {onDelete && <Button label="Delete rate" variant="destructive" onPress={deleteRate.mutate} />}
+      {onDelete && (
+        <DeleteButton
+          label="Delete rate"
+          title="Delete this rate?"
+          message="Reports for its dates will no longer use it."
+          onDelete={deleteRate}
+        />
+      )}
     </FormScreen>
   );
 }

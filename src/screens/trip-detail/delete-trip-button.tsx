@@ -1,6 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
-import { Button } from '../../components/button';
-import { useConfirmation } from '../../components/confirmation';
+import { DeleteButton } from '../../components/delete-button';
 import type { Expense } from '../../domain/expenses/expense';
 import { isProvisionalToll } from '../../domain/trips/trip-toll';
 import { useServices } from '../../hooks/use-services';
@@ -23,22 +21,18 @@ function describeDeletion(expenses: readonly Expense[]): string {
 
 export function DeleteTripButton({ label, tripId, expenses, onDeleted }: Props) {
   const { tripEditing } = useServices();
-  const askConfirmation = useConfirmation();
-  const deleteTrip = useMutation({
-    mutationFn: async () => {
-      const message = describeDeletion(expenses);
-      if (
-        !(await askConfirmation({
-          title: 'Delete this trip?',
-          message,
-          confirmLabel: 'Delete',
-          isDestructive: true,
-        }))
-      )
-        return;
-      await tripEditing.deleteTrip(tripId);
-      onDeleted();
-    },
-  });
-  return <Button label={label} variant="destructive" onPress={deleteTrip.mutate} />;
+
+  async function deleteTrip() {
+    await tripEditing.deleteTrip(tripId);
+    onDeleted();
+  }
+
+  return (
+    <DeleteButton
+      label={label}
+      title="Delete this trip?"
+      message={describeDeletion(expenses)}
+      onDelete={deleteTrip}
+    />
+  );
 }

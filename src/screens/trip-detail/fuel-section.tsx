@@ -15,6 +15,7 @@ export function FuelSection({ trip }: { trip: Trip }) {
   const formatter = useFormatter();
   const { fuelL, pricePerLitre, baselineCost, engineOnSeconds } = trip;
   const savings = calculateTripSavings(trip);
+  const hasEngineData = trip.fuelMethod !== 'rated';
   return (
     <Section title="Fuel">
       <ListRow
@@ -24,7 +25,7 @@ export function FuelSection({ trip }: { trip: Trip }) {
       />
       <ListRow
         title="Consumption"
-        description={`Rated ${formatter.formatConsumption(trip.ratedLPer100)}`}
+        description={hasEngineData ? `Rated ${formatter.formatConsumption(trip.ratedLPer100)}` : undefined}
         value={formatter.formatConsumption(fuelL.times(100).div(trip.distanceKm))}
       />
       {engineOnSeconds > 0 && (
@@ -36,11 +37,12 @@ export function FuelSection({ trip }: { trip: Trip }) {
       {savings && pricePerLitre && (
         <ListRow title="Fuel price" value={formatter.formatUnitPrice(pricePerLitre, savings.currency)} />
       )}
-      {savings && baselineCost && trip.fuelMethod !== 'rated' && (
+      {savings && baselineCost && hasEngineData && (
         <ListRow
-          title="Cost at rated consumption"
-          description={`You saved ${formatter.formatPercent(savings.percent)}`}
+          title="Baseline cost"
+          description="At rated consumption"
           value={formatter.formatMoney(baselineCost, savings.currency)}
+          valueCaption={`Savings ${formatter.formatPercent(savings.percent)}`}
         />
       )}
     </Section>

@@ -12,7 +12,7 @@ import { useFormatter } from '../../hooks/use-formatter';
 import { useVehicles } from '../../hooks/use-vehicles';
 
 function describeTimes({ source, startAt, endAt }: Trip, { formatTime, formatDuration }: Formatter): string {
-  if (source === 'manual') return 'Added by hand';
+  if (source === 'manual') return 'Manual trip';
   return `${formatTime(startAt)} to ${formatTime(endAt)} · ${formatDuration((endAt - startAt) / MS_PER_SECOND)}`;
 }
 
