@@ -13,6 +13,13 @@ const TRIP = buildTrip({
   startLabel: 'Home',
   endLabel: 'Airport',
 });
+const BUSINESS_VAN = buildVehicle({
+  id: 'van',
+  nickname: 'Van',
+  fuelGrade: 'diesel',
+  tankL: new Big(80),
+  defaultPurpose: 'business',
+});
 const PLANNED_TOLL = buildExpense({
   tripId: TRIP.id,
   date: TRIP.date,
@@ -29,6 +36,11 @@ async function startExpense(category, amount, data = {}) {
   return app;
 }
 
+async function chooseVehicle(nickname) {
+  await pressButton(/^Vehicle,/);
+  await chooseOption(nickname);
+}
+
 const listExpenses = ({ services }) => services.expenses.listExpenses(null);
 
 test('lists a typed expense', async () => {
@@ -37,17 +49,53 @@ test('lists a typed expense', async () => {
 
   await pressButton('Save');
 
-  expect(
-    await screen.findByRole('button', { name: 'Parking, 18 Mar 2026, €4.50, Business' }),
-  ).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Parking, 18 Mar, €4.50, Business' })).toBeOnTheScreen();
+});
+
+test('has one heading for each month', async () => {
+  const expenses = ['2026-03-17', '2026-03-01', '2026-02-28'].map((date) => buildExpense({ date }));
+
+  await renderScreen('/expenses', { expenses });
+
+  const headings = await screen.findAllByRole('heading', { name: /2026/ });
+  expect(headings.map((heading) => heading.props.children)).toEqual(['March 2026', 'February 2026']);
+});
+
+test('a new expense takes the default purpose of the chosen vehicle', async () => {
+  await renderScreen('/expense/new', { vehicles: [buildVehicle(), BUSINESS_VAN] });
+
+  await chooseVehicle('Van');
+
+  expect(screen.getByRole('radio', { name: 'Business' })).toBeChecked();
+});
+
+test('a saved expense keeps its purpose when its vehicle changes', async () => {
+  await renderScreen('/expense/saved', {
+    vehicles: [buildVehicle(), BUSINESS_VAN],
+    expenses: [buildExpense({ id: 'saved' })],
+  });
+
+  await chooseVehicle('Van');
+
+  expect(screen.getByRole('radio', { name: 'Personal' })).toBeChecked();
+});
+
+test('clears the volume error when a vehicle with a larger tank is chosen', async () => {
+  await startExpense('Fuel', '120', { vehicles: [buildVehicle(), BUSINESS_VAN] });
+  await fillField('Volume', '70');
+  await pressButton('Save');
+  await screen.findByRole('alert');
+
+  await chooseVehicle('Van');
+
+  expect(screen.queryByRole('alert')).toBeNull();
 });
 
 test('checks the volume against the tank of the chosen vehicle', async () => {
   const scooter = buildVehicle({ id: 'scooter', nickname: 'Scooter', tankL: new Big(10) });
   await startExpense('Fuel', '30', { vehicles: [buildVehicle(), scooter] });
   await fillField('Volume', '20');
-  await pressButton(/^Vehicle,/);
-  await chooseOption('Scooter');
+  await chooseVehicle('Scooter');
 
   await pressButton('Save');
 
@@ -83,24 +131,29 @@ test('saves a receipt from abroad in its own currency', async () => {
 test.each([
   ['Cancel', 1],
   ['Save anyway', 2],
-])('after %s on a duplicate, holds %d expenses', async (answer, expenseCount) => {
+])('after %s on a duplicate, holds %d expenses', async (answer, expectedCount) => {
   const app = await startExpense('Fuel', '60', { expenses: [buildExpense({ date: '2026-03-18' })] });
   await pressButton('Save');
 
   await pressButton(answer);
 
-  expect(await listExpenses(app)).toHaveLength(expenseCount);
+  expect(await listExpenses(app)).toHaveLength(expectedCount);
 });
 
 test('links parking to a trip', async () => {
   const app = await startExpense('Parking', '5', { trips: [TRIP] });
   await pressButton('Trip, No trip');
   await chooseOption(/Home → Airport/);
-  expect(await screen.findByText('Counts as business, like the trip.')).toBeOnTheScreen();
 
   await pressButton('Save');
 
   expect(await listExpenses(app)).toMatchObject([{ tripId: TRIP.id, purpose: 'business' }]);
+});
+
+test('says that a linked expense takes the purpose of its trip', async () => {
+  await renderScreen('/expense/new?tripId=trip-1&category=parking', { trips: [TRIP] });
+
+  expect(await screen.findByText('Counts as business, like the trip.')).toBeOnTheScreen();
 });
 
 test('opens with the trip, its date and the category from the URL', async () => {
@@ -137,11 +190,10 @@ test('changes only the edited field of an expense that is shown in other units',
 });
 
 test('gives a fill-up the grade of the vehicle that it is moved to', async () => {
-  const vehicles = [buildVehicle(), buildVehicle({ id: 'van', nickname: 'Van', fuelGrade: 'diesel' })];
+  const vehicles = [buildVehicle(), BUSINESS_VAN];
   const app = await renderScreen('/expenses', { vehicles, expenses: [buildFillUp('2026-03-10', null, 40)] });
   await pressButton(/^Fuel,/);
-  await pressButton(/^Vehicle,/);
-  await chooseOption('Van');
+  await chooseVehicle('Van');
 
   await pressButton('Save');
 

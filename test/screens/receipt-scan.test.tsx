@@ -36,7 +36,7 @@ test('saves a scanned receipt with one tap', async () => {
   await pressButton('Save');
 
   expect(
-    await screen.findByRole('button', { name: 'MAIN ST FUEL, 18 Mar 2026 · 36.13 L, €54.20, Personal' }),
+    await screen.findByRole('button', { name: 'MAIN ST FUEL, 18 Mar · 36.13 L, €54.20, Personal' }),
   ).toBeOnTheScreen();
 });
 
@@ -59,7 +59,7 @@ test('says what the camera is for before it asks for the permission', async () =
 test('offers the gallery when the camera is denied', async () => {
   await startScan({ cameraPermission: 'denied' });
   await pressButton('Take photo');
-  expect(await screen.findByText(/Camera access is off/)).toBeOnTheScreen();
+  await screen.findByText(/Camera access is off/);
 
   await pressButton('Choose from gallery');
 

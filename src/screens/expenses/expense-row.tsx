@@ -3,7 +3,7 @@ import { ListRow } from '../../components/list-row';
 import { CATEGORY_LABELS, type Expense, type ExpenseCategory } from '../../domain/expenses/expense';
 import { PURPOSE_LABELS } from '../../domain/trips/trip';
 import { useFormatter } from '../../hooks/use-formatter';
-import { useVehicles } from '../../hooks/use-vehicles';
+import { useVehicleName } from '../../hooks/use-vehicle-name';
 
 const CATEGORY_ICONS: Record<ExpenseCategory, string> = {
   fuel: 'gas-station-outline',
@@ -13,13 +13,13 @@ const CATEGORY_ICONS: Record<ExpenseCategory, string> = {
 };
 
 export function ExpenseRow({ expense }: { expense: Expense }) {
-  const { formatDate, formatMoney, formatVolume } = useFormatter();
-  const vehicles = useVehicles();
+  const { formatMoney, formatShortDate, formatVolume } = useFormatter();
+  const vehicleName = useVehicleName(expense.vehicleId);
   const descriptionParts = [
-    formatDate(expense.date),
+    formatShortDate(expense.date),
     expense.volumeL && formatVolume(expense.volumeL),
-    expense.source === 'plan' && 'From the plan',
-    vehicles.length > 1 && vehicles.find((vehicle) => vehicle.id === expense.vehicleId)?.nickname,
+    expense.source === 'plan' && 'From planned route',
+    vehicleName,
   ];
   return (
     <ListRow

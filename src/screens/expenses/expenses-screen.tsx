@@ -5,12 +5,14 @@ import { IconButton } from '../../components/icon-button';
 import { PagedList } from '../../components/paged-list';
 import { Screen } from '../../components/screen';
 import type { Expense } from '../../domain/expenses/expense';
+import { useFormatter } from '../../hooks/use-formatter';
 import { useLocalPagedQuery } from '../../hooks/use-local-query';
 import { useServices } from '../../hooks/use-services';
 import { ExpenseRow } from './expense-row';
 
 export function ExpensesScreen() {
   const { expenses } = useServices();
+  const { formatMonth } = useFormatter();
   const query = useLocalPagedQuery<Expense>(['expenses'], expenses.listExpenses);
   return (
     <Screen
@@ -29,6 +31,7 @@ export function ExpensesScreen() {
     >
       <PagedList
         query={query}
+        getGroupTitle={(expense) => formatMonth(expense.date)}
         renderRow={(expense) => <ExpenseRow expense={expense} />}
         emptyState={
           <EmptyState

@@ -1,9 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/empty-state';
 import { Screen } from '../../components/screen';
-import { Text } from '../../components/text';
-import { SPACING } from '../../components/theme';
 import { TripList } from './trip-list';
 
 export function IncompleteTripsScreen() {
@@ -14,9 +11,6 @@ export function IncompleteTripsScreen() {
   }>();
   return (
     <Screen title="Trips to complete" isScrollable={false}>
-      <Text variant="secondary" tone="muted" style={styles.introduction}>
-        A mileage log needs a destination and a reason for every business trip.
-      </Text>
       <TripList
         filter={{
           kind: 'incomplete',
@@ -36,7 +30,3 @@ export function IncompleteTripsScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  introduction: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
-});

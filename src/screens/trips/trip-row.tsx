@@ -1,20 +1,18 @@
 import { router } from 'expo-router';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Icon } from 'react-native-paper';
 import { Text } from '../../components/text';
-import { SPACING, useAppTheme } from '../../components/theme';
-import type { CalendarDate } from '../../domain/calendar-date';
+import { SPACING, useAppTheme, useIsTextLarge } from '../../components/theme';
 import { PURPOSES, type Purpose, type Trip } from '../../domain/trips/trip';
-import { describeTripRoute, isVisibleSaving } from '../../domain/trips/trip-text';
+import { isVisibleSaving } from '../../domain/trips/trip-text';
 import { calculateTripSavings } from '../../domain/trips/trip-totals';
 import { useFormatter } from '../../hooks/use-formatter';
-import { useVehicles } from '../../hooks/use-vehicles';
-import { PURPOSE_ICONS } from './purpose-icons';
-import { describeMissingFields, describeTripStart, describeTripStatus } from './trip-row-text';
+import { useVehicleName } from '../../hooks/use-vehicle-name';
+import { describeMissingFields, getTripStatus, getTripTitle } from './trip-row-text';
 
 interface Props {
   trip: Trip;
-  today: CalendarDate;
+  /** Shows the purpose as a suggestion. */
+  isInReview: boolean;
   isDisabled: boolean;
   /** Called from a screen reader's actions menu, where swipes are not available. */
   onClassify: (purpose: Purpose) => void;
@@ -22,29 +20,26 @@ interface Props {
 
 const ACCESSIBILITY_ACTIONS = PURPOSES.map((purpose) => ({ name: purpose, label: `Mark as ${purpose}` }));
 
-export function TripRow({ trip, today, isDisabled, onClassify }: Props) {
+export function TripRow({ trip, isInReview, isDisabled, onClassify }: Props) {
   const { colors } = useAppTheme();
-  const formatter = useFormatter();
-  const vehicles = useVehicles();
-  const vehicleName =
-    vehicles.length > 1 && vehicles.find((vehicle) => vehicle.id === trip.vehicleId)?.nickname;
+  const { formatDate, formatDistance, formatMoney, formatTime } = useFormatter();
+  const vehicleName = useVehicleName(trip.vehicleId);
+  const layout = useIsTextLarge() ? undefined : twoColumnLayout;
+
   const savings = calculateTripSavings(trip);
+  const status = getTripStatus(trip, isInReview);
+  // In the order in which a screen reader reads them.
   const text = {
-    start: describeTripStart(trip, today, formatter),
-    distance: formatter.formatDistance(trip.distanceKm),
-    description: [describeTripRoute(trip), trip.reason, vehicleName].filter(Boolean).join(' · '),
-    status: describeTripStatus(trip),
-    cost: trip.cost && savings ? formatter.formatMoney(trip.cost, savings.currency) : 'No fuel price yet',
-    savings: savings && `Saved ${formatter.formatMoney(savings.amount, savings.currency)}`,
+    date: formatDate(trip.date),
+    time: trip.source === 'manual' ? null : formatTime(trip.startAt),
+    title: getTripTitle(trip),
+    distance: formatDistance(trip.distanceKm),
+    status: status.label,
+    cost: trip.cost && savings ? formatMoney(trip.cost, savings.currency) : 'No fuel price yet',
+    savings: savings && `Savings ${formatMoney(savings.amount, savings.currency)}`,
+    details: [trip.reason, vehicleName].filter(Boolean).join(' · '),
     missingFields: describeMissingFields(trip),
   };
-  const { icon, color } =
-    trip.reviewState === 'unconfirmed'
-      ? { icon: 'help-circle-outline', color: colors.warning }
-      : {
-          icon: PURPOSE_ICONS[trip.purpose],
-          color: trip.purpose === 'business' ? colors.primary : colors.onSurfaceVariant,
-        };
 
   return (
     <Pressable
@@ -59,31 +54,30 @@ export function TripRow({ trip, today, isDisabled, onClassify }: Props) {
       onPress={() => router.push(`/trip/${trip.id}`)}
       style={({ pressed }) => [styles.row, pressed && { backgroundColor: colors.surfaceVariant }]}
     >
-      <View style={styles.line}>
-        <Text variant="strong">{text.start}</Text>
+      <View style={layout?.line}>
+        <Text numberOfLines={2} style={layout?.firstColumn}>
+          {text.title}
+        </Text>
         <Text variant="strong">{text.distance}</Text>
       </View>
-      {text.description !== '' && (
-        <Text variant="secondary" numberOfLines={2}>
-          {text.description}
-        </Text>
-      )}
-      <View style={styles.line}>
-        <View style={styles.status}>
-          <Icon source={icon} size={16} color={color} />
-          <Text variant="secondary" style={{ color }}>
-            {text.status}
-          </Text>
-        </View>
-        <Text variant="secondary" tone="muted">
-          {text.cost}
+      <View style={layout?.line}>
+        <Text variant="secondary" tone="muted" style={layout?.firstColumn}>
+          {[text.time, text.cost].filter(Boolean).join(' · ')}
           {savings && (
             <Text variant="secondary" tone={isVisibleSaving(savings) ? 'accent' : 'muted'}>
               {` · ${text.savings}`}
             </Text>
           )}
         </Text>
+        <Text variant="secondary" tone={status.tone}>
+          {text.status}
+        </Text>
       </View>
+      {text.details !== '' && (
+        <Text variant="secondary" tone="muted" numberOfLines={1}>
+          {text.details}
+        </Text>
+      )}
       {text.missingFields !== null && (
         <Text variant="secondary" tone="warning">
           {text.missingFields}
@@ -95,6 +89,9 @@ export function TripRow({ trip, today, isDisabled, onClassify }: Props) {
 
 const styles = StyleSheet.create({
   row: { gap: SPACING.xs / 2, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm + SPACING.xs },
-  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.sm },
-  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+});
+
+const twoColumnLayout = StyleSheet.create({
+  line: { flexDirection: 'row', gap: SPACING.sm },
+  firstColumn: { flex: 1 },
 });
