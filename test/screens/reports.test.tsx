@@ -27,10 +27,16 @@ async function selectVehicle(name) {
   await pressButton('Done');
 }
 
-test('an empty report says what to do and offers no export', async () => {
+test('an empty report says what to do', async () => {
   await renderReports({});
 
   expect(await screen.findByText(/Add a trip, or change the filters/)).toBeOnTheScreen();
+});
+
+test('an empty report offers no export', async () => {
+  await renderReports({});
+  await screen.findByText('Nothing to report');
+
   expect(screen.queryByRole('button', { name: /^Export/ })).toBeNull();
 });
 
@@ -43,11 +49,27 @@ test('shows the distance and the rate behind the deduction', async () => {
   expect(await screen.findByText('62.1 mi × €0.725/mi')).toBeOnTheScreen();
 });
 
-test('shows no figure for a deduction with no rate or a fuel cost with no price', async () => {
+test('shows the business distance in place of a deduction while there is no rate', async () => {
   await renderReports({ trips: [buildBusinessTrip()] });
 
-  expect(await screen.findByLabelText(/^Mileage deduction: –/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Fuel used on trips, 8.00 L · no price for 1 trip, –')).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Business distance: 100.0 km/)).toBeOnTheScreen();
+});
+
+test('says which distance a deduction omits because no rate covers it', async () => {
+  await renderReports({
+    trips: [buildBusinessTrip(), buildBusinessTrip({ date: '2026-03-02', distanceKm: new Big(30) })],
+    rates: [buildRate({ startDate: '2026-03-10' })],
+  });
+
+  expect(await screen.findByText(/^Not included: 30.0 km with no mileage rate, 2 Mar/)).toBeOnTheScreen();
+});
+
+test('shows a dash for a fuel cost with no price', async () => {
+  await renderReports({ trips: [buildBusinessTrip()] });
+
+  expect(
+    await screen.findByLabelText('Fuel used on trips, 8.00 L · no price for 1 trip, –'),
+  ).toBeOnTheScreen();
 });
 
 test('offers the home country’s tax year', async () => {
@@ -64,7 +86,7 @@ test('reports on custom dates', async () => {
   await pressButton(/^Period/);
   await chooseOption('Custom dates');
   await chooseDate('First day', '2026-01-10');
-  await pressButton('Save');
+  await pressButton('Show report');
 
   expect(await screen.findByLabelText('Business distance, 2 trips, 200.0 km')).toBeOnTheScreen();
 });

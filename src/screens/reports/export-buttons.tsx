@@ -29,7 +29,7 @@ function ExportButton({ label, variant, choices }: ExportButtonProps) {
   const [isChoosing, setIsChoosing] = useState(false);
   const { mutate, isPending } = useMutation({ mutationFn: (choice: ExportChoice) => choice.exportFile() });
   const availableChoices = choices.filter((choice) => choice.isAvailable);
-  const soleChoice = availableChoices.length === 1 ? availableChoices[0] : undefined;
+  const onlyChoice = availableChoices.length === 1 ? availableChoices[0] : undefined;
 
   function startExport(choice: ExportChoice) {
     setIsChoosing(false);
@@ -43,7 +43,7 @@ function ExportButton({ label, variant, choices }: ExportButtonProps) {
         variant={variant}
         isBusy={isPending}
         style={styles.button}
-        onPress={() => (soleChoice ? startExport(soleChoice) : setIsChoosing(true))}
+        onPress={() => (onlyChoice ? startExport(onlyChoice) : setIsChoosing(true))}
       />
       {isChoosing && (
         <Sheet title={label} onDismiss={() => setIsChoosing(false)}>

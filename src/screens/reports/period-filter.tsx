@@ -5,8 +5,7 @@ import { FilterChip } from '../../components/filter-chip';
 import { DateField } from '../../components/form/date-field';
 import { FormSheet } from '../../components/form/form-sheet';
 import { OptionPicker } from '../../components/option-picker';
-import { describeDateRange } from '../../domain/date-range';
-import type { DateRange } from '../../domain/date-range';
+import { describeDateRange, type DateRange } from '../../domain/date-range';
 import { dateRangeSchema, PERIOD_PRESETS, type PeriodPreset } from '../../domain/reports/report-filter';
 import { useFormatter } from '../../hooks/use-formatter';
 
@@ -35,8 +34,14 @@ function DateRangeSheet({
 }: Pick<Props, 'range' | 'onChange'> & { onDismiss: () => void }) {
   const form = useForm({ resolver: zodResolver(dateRangeSchema), defaultValues: range });
   return (
-    <FormSheet title={PERIOD_LABELS.custom} form={form} onSubmit={onChange} onDismiss={onDismiss}>
-      <DateField control={form.control} name="startDate" label="First day" />
+    <FormSheet
+      title={PERIOD_LABELS.custom}
+      submitLabel="Show report"
+      form={form}
+      onSubmit={onChange}
+      onDismiss={onDismiss}
+    >
+      <DateField control={form.control} name="startDate" deps={['endDate']} label="First day" />
       <DateField control={form.control} name="endDate" label="Last day" />
     </FormSheet>
   );

@@ -1,13 +1,11 @@
-import { router } from 'expo-router';
 import { ListRow } from '../../components/list-row';
 import { MissingPriceNotice } from '../../components/missing-price-notice';
 import { NoVehicleState } from '../../components/no-vehicle-state';
-import { Notice } from '../../components/notice';
 import { QueryView } from '../../components/query-view';
 import { Screen } from '../../components/screen';
 import { Section } from '../../components/section';
 import { MISSING_VALUE } from '../../domain/formatter';
-import { explainZeroSavings, formatTripTotal } from '../../domain/trips/trip-text';
+import { formatTripTotal } from '../../domain/trips/trip-text';
 import type { TripTotals } from '../../domain/trips/trip-totals';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useCurrentFuelPrice } from '../../hooks/use-current-fuel-price';
@@ -16,22 +14,11 @@ import { useLocalQuery } from '../../hooks/use-local-query';
 import { useServices } from '../../hooks/use-services';
 import { useToday } from '../../hooks/use-today';
 import { useActiveVehicle } from '../../hooks/use-vehicles';
-import { MeasuredConsumptionCard } from './measured-consumption-card';
+import { MeasuredConsumptionSection } from './measured-consumption-section';
 import { SavingsSection } from './savings-section';
 import { WeeklyChart } from './weekly-chart';
 
-function ZeroSavingsNotice({ totals, vehicle }: { totals: TripTotals; vehicle: Vehicle }) {
-  const message = explainZeroSavings(totals, vehicle);
-  const openAdapterSettings = () =>
-    router.push({ pathname: '/adapter-settings', params: { vehicleId: vehicle.id } });
-  return (
-    message !== null && (
-      <Notice tone="info" message={message} action={{ label: 'Set up', onPress: openAdapterSettings }} />
-    )
-  );
-}
-
-function DrivingSection({ totals }: { totals: TripTotals }) {
+function AllTripsSection({ totals }: { totals: TripTotals }) {
   const formatter = useFormatter();
   const { averageLPer100 } = totals;
   return (
@@ -58,15 +45,11 @@ function VehicleFigures({ vehicle }: { vehicle: Vehicle }) {
     <QueryView query={query}>
       {(overview) => (
         <>
-          {price === null ? (
-            <MissingPriceNotice grade={vehicle.fuelGrade} onSave={fuelPrices.addPrice} />
-          ) : (
-            <ZeroSavingsNotice totals={overview.allTime} vehicle={vehicle} />
-          )}
-          <SavingsSection overview={overview} />
+          {price === null && <MissingPriceNotice grade={vehicle.fuelGrade} onSave={fuelPrices.addPrice} />}
+          <SavingsSection overview={overview} vehicle={vehicle} />
           <WeeklyChart weeks={overview.weeks} />
-          <DrivingSection totals={overview.allTime} />
-          <MeasuredConsumptionCard vehicle={vehicle} />
+          <AllTripsSection totals={overview.allTime} />
+          <MeasuredConsumptionSection vehicle={vehicle} />
         </>
       )}
     </QueryView>

@@ -16,13 +16,7 @@ import type { Calibration, MeasuredConsumption } from '../../services/fill-ups';
 
 const TITLE = 'Measured consumption';
 
-function MeasurementSection({
-  vehicle,
-  measurement,
-}: {
-  vehicle: Vehicle;
-  measurement: MeasuredConsumption;
-}) {
+function RatingComparison({ vehicle, measurement }: { vehicle: Vehicle; measurement: MeasuredConsumption }) {
   const { fillUps } = useServices();
   const { formatConsumption, formatDistance } = useFormatter();
   const showToast = useToast();
@@ -51,7 +45,7 @@ function MeasurementSection({
         description={`${formatCount(measurement.intervalCount, 'tank')} · ${formatDistance(measurement.distanceKm)}`}
         value={measuredText}
       />
-      <ListRow title="Vehicle rating" value={ratingText} />
+      <ListRow title="Rated consumption" value={ratingText} />
       {(hasNewRating || hasNewFactor) && (
         <Card>
           <Text variant="secondary" tone="muted">
@@ -70,14 +64,14 @@ function MeasurementSection({
   );
 }
 
-export function MeasuredConsumptionCard({ vehicle }: { vehicle: Vehicle }) {
+export function MeasuredConsumptionSection({ vehicle }: { vehicle: Vehicle }) {
   const { fillUps } = useServices();
   const query = useLocalQuery(['measured-consumption', vehicle.id], () =>
     fillUps.measureConsumption(vehicle.id),
   );
 
   function renderMeasurement(measurement: MeasuredConsumption | null) {
-    if (measurement) return <MeasurementSection vehicle={vehicle} measurement={measurement} />;
+    if (measurement) return <RatingComparison vehicle={vehicle} measurement={measurement} />;
     return (
       <Section title={TITLE}>
         <ListRow
