@@ -61,7 +61,7 @@ export async function playRows(ports: TestPorts, rows: DriveRow[]): Promise<void
     await clock.advanceTime(intervalMs - leadMs);
     SIGNAL_COLUMNS.forEach(([signal, column]) => bluetooth.adapter.setCarState({ [signal]: row[column] }));
     bluetooth.adapter.setIgnition(true);
-    if (row.rpm === 0 && !row.speedKmh) bluetooth.adapter.setVoltage(RESTING_VOLTAGE);
+    if (!row.rpm && !row.speedKmh) bluetooth.adapter.setVoltage(RESTING_VOLTAGE);
     bluetooth.setInRange(true);
     await clock.advanceTime(leadMs);
 
