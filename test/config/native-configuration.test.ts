@@ -27,6 +27,11 @@ describe('Info.plist', () => {
     });
   });
 
+  test('keeps system error messages in English, which isDiskFullError matches', () => {
+    expect(infoPlist).not.toHaveProperty('CFBundleLocalizations');
+    expect(infoPlist).not.toHaveProperty('CFBundleAllowMixedLocalizations');
+  });
+
   test('has exactly the expected permission texts', () => {
     expect(
       Object.keys(infoPlist)
