@@ -12,6 +12,8 @@ interface StationProfile extends Pick<Station, 'name' | 'brand' | 'address'> {
   priceAgeHours: number;
 }
 
+export const FIXED_STATIONS_ATTRIBUTION = 'Sample stations';
+
 /** Nearest first. For a typical car, Riverside is the best value and Ring Road has the lowest price. */
 const STATION_PROFILES: StationProfile[] = [
   {
@@ -78,7 +80,7 @@ export function createFixedStationsResponse(
     };
   }).filter(({ location }) => calculateDistanceKm(circle, location) <= circle.radiusKm);
 
-  return { stations, hasCoverage: true, attribution: 'Sample stations' };
+  return { stations, hasCoverage: true, attribution: FIXED_STATIONS_ATTRIBUTION };
 }
 
 export const fakeStationProvider: StationProvider = {

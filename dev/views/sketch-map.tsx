@@ -6,7 +6,7 @@ import { calculateBounds } from '../../src/domain/map-content';
 import type { NativeMapProps } from '../../src/ports/native-views';
 
 const WORLD_BOUNDS = { west: -180, south: -80, east: 180, north: 80 };
-const FILL_RATIO = 0.8;
+const FILL_RATIO = 0.75;
 
 function createProjection(focus: Coordinates[], width: number, height: number) {
   const { west, south, east, north } = calculateBounds(focus) ?? WORLD_BOUNDS;
@@ -78,7 +78,7 @@ export function SketchMap({
           onPress={() => onMarkerPress?.(id)}
           style={[styles.marker, { left: projectPoint(location).x, top: projectPoint(location).y }]}
         >
-          <Text numberOfLines={1} style={[styles.label, { color: colors.text }]}>
+          <Text allowFontScaling={false} numberOfLines={1} style={[styles.label, { color: colors.text }]}>
             {label}
           </Text>
           <View
