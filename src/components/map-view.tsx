@@ -2,7 +2,7 @@ import type { MapContent } from '../domain/map-content';
 import { useNativeViews } from '../hooks/use-native-views';
 import { useAppTheme } from './theme';
 
-export const MAP_ATTRIBUTION = 'OpenFreeMap © OpenMapTiles, data © OpenStreetMap contributors';
+export const MAP_ATTRIBUTION = 'OpenFreeMap ©\u00a0OpenMapTiles, data ©\u00a0OpenStreetMap contributors';
 
 interface Props extends MapContent {
   onMarkerPress?: (markerId: string) => void;

@@ -53,3 +53,15 @@ test('uses the decimal separator of the device', () => {
 test('shows a time in the zone of the device', () => {
   expect(uk.formatTime(Date.parse('2026-07-01T12:30:00Z'))).toBe('14:30');
 });
+
+test.each([
+  [3540, '59 min'],
+  [3590, '1 h'],
+  [4500, '1 h 15 min'],
+])('formats %d seconds as %s', (durationSeconds, expected) => {
+  expect(metric.formatDuration(durationSeconds)).toBe(expected);
+});
+
+test('formats a month with its year', () => {
+  expect(us.formatMonth('2026-03-01')).toBe('March 2026');
+});

@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { insertSavedLocation } from '../../src/database/saved-locations';
+import { mockFontScale } from '../support/font-scale';
 import { renderApp } from '../support/render-app';
 import {
   buildRouteBody,
@@ -23,13 +25,14 @@ describe('ranking', () => {
     expect(first).toHaveTextContent(
       '€13.201 h 15 min · 110.0 kmFuel €13.20 (8.80 L)No tollsSaves €3.30 · 15 min slower',
     );
-    expect(second).toHaveTextContent('€16.501 h 0 min · 100.0 kmFuel €12.00 (8.00 L)Toll €4.50Fastest route');
+    expect(second).toHaveTextContent('€16.501 h · 100.0 kmFuel €12.00 (8.00 L)Toll €4.50Fastest route');
   });
 
   test('sorts by time on request', async () => {
     await renderRoutePlanner([TOLLED_ROUTE, TOLL_FREE_ROUTE]);
     await chooseDestination();
 
+    await pressButton('Sort routes');
     await chooseOption('Fastest first');
 
     expect(getRouteCards()[0]).toHaveTextContent(/Fastest route/);
@@ -52,6 +55,14 @@ describe('ranking', () => {
     await pressButton('Save');
 
     expect(getRouteCards()[0]).toHaveTextContent(/^€12\.50.*Toll €0\.50/);
+  });
+
+  test('heads a route with its fuel volume while there is no fuel price', async () => {
+    await renderRoutePlanner([TOLL_FREE_ROUTE], { prices: {} });
+
+    await chooseDestination();
+
+    expect(getRouteCards()[0]).toHaveTextContent(/^8\.80 L/);
   });
 
   test('asks for a fuel price, and shows costs once it is entered', async () => {
@@ -129,6 +140,29 @@ describe('position', () => {
 
     expect(getRouteCards()).toHaveLength(3);
   });
+});
+
+test.each([1, 2])('requests toll-free routes from the switch at font scale %d', async (fontScale) => {
+  mockFontScale(fontScale);
+  const { ports } = await renderRoutePlanner([TOLL_FREE_ROUTE]);
+
+  await toggleSwitch('Avoid tolls');
+  await chooseDestination();
+
+  expect(ports.backend.requests.at(-1).parameters.avoidTolls).toBe(true);
+});
+
+test('plans to a saved location without sending its name', async () => {
+  const { context, database, ports } = await renderRoutePlanner([TOLL_FREE_ROUTE]);
+  await act(() =>
+    context.write([insertSavedLocation(database, { id: 'home', name: 'Home', lat: 42.6, lng: 1.65 })]),
+  );
+
+  await pressButton('Choose destination');
+  await pressButton('Home');
+
+  expect(ports.backend.requests).toMatchObject([{ path: '/routes' }]);
+  expect(ports.backend.requests[0].parameters.destination).toEqual({ lat: 42.6, lng: 1.65 });
 });
 
 describe('handoff', () => {

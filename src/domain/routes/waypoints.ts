@@ -58,13 +58,13 @@ export function selectWaypoints(
   otherPaths: readonly Coordinates[][],
 ): Coordinates[] {
   const segments = splitIntoSegments(path);
-  const detours = otherPaths.flatMap((otherPath) => findLongestDetour(segments, otherPath) ?? []);
+  const detours = otherPaths
+    .flatMap((otherPath) => findLongestDetour(segments, otherPath) ?? [])
+    .sort((first, second) => getLengthKm(first) - getLengthKm(second));
 
   // Each waypoint is a stop in the navigation app, so overlapping detours share one.
   const waypointsKm: number[] = [];
-  for (const { startKm, endKm } of detours.sort(
-    (first, second) => getLengthKm(first) - getLengthKm(second),
-  )) {
+  for (const { startKm, endKm } of detours) {
     if (!waypointsKm.some((km) => km > startKm && km < endKm)) waypointsKm.push((startKm + endKm) / 2);
   }
 

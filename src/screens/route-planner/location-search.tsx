@@ -1,15 +1,17 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { EmptyState } from '../../components/empty-state';
 import { ListRow } from '../../components/list-row';
 import { QueryView } from '../../components/query-view';
 import { SearchModal } from '../../components/search-modal';
-import { Section } from '../../components/section';
+import { Text } from '../../components/text';
 import { SPACING } from '../../components/theme';
 import type { Coordinates } from '../../domain/coordinates';
 import type { NamedLocation } from '../../domain/routes/route';
 import { useServices } from '../../hooks/use-services';
+import { SavedLocationList } from './saved-location-list';
 
 const TYPING_DEBOUNCE_MS = 300;
 const MIN_QUERY_LENGTH = 2;
@@ -23,6 +25,22 @@ interface ResultsProps {
   /** Results near this position come first. */
   bias: Coordinates | null;
   onSelect: (location: NamedLocation) => void;
+}
+
+function ResultRow({ label, onPress }: { label: string; onPress: () => void }) {
+  const [name = '', ...address] = label.split(', ');
+  return (
+    <>
+      <ListRow
+        icon="map-marker-outline"
+        title={name}
+        description={address.join(', ')}
+        trailing={null}
+        onPress={onPress}
+      />
+      <Divider />
+    </>
+  );
 }
 
 function SearchResults({ query, bias, onSelect }: ResultsProps & { query: string }) {
@@ -50,21 +68,14 @@ function SearchResults({ query, bias, onSelect }: ResultsProps & { query: string
           );
         }
         return (
-          <Section footnote={result.reply.attribution}>
-            {result.reply.results.map((location) => {
-              const [name = '', ...address] = location.label.split(', ');
-              return (
-                <ListRow
-                  key={location.label}
-                  icon="map-marker-outline"
-                  title={name}
-                  description={address.join(', ')}
-                  trailing={null}
-                  onPress={() => onSelect(location)}
-                />
-              );
-            })}
-          </Section>
+          <>
+            {result.reply.results.map((location) => (
+              <ResultRow key={location.label} label={location.label} onPress={() => onSelect(location)} />
+            ))}
+            <Text variant="caption" tone="muted" style={styles.attribution}>
+              {result.reply.attribution}
+            </Text>
+          </>
         );
       }}
     </QueryView>
@@ -77,7 +88,7 @@ interface Props extends ResultsProps {
   onDismiss: () => void;
 }
 
-export function LocationSearch({ title, onSelectCurrentPosition, onDismiss, ...resultsProps }: Props) {
+export function LocationSearch({ title, bias, onSelect, onSelectCurrentPosition, onDismiss }: Props) {
   const [text, setText] = useState('');
   const [query, setQuery] = useState('');
   useEffect(() => {
@@ -94,23 +105,29 @@ export function LocationSearch({ title, onSelectCurrentPosition, onDismiss, ...r
       onQueryChange={setText}
       onDismiss={onDismiss}
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {onSelectCurrentPosition && (
-          <Section>
-            <ListRow
-              icon="crosshairs-gps"
-              title="Current location"
-              trailing={null}
-              onPress={onSelectCurrentPosition}
-            />
-          </Section>
-        )}
-        {query.length >= MIN_QUERY_LENGTH && <SearchResults query={query} {...resultsProps} />}
-      </ScrollView>
+      {onSelectCurrentPosition && (
+        <>
+          <ListRow
+            icon="crosshairs-gps"
+            title="Current location"
+            trailing={null}
+            onPress={onSelectCurrentPosition}
+          />
+          <Divider />
+        </>
+      )}
+      {query.length < MIN_QUERY_LENGTH ? (
+        <SavedLocationList onSelect={onSelect} />
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.results}>
+          <SearchResults query={query} bias={bias} onSelect={onSelect} />
+        </ScrollView>
+      )}
     </SearchModal>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.md, paddingTop: 0 },
+  results: { flexGrow: 1 },
+  attribution: { padding: SPACING.md },
 });

@@ -1,21 +1,24 @@
 import { useState } from 'react';
-import { ListRow } from '../../components/list-row';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button } from '../../components/button';
 import { LocationNotice } from '../../components/location-notice';
 import { MissingPriceNotice } from '../../components/missing-price-notice';
 import { NoVehicleState } from '../../components/no-vehicle-state';
+import { LoadingState } from '../../components/query-view';
 import { Screen } from '../../components/screen';
-import { Section } from '../../components/section';
-import { SwitchRow } from '../../components/switch-row';
+import { SPACING } from '../../components/theme';
 import type { NamedLocation } from '../../domain/routes/route';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
-import { useCurrentFuelPrice } from '../../hooks/use-current-fuel-price';
 import { useCurrentPosition } from '../../hooks/use-current-position';
 import { useServices } from '../../hooks/use-services';
 import { useSettings } from '../../hooks/use-settings';
 import { useActiveVehicle } from '../../hooks/use-vehicles';
 import { HandoffButton } from './handoff-button';
 import { LocationSearch } from './location-search';
+import { RouteForm, type RouteEndpoint } from './route-form';
+import { EndpointPreview } from './route-map';
 import { RouteResults } from './route-results';
+import { SortButton } from './sort-button';
 import { useRoutePlan } from './use-route-plan';
 
 const TITLE = 'Plan route';
@@ -23,12 +26,11 @@ const TITLE = 'Plan route';
 function RoutePlanner({ vehicle }: { vehicle: Vehicle }) {
   const { fuelPrices } = useServices();
   const { currency } = useSettings();
-  const fuelPrice = useCurrentFuelPrice(vehicle.fuelGrade);
   const { result: positionResult, position, locateDevice } = useCurrentPosition();
   const [searchedOrigin, setSearchedOrigin] = useState<NamedLocation | null>(null);
   const [destination, setDestination] = useState<NamedLocation | null>(null);
   const [avoidTolls, setAvoidTolls] = useState(false);
-  const [openSearch, setOpenSearch] = useState<'origin' | 'destination' | null>(null);
+  const [openSearch, setOpenSearch] = useState<RouteEndpoint | null>(null);
 
   const origin = searchedOrigin?.location ?? position;
   const request = origin &&
@@ -42,48 +44,56 @@ function RoutePlanner({ vehicle }: { vehicle: Vehicle }) {
     setOpenSearch(null);
   }
 
+  function renderResults() {
+    if (request) return <RouteResults plan={plan} destination={request.destination} />;
+    if (!origin && !isPositionMissing) return <LoadingState />;
+    return <EndpointPreview origin={origin} destination={destination?.location ?? null} />;
+  }
+
+  function renderFooter() {
+    if (!destination)
+      return (
+        <Button label="Choose destination" icon="magnify" onPress={() => setOpenSearch('destination')} />
+      );
+    if (!request || !plan.selectedRoute) return null;
+    return (
+      <HandoffButton
+        request={request}
+        startsAtCurrentPosition={searchedOrigin === null}
+        destinationLabel={destination.label}
+        routes={plan.routes}
+        selectedRoute={plan.selectedRoute}
+      />
+    );
+  }
+
   return (
     <Screen
       title={TITLE}
-      footer={
-        request &&
-        plan.selectedRoute && (
-          <HandoffButton
-            request={request}
-            startsAtCurrentPosition={searchedOrigin === null}
-            destinationLabel={destination.label}
-            routes={plan.routes}
-            selectedRoute={plan.selectedRoute}
-          />
-        )
-      }
+      isScrollable={false}
+      headerRight={plan.routes.length > 1 && <SortButton order={plan.order} onChange={plan.setOrder} />}
+      footer={renderFooter()}
     >
-      <Section>
-        <EndpointRow
-          name="From"
-          icon="circle-double"
-          label={searchedOrigin?.label ?? (isPositionMissing ? null : 'Current location')}
-          prompt="Choose a starting point"
-          onPress={() => setOpenSearch('origin')}
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <RouteForm
+          originLabel={searchedOrigin?.label ?? (isPositionMissing ? null : 'Current location')}
+          destinationLabel={destination?.label ?? null}
+          avoidTolls={avoidTolls}
+          onEndpointPress={setOpenSearch}
+          onAvoidTollsChange={setAvoidTolls}
         />
-        <EndpointRow
-          name="To"
-          icon="map-marker"
-          label={destination?.label ?? null}
-          prompt="Where to?"
-          onPress={() => setOpenSearch('destination')}
-        />
-        <SwitchRow label="Avoid tolls" value={avoidTolls} onChange={setAvoidTolls} />
-      </Section>
-      {!origin && (
-        <LocationNotice
-          result={positionResult}
-          reason="Use your location as the starting point, or search for one."
-          onLocate={locateDevice}
-        />
-      )}
-      {fuelPrice === null && <MissingPriceNotice grade={vehicle.fuelGrade} onSave={fuelPrices.addPrice} />}
-      {request && <RouteResults plan={plan} destination={request.destination} />}
+        {!origin && (
+          <LocationNotice
+            result={positionResult}
+            reason="Use your location as the starting point, or search for one."
+            onLocate={locateDevice}
+          />
+        )}
+        {plan.isFuelPriceMissing && plan.routes.length > 0 && (
+          <MissingPriceNotice grade={vehicle.fuelGrade} onSave={fuelPrices.addPrice} />
+        )}
+        {renderResults()}
+      </ScrollView>
       {openSearch && (
         <LocationSearch
           title={openSearch === 'origin' ? 'Starting point' : 'Destination'}
@@ -99,26 +109,6 @@ function RoutePlanner({ vehicle }: { vehicle: Vehicle }) {
   );
 }
 
-interface EndpointRowProps {
-  name: string;
-  icon: string;
-  label: string | null;
-  prompt: string;
-  onPress: () => void;
-}
-
-function EndpointRow({ name, label, prompt, ...rowProps }: EndpointRowProps) {
-  const title = label ?? prompt;
-  return (
-    <ListRow
-      {...rowProps}
-      aria-label={`${name}, ${title}`}
-      title={title}
-      tone={label === null ? 'accent' : 'default'}
-    />
-  );
-}
-
 export function RoutePlannerScreen() {
   const vehicle = useActiveVehicle();
   if (vehicle) return <RoutePlanner vehicle={vehicle} />;
@@ -128,3 +118,7 @@ export function RoutePlannerScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.md },
+});

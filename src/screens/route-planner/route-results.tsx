@@ -1,21 +1,14 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ChoiceGroup, type Option } from '../../components/choice-group';
 import { EmptyState } from '../../components/empty-state';
-import { MapView } from '../../components/map-view';
+import { MAP_ATTRIBUTION } from '../../components/map-view';
 import { LoadingState } from '../../components/query-view';
 import { Text } from '../../components/text';
-import { CORNER_RADIUS, SPACING } from '../../components/theme';
 import type { Coordinates } from '../../domain/coordinates';
-import type { RankedRoute, RouteOrder } from '../../domain/routes/rank-routes';
+import type { RankedRoute } from '../../domain/routes/rank-routes';
 import { RouteCard } from './route-card';
+import { RouteMap } from './route-map';
 import { TollPriceSheet } from './toll-price-sheet';
 import type { RoutePlan } from './use-route-plan';
-
-const ORDER_OPTIONS: Option<RouteOrder>[] = [
-  { value: 'cost', label: 'Cheapest first' },
-  { value: 'time', label: 'Fastest first' },
-];
 
 interface Props {
   plan: RoutePlan;
@@ -26,15 +19,12 @@ function FoundRoutes({ plan, destination, attribution }: Props & { attribution: 
   const { routes, selectedRoute } = plan;
   const [tollRoute, setTollRoute] = useState<RankedRoute | null>(null);
   return (
-    <View style={styles.results}>
-      <View style={styles.map}>
-        <MapView
-          focus={routes.flatMap((route) => route.path)}
-          currentPosition={selectedRoute?.path[0]}
-          lines={routes.map((route) => ({ path: route.path, isSelected: route === selectedRoute }))}
-          markers={[{ id: 'destination', location: destination, label: '', isSelected: true }]}
-        />
-      </View>
+    <>
+      <RouteMap
+        origin={selectedRoute?.path[0] ?? null}
+        destination={destination}
+        lines={routes.map((route) => ({ path: route.path, isSelected: route === selectedRoute }))}
+      />
       {routes.map((route) => (
         <RouteCard
           key={route.index}
@@ -44,16 +34,8 @@ function FoundRoutes({ plan, destination, attribution }: Props & { attribution: 
           onEditToll={plan.isTollEditable(route.index) ? () => setTollRoute(route) : undefined}
         />
       ))}
-      {routes.length > 1 && (
-        <ChoiceGroup
-          accessibilityLabel="Sort routes"
-          options={ORDER_OPTIONS}
-          value={plan.order}
-          onChange={plan.setOrder}
-        />
-      )}
       <Text variant="caption" tone="muted">
-        {attribution}
+        {`Routes: ${attribution}. Map: ${MAP_ATTRIBUTION}.`}
       </Text>
       {tollRoute && (
         <TollPriceSheet
@@ -62,7 +44,7 @@ function FoundRoutes({ plan, destination, attribution }: Props & { attribution: 
           onDismiss={() => setTollRoute(null)}
         />
       )}
-    </View>
+    </>
   );
 }
 
@@ -96,9 +78,3 @@ export function RouteResults(props: Props) {
       return <EmptyState icon="alert-circle-outline" title="Routes unavailable, try later" action={retry} />;
   }
 }
-
-const styles = StyleSheet.create({
-  results: { gap: SPACING.sm },
-  // The map is a preview inside a scrolling page, so a drag on it scrolls the page.
-  map: { height: 176, borderRadius: CORNER_RADIUS, overflow: 'hidden', pointerEvents: 'none' },
-});

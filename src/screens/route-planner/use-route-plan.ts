@@ -35,6 +35,7 @@ export function useRoutePlan(request: RouteRequest | null, vehicle: Vehicle) {
   return {
     search,
     routes,
+    isFuelPriceMissing: fuelPrice === null,
     order,
     setOrder,
     selectedRoute: routes.find(({ index }) => foundRoutes[index] === chosenRoute) ?? routes[0],
