@@ -17,6 +17,7 @@ export function MissingPriceNotice({ grade, onSave }: Props) {
   return (
     <>
       <Notice
+        tone="info"
         message={`Add a price for ${fuelName.toLowerCase()} to see costs.`}
         action={{ label: 'Add price', onPress: () => setIsOpen(true) }}
       />

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { Button } from './button';
 import { Text } from './text';
-import { CORNER_RADIUS, SPACING, useAppTheme } from './theme';
+import { CORNER_RADIUS, SPACING, useAppTheme, useIsTextLarge } from './theme';
 
 interface Props {
   message: string;
@@ -13,6 +13,7 @@ interface Props {
 /** A banner. Show one only when something needs the user. */
 export function Notice({ message, tone = 'warning', action }: Props) {
   const { colors } = useAppTheme();
+  const isTextLarge = useIsTextLarge();
   const { icon, color, backgroundColor } = {
     info: { icon: 'information-outline', color: colors.primary, backgroundColor: colors.primaryContainer },
     warning: { icon: 'alert-outline', color: colors.warning, backgroundColor: colors.warningContainer },
@@ -21,7 +22,7 @@ export function Notice({ message, tone = 'warning', action }: Props) {
 
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor }]}>
-      <View style={styles.content}>
+      <View style={[styles.content, isTextLarge && styles.fullWidth]}>
         <Icon source={icon} size={20} color={color} />
         <Text variant="secondary" style={styles.message}>
           {message}
@@ -48,5 +49,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.sm + SPACING.xs,
   },
+  fullWidth: { flexBasis: '100%' },
   message: { flex: 1 },
 });

@@ -13,6 +13,7 @@ function subscribeToAppState(listener: () => void): () => void {
 /** The local date, read again when the app returns to the foreground or the screen gains focus. */
 export function useToday(): CalendarDate {
   const { clock } = useServices();
+  // Called only to render again, and so read the date again, when the focus changes.
   useIsFocused();
   return useSyncExternalStore(subscribeToAppState, () => getToday(clock));
 }

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { devViews } from '../../dev/views/dev-views';
 import { US_REGION } from '../support/builders';
+import { mockFontScale } from '../support/font-scale';
 import { createDriver, PAIRED_VEHICLE, selectStoredTrips } from '../support/recording-app';
 import { renderApp } from '../support/render-app';
 import { createTestApp } from '../support/test-app';
@@ -28,7 +29,7 @@ describe('the overlay', () => {
 
     await driveCar(80);
 
-    expect(screen.getByLabelText('Saved: €0.12')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Trip savings: €0.12')).toBeOnTheScreen();
     expect(screen.getByLabelText('L/100 km: 5.0')).toBeOnTheScreen();
     expect(screen.getByLabelText('Per minute: €0.15')).toBeOnTheScreen();
   });
@@ -148,4 +149,12 @@ test('the banner explains that auto-detection is off until its fix is applied', 
   await pressButton('Allow');
 
   expect(screen.queryByText(/Auto-detection is off/)).not.toBeOnTheScreen();
+});
+
+test.each([1, 2])('the banner appears once at font scale %d', async (fontScale) => {
+  mockFontScale(fontScale);
+
+  await renderMap({ access: 'foreground' });
+
+  expect(screen.getAllByText(/Auto-detection is off/)).toHaveLength(1);
 });

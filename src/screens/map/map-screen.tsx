@@ -2,27 +2,32 @@ import { router } from 'expo-router';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/button';
 import { NoVehicleState } from '../../components/no-vehicle-state';
-import { SPACING } from '../../components/theme';
+import { SPACING, useIsTextLarge } from '../../components/theme';
 import { useActiveVehicle } from '../../hooks/use-vehicles';
 import { HomeMap } from './home-map';
 import { LiveOverlay } from './live-overlay/live-overlay';
-import { useIsTripLive } from './recording/use-recorder-status';
+import { RecordingBanner } from './recording/recording-banner';
+import { useIsTripLive } from './recording/use-recorder-snapshot';
 import { SavingsCard } from './savings-card';
 
 export function MapScreen() {
   const vehicle = useActiveVehicle();
   const isTripLive = useIsTripLive();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View style={styles.screen}>
       <HomeMap isTripLive={isTripLive} />
       <ScrollView
+        // A new panel starts at the top, so that the overlay is visible when a trip starts.
+        key={isTripLive ? 'live' : 'idle'}
         keyboardShouldPersistTaps="handled"
         style={styles.panel}
         contentContainerStyle={styles.panelContent}
         alwaysBounceVertical={false}
       >
         <LiveOverlay />
+        {isTextLarge && <RecordingBanner />}
         {vehicle && !isTripLive && <SavingsCard vehicle={vehicle} />}
         {vehicle ? (
           <View style={styles.actions}>

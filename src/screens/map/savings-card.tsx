@@ -7,8 +7,15 @@ import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import { MissingPriceNotice } from '../../components/missing-price-notice';
 import { OptionPicker } from '../../components/option-picker';
+import { listVehicleOptions } from '../../components/options';
 import { Text } from '../../components/text';
-import { MIN_TOUCH_TARGET, SPACING, useAppTheme } from '../../components/theme';
+import {
+  MIN_TOUCH_TARGET,
+  PRESSED_OPACITY,
+  SPACING,
+  useAppTheme,
+  useIsTextLarge,
+} from '../../components/theme';
 import { WeekSavingsFigure } from '../../components/week-savings-figure';
 import { explainZeroSavings } from '../../domain/trips/trip-text';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
@@ -22,9 +29,7 @@ function VehicleSwitcher({ vehicle }: { vehicle: Vehicle }) {
   const { settings } = useServices();
   const { colors } = useAppTheme();
   const [isOpen, setIsOpen] = useState(false);
-  const options = useVehicles()
-    .filter(({ isArchived }) => !isArchived)
-    .map(({ id, nickname }) => ({ value: id, label: nickname }));
+  const options = listVehicleOptions(useVehicles());
   const hasChoice = options.length > 1;
   const activateVehicle = useMutation({
     mutationFn: (activeVehicleId: string) => settings.updateSettings({ activeVehicleId }),
@@ -59,6 +64,7 @@ function VehicleSwitcher({ vehicle }: { vehicle: Vehicle }) {
 
 export function SavingsCard({ vehicle }: { vehicle: Vehicle }) {
   const { fuelPrices, trips } = useServices();
+  const isTextLarge = useIsTextLarge();
   const today = useToday();
   const price = useCurrentFuelPrice(vehicle.fuelGrade);
   const totals = useLocalQuery(['week-totals', vehicle.id, today], () =>
@@ -70,7 +76,7 @@ export function SavingsCard({ vehicle }: { vehicle: Vehicle }) {
     <>
       {price === null && <MissingPriceNotice grade={vehicle.fuelGrade} onSave={fuelPrices.addPrice} />}
       <Card style={styles.card}>
-        <View style={styles.header}>
+        <View style={[styles.header, isTextLarge && styles.wrapping]}>
           <VehicleSwitcher vehicle={vehicle} />
           <Button
             label="Overview"
@@ -89,7 +95,8 @@ export function SavingsCard({ vehicle }: { vehicle: Vehicle }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: 0, paddingBottom: SPACING.sm + SPACING.xs },
-  header: { flexDirection: 'row', justifyContent: 'space-between' },
+  header: { flexDirection: 'row', justifyContent: 'space-between', columnGap: SPACING.md },
+  wrapping: { flexWrap: 'wrap' },
   switcher: {
     flexDirection: 'row',
     flexShrink: 1,
@@ -97,7 +104,7 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_TARGET,
     minHeight: MIN_TOUCH_TARGET,
   },
-  pressed: { opacity: 0.55 },
+  pressed: { opacity: PRESSED_OPACITY },
   nickname: { flexShrink: 1 },
-  overviewButton: { paddingRight: 0 },
+  overviewButton: { paddingHorizontal: 0 },
 });

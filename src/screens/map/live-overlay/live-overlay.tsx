@@ -5,7 +5,7 @@ import { MissingPriceNotice } from '../../../components/missing-price-notice';
 import type { FuelGrade } from '../../../domain/fuel/grades';
 import { useCurrentFuelPrice } from '../../../hooks/use-current-fuel-price';
 import { useServices } from '../../../hooks/use-services';
-import { useRecorderSnapshot } from '../recording/use-recorder-status';
+import { useRecorderSnapshot } from '../recording/use-recorder-snapshot';
 import { LiveReadout } from './live-readout';
 import { StopTripButton } from './stop-trip-button';
 

@@ -11,13 +11,13 @@ import {
 } from '../../../domain/recording/live-figures';
 import { convertConsumption, convertFromLitres } from '../../../domain/units';
 import { useFormatter } from '../../../hooks/use-formatter';
-import { useRecorderSnapshot } from '../recording/use-recorder-status';
+import { useRecorderSnapshot } from '../recording/use-recorder-snapshot';
 import { LiveFigure, MAX_FONT_SCALE } from './live-figure';
 import { RpmGauge } from './rpm-gauge';
 
 const DESCRIPTION_BY_SOURCE: Record<LiveFigures['fuelSource'], string> = {
   measured: 'Fuel measured by the car',
-  estimated: 'Fuel estimated from airflow',
+  estimated: 'Fuel estimated from engine data',
   rated: 'No fuel data, so the rating is used',
 };
 
@@ -53,7 +53,7 @@ export function LiveReadout({ pricePerLitre, action }: { pricePerLitre: Big | nu
       {hasAdapter && <RpmGauge rpm={rpm} band={liveTrip.vehicle.greenBand} />}
       <View style={styles.figures}>
         <LiveFigure
-          label="Saved"
+          label="Trip savings"
           value={savings && formatMoney(savings)}
           tone={savings?.round(MONEY_DECIMAL_PLACES).gt(0) ? 'accent' : 'default'}
         />

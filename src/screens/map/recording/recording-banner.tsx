@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { Notice } from '../../../components/notice';
 import type { RecordingProblem } from '../../../domain/recording/recording-problem';
 import { useServices } from '../../../hooks/use-services';
-import { useRecorderSnapshot } from './use-recorder-status';
+import { useRecorderSnapshot } from './use-recorder-snapshot';
 
 const TEXT_BY_PROBLEM: Record<RecordingProblem, { message: string; actionLabel: string }> = {
   'storage-failed': {

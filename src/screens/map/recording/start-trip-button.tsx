@@ -4,7 +4,7 @@ import { useConfirmation } from '../../../components/confirmation';
 import { useAppTheme } from '../../../components/theme';
 import { useToast } from '../../../components/toast';
 import { useServices } from '../../../hooks/use-services';
-import { useRecorderSnapshot } from './use-recorder-status';
+import { useRecorderSnapshot } from './use-recorder-snapshot';
 
 export function StartTripButton() {
   const { recorder } = useServices();
