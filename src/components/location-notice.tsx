@@ -8,26 +8,29 @@ interface Props {
   onLocate: () => void;
 }
 
-/** Explains a missing position and offers the fix. Renders nothing while locating or once found. */
-export function LocationNotice({ result, reason, onLocate }: Props) {
+/** Explains a missing position and offers the fix. Returns null while locating or once found. */
+export function describeMissingPosition({ result, reason, onLocate }: Props) {
   switch (result?.kind) {
     case 'permission-needed':
-      return <Notice tone="info" message={reason} action={{ label: 'Allow', onPress: onLocate }} />;
+      return { message: reason, action: { label: 'Allow', onPress: onLocate } };
     case 'permission-blocked':
-      return (
-        <Notice
-          message={`Location access is off. ${reason}`}
-          action={{ label: 'Open settings', onPress: onLocate }}
-        />
-      );
+      return {
+        message: `Location access is off. ${reason}`,
+        action: { label: 'Open settings', onPress: onLocate },
+      };
     case 'unavailable':
-      return (
-        <Notice
-          message="Couldn’t find your location. Check that location is turned on."
-          action={{ label: 'Try again', onPress: onLocate }}
-        />
-      );
+      return {
+        message: 'Couldn’t find your location. Check that location is turned on.',
+        action: { label: 'Try again', onPress: onLocate },
+      };
     default:
       return null;
   }
+}
+
+export function LocationNotice(props: Props) {
+  const content = describeMissingPosition(props);
+  return (
+    content && <Notice tone={props.result?.kind === 'permission-needed' ? 'info' : 'warning'} {...content} />
+  );
 }

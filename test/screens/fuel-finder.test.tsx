@@ -63,6 +63,11 @@ describe('list', () => {
       'Main Park Avenue',
       'Village Garage',
     ]);
+  });
+
+  test('says when a station has no price', async () => {
+    await renderFuelFinder();
+
     expect(await findStationRow('Village Garage')).toHaveTextContent(/no price/);
   });
 
@@ -189,7 +194,7 @@ describe('favourites', () => {
 });
 
 describe('navigation', () => {
-  test('hands the selected station to the chosen app and takes its price', async () => {
+  test('hands the selected station to the chosen app', async () => {
     const app = await renderFuelFinder();
 
     await chooseOption('Main St Fuel');
@@ -197,6 +202,15 @@ describe('navigation', () => {
     await pressButton('Waze');
 
     expect(app.ports.linking.openedUrls).toEqual(['https://waze.com/ul?ll=42.516000,1.524000&navigate=yes']);
+  });
+
+  test('takes the price of the station that is navigated to', async () => {
+    const app = await renderFuelFinder();
+
+    await chooseOption('Main St Fuel');
+    await pressButton('Navigate to Main St Fuel');
+    await pressButton('Waze');
+
     expect(await getCurrentPrice(app)).toBe('1.659');
   });
 

@@ -50,8 +50,25 @@ test('corrects a mistyped price', async () => {
   await pressButton('Save');
 
   expect(
-    await screen.findByRole('button', { name: '1 Jan 2026, Entered by you, €1.500/L' }),
+    await screen.findByRole('button', { name: '1 Jan 2026, Entered by you, €1.500/L, In use' }),
   ).toBeOnTheScreen();
+});
+
+test('keeps the exact price per litre when a price per gallon is saved unchanged', async () => {
+  const { services } = await renderScreen('/fuel-prices', { region: US_REGION, prices: { regular: '0.92' } });
+
+  await pressButton(/\$3.483/);
+  await pressButton('Save');
+
+  expect((await services.fuelPrices.getCurrentPrice('regular')).pricePerLitre.toString()).toBe('0.92');
+});
+
+test('marks only the latest price as in use', async () => {
+  await renderScreen('/fuel-prices', { prices: { regular: '1.5' } });
+
+  await addPrice('1.6');
+
+  expect(await screen.findByRole('button', { name: /In use/ })).toHaveTextContent(/€1\.600/);
 });
 
 test('deletes a price after confirmation', async () => {

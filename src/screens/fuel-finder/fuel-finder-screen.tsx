@@ -1,10 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { StyleSheet, View } from 'react-native';
-import { LocationNotice } from '../../components/location-notice';
+import { EmptyState } from '../../components/empty-state';
+import { describeMissingPosition } from '../../components/location-notice';
 import { NoVehicleState } from '../../components/no-vehicle-state';
 import { LoadingState, QueryView } from '../../components/query-view';
 import { Screen } from '../../components/screen';
-import { SPACING } from '../../components/theme';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useCurrentPosition } from '../../hooks/use-current-position';
 import { useLocalQuery } from '../../hooks/use-local-query';
@@ -37,17 +36,15 @@ function StationSearch({ vehicle }: { vehicle: Vehicle }) {
           {(favourites) => <StationResults result={result} favourites={favourites} vehicle={vehicle} />}
         </QueryView>
       );
-    case 'no-position':
-      if (!positionResult) return <LoadingState />;
-      return (
-        <View style={styles.notice}>
-          <LocationNotice
-            result={positionResult}
-            reason="Use your location to find stations near you."
-            onLocate={locateDevice}
-          />
-        </View>
-      );
+    case 'no-position': {
+      const content = describeMissingPosition({
+        result: positionResult,
+        reason: 'Use your location to find stations near you.',
+        onLocate: locateDevice,
+      });
+      if (!content) return <LoadingState />;
+      return <EmptyState icon="crosshairs-question" title="Location needed" {...content} />;
+    }
     default:
       return <SearchFailure failure={result?.kind ?? 'unavailable'} onRetry={() => void refetch()} />;
   }
@@ -61,5 +58,3 @@ export function FuelFinderScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ notice: { padding: SPACING.md } });

@@ -1,11 +1,10 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { Icon } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 import type { Option } from '../../components/choice-group';
+import { FilterChip } from '../../components/filter-chip';
 import { OptionPicker } from '../../components/option-picker';
 import { GRADE_OPTIONS } from '../../components/options';
-import { Text } from '../../components/text';
-import { CORNER_RADIUS, MIN_TOUCH_TARGET, SPACING, useAppTheme } from '../../components/theme';
+import { SPACING } from '../../components/theme';
 import { GRADE_LABELS } from '../../domain/fuel/grades';
 import type { StationOrder } from '../../domain/stations/compare-stations';
 import type { Station } from '../../domain/stations/station';
@@ -27,33 +26,27 @@ interface Props {
   onChange: (changes: Partial<ListOptions>) => void;
 }
 
-function MenuButton({ name, value, onPress }: { name: string; value: string; onPress: () => void }) {
-  const { colors } = useAppTheme();
-  return (
-    <Pressable
-      role="button"
-      aria-label={`${name}, ${value}`}
-      onPress={onPress}
-      style={({ pressed }) => [
-        styles.button,
-        { backgroundColor: pressed ? colors.surface : colors.surfaceVariant },
-      ]}
-    >
-      <Text variant="label">{value}</Text>
-      <Icon source="menu-down" size={20} color={colors.onSurfaceVariant} />
-    </Pressable>
-  );
-}
-
 export function ListControls({ options, stations, favouriteBrands, onChange }: Props) {
   const [openMenu, setOpenMenu] = useState<keyof ListOptions | null>(null);
   const closeMenu = () => setOpenMenu(null);
 
   return (
     <View style={styles.controls}>
-      <MenuButton name="Fuel" value={GRADE_LABELS[options.grade]} onPress={() => setOpenMenu('grade')} />
-      <MenuButton name="Sort by" value={ORDER_LABELS[options.order]} onPress={() => setOpenMenu('order')} />
-      <MenuButton name="Show" value={FILTER_LABELS[options.filter]} onPress={() => setOpenMenu('filter')} />
+      <FilterChip
+        label="Fuel"
+        valueLabel={GRADE_LABELS[options.grade]}
+        onPress={() => setOpenMenu('grade')}
+      />
+      <FilterChip
+        label="Sort by"
+        valueLabel={ORDER_LABELS[options.order]}
+        onPress={() => setOpenMenu('order')}
+      />
+      <FilterChip
+        label="Show"
+        valueLabel={FILTER_LABELS[options.filter]}
+        onPress={() => setOpenMenu('filter')}
+      />
       {openMenu === 'grade' && (
         <OptionPicker
           title="Fuel"
@@ -87,13 +80,4 @@ export function ListControls({ options, stations, favouriteBrands, onChange }: P
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
-  button: {
-    flexDirection: 'row',
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    minHeight: MIN_TOUCH_TARGET,
-    paddingLeft: SPACING.sm,
-    borderRadius: CORNER_RADIUS,
-  },
 });

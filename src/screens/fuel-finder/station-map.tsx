@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { MapView } from '../../components/map-view';
-import { CORNER_RADIUS, SPACING } from '../../components/theme';
+import { CORNER_RADIUS, SPACING, useIsTextLarge } from '../../components/theme';
 import type { Coordinates } from '../../domain/coordinates';
 import type { StationOffer } from '../../domain/stations/compare-stations';
 import { useFormatter } from '../../hooks/use-formatter';
@@ -17,6 +17,7 @@ interface Props {
 
 export function StationMap({ position, offers, selectedOffer, onSelect }: Props) {
   const { formatUnitPrice } = useFormatter();
+  const height = useIsTextLarge() ? '18%' : '28%';
   const featuredOffers = selectedOffer ? [selectedOffer, ...offers.slice(0, FEATURED_OFFER_COUNT)] : [];
   // Later markers are drawn on top.
   const markers = [...new Set([...featuredOffers, ...offers])].reverse().map((offer) => {
@@ -27,7 +28,7 @@ export function StationMap({ position, offers, selectedOffer, onSelect }: Props)
   });
 
   return (
-    <View style={styles.map}>
+    <View style={[styles.map, { height }]}>
       <MapView
         focus={[position, ...featuredOffers.map(({ station }) => station.location)]}
         currentPosition={position}
@@ -40,7 +41,6 @@ export function StationMap({ position, offers, selectedOffer, onSelect }: Props)
 
 const styles = StyleSheet.create({
   map: {
-    height: '28%',
     marginHorizontal: SPACING.md,
     marginBottom: SPACING.sm,
     borderRadius: CORNER_RADIUS,

@@ -26,9 +26,13 @@ interface Props {
   vehicle: Vehicle;
 }
 
+function CardGap() {
+  return <View style={styles.cardGap} />;
+}
+
 export function StationResults({ result, favourites, vehicle }: Props) {
   const services = useServices();
-  const { formatVolume } = useFormatter();
+  const { currency, formatVolume } = useFormatter();
   const { offers, bestValue, options, changeOptions, selectedOffer, selectStation } = useStationOffers(
     result.stations,
     vehicle,
@@ -46,6 +50,15 @@ export function StationResults({ result, favourites, vehicle }: Props) {
     const index = offers.findIndex(({ station }) => station.id === stationId);
     void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
   }
+
+  const footnotes = [
+    bestValue &&
+      `Best value counts a fill of ${formatVolume(calculateTypicalFillL(vehicle.tankL))} and the drive there and back.`,
+    offers.some(({ price }) => price?.currency === currency) &&
+      'Navigating to a station makes its price your fuel price.',
+    'Distances are in a straight line.',
+    result.attribution,
+  ];
 
   return (
     <>
@@ -85,6 +98,7 @@ export function StationResults({ result, favourites, vehicle }: Props) {
             onToggleFavourite={() => toggleFavourite.mutate(offer.station)}
           />
         )}
+        ItemSeparatorComponent={CardGap}
         contentContainerStyle={styles.list}
         ListEmptyComponent={
           <EmptyState
@@ -96,7 +110,7 @@ export function StationResults({ result, favourites, vehicle }: Props) {
         }
         ListFooterComponent={
           <Text variant="caption" tone="muted" style={styles.footnote}>
-            {`Best value counts a fill of ${formatVolume(calculateTypicalFillL(vehicle.tankL))} and the drive there and back. Distances are in a straight line.\n${result.attribution}`}
+            {footnotes.filter(Boolean).join('\n')}
           </Text>
         }
       />
@@ -108,5 +122,6 @@ export function StationResults({ result, favourites, vehicle }: Props) {
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SPACING.md },
   header: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+  cardGap: { height: SPACING.sm },
   footnote: { paddingVertical: SPACING.sm },
 });

@@ -1,8 +1,9 @@
 import Big from 'big.js';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/icon-button';
+import { CardLine, SelectableCard } from '../../components/selectable-card';
 import { Text } from '../../components/text';
-import { CORNER_RADIUS, SPACING, useAppTheme } from '../../components/theme';
+import { SPACING } from '../../components/theme';
 import type { Formatter } from '../../domain/formatter';
 import type { BestValue, StationOffer } from '../../domain/stations/compare-stations';
 import { formatPriceAge, OLD_PRICE_AGE_MS } from '../../domain/stations/price-age';
@@ -46,68 +47,52 @@ export function StationRow(props: Props) {
   const { offer, bestValue, isSelected, isFavourite } = props;
   const { station, price } = offer;
   const formatter = useFormatter();
-  const { colors } = useAppTheme();
   const comparison = describeComparison(props, formatter);
 
   return (
-    <View
-      style={[
-        styles.row,
-        { backgroundColor: colors.surface, borderColor: isSelected ? colors.primary : colors.surface },
-      ]}
+    <SelectableCard
+      isSelected={isSelected}
+      onSelect={props.onSelect}
+      trailing={
+        <IconButton
+          icon={isFavourite ? 'star' : 'star-outline'}
+          accessibilityLabel={
+            isFavourite ? `Remove ${station.name} from favourites` : `Add ${station.name} to favourites`
+          }
+          style={styles.star}
+          onPress={props.onToggleFavourite}
+        />
+      }
     >
-      <Pressable
-        role="radio"
-        aria-checked={isSelected}
-        onPress={props.onSelect}
-        style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
-      >
-        <View style={styles.line}>
-          <Text variant="strong" numberOfLines={2} style={styles.name}>
-            {station.name}
-          </Text>
-          <Text variant={price ? 'strong' : 'body'} tone={offer.kind === 'compared' ? 'default' : 'muted'}>
-            {price ? formatter.formatUnitPrice(price.pricePerLitre, price.currency) : 'no price'}
-          </Text>
-        </View>
-        <View style={styles.line}>
-          <Text variant="secondary" tone="muted">
-            {describeDistanceAndBrand(station, formatter)}
-          </Text>
-          {price && <PriceAge price={price} />}
-        </View>
-        {station.address !== null && (
-          <Text variant="caption" tone="muted" numberOfLines={1}>
-            {station.address}
-          </Text>
-        )}
-        {comparison !== null && (
-          <Text variant="label" tone={bestValue ? 'accent' : 'muted'}>
-            {comparison}
-          </Text>
-        )}
-      </Pressable>
-      <IconButton
-        icon={isFavourite ? 'star' : 'star-outline'}
-        accessibilityLabel={
-          isFavourite ? `Remove ${station.name} from favourites` : `Add ${station.name} to favourites`
-        }
-        onPress={props.onToggleFavourite}
-      />
-    </View>
+      <CardLine>
+        <Text variant="strong" numberOfLines={2} style={styles.name}>
+          {station.name}
+        </Text>
+        <Text variant={price ? 'strong' : 'body'} tone={offer.kind === 'compared' ? 'default' : 'muted'}>
+          {price ? formatter.formatUnitPrice(price.pricePerLitre, price.currency) : 'no price'}
+        </Text>
+      </CardLine>
+      <CardLine>
+        <Text variant="secondary" tone="muted">
+          {describeDistanceAndBrand(station, formatter)}
+        </Text>
+        {price && <PriceAge price={price} />}
+      </CardLine>
+      {station.address !== null && (
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {station.address}
+        </Text>
+      )}
+      {comparison !== null && (
+        <Text variant="label" tone={bestValue ? 'accent' : 'muted'}>
+          {comparison}
+        </Text>
+      )}
+    </SelectableCard>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginBottom: SPACING.sm,
-    borderRadius: CORNER_RADIUS,
-    borderWidth: 2,
-  },
-  summary: { flex: 1, paddingLeft: SPACING.sm + SPACING.xs, paddingVertical: SPACING.sm },
-  pressed: { opacity: 0.55 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.sm },
+  star: { marginLeft: -(SPACING.sm + SPACING.xs) },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
 });

@@ -43,6 +43,6 @@ export function useStationOffers(stations: NearbyStation[], vehicle: Vehicle, fa
       setSelectedStationId(null);
     },
     selectedOffer: offers.find(({ station }) => station.id === selectedStationId) ?? offers[0],
-    selectStation: (stationId: string) => setSelectedStationId(stationId),
+    selectStation: setSelectedStationId,
   };
 }

@@ -10,6 +10,7 @@ import { PagedList } from '../../components/paged-list';
 import { Screen } from '../../components/screen';
 import { SPACING } from '../../components/theme';
 import type { FuelPrice } from '../../domain/fuel/fuel-price';
+import { useCurrentFuelPrice } from '../../hooks/use-current-fuel-price';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useLocalPagedQuery } from '../../hooks/use-local-query';
 import { useServices } from '../../hooks/use-services';
@@ -25,6 +26,7 @@ export function FuelPricesScreen() {
   const [grade, setGrade] = useState(activeVehicle?.fuelGrade ?? 'regular');
   const [isAdding, setIsAdding] = useState(false);
   const [selectedPrice, setSelectedPrice] = useState<FuelPrice | null>(null);
+  const currentPrice = useCurrentFuelPrice(grade);
   const prices = useLocalPagedQuery<FuelPrice>(['fuel-prices', grade], (lastPrice) =>
     fuelPrices.listPrices(grade, lastPrice),
   );
@@ -50,6 +52,8 @@ export function FuelPricesScreen() {
             title={formatter.formatDate(price.date)}
             description={SOURCE_LABELS[price.source]}
             value={formatter.formatUnitPrice(price.pricePerLitre, price.currency)}
+            valueCaption={price.id === currentPrice?.id ? 'In use' : undefined}
+            valueCaptionTone="accent"
             onPress={() => setSelectedPrice(price)}
           />
         )}
