@@ -42,6 +42,28 @@ describe('Add vehicle', () => {
     ).toBeOnTheScreen();
   });
 
+  test('leads on to the Map after the first vehicle', async () => {
+    const { getPathname } = await renderScreen('/vehicles/new', { region: US_REGION, vehicles: [] });
+    await pickOptions({ Year: '2010', Make: 'Toyota', Model: 'Prius' });
+    await fillField('Tank size', '11.9');
+    await pressButton('Save');
+
+    await pressButton('Go to map');
+
+    expect(getPathname()).toBe('/');
+  });
+
+  test('copies a vehicle under a numbered nickname', async () => {
+    await renderScreen(EDIT_URL, {
+      vehicles: [buildVehicle({ nickname: 'Ford Transit', make: 'Ford', model: 'Transit' })],
+    });
+
+    await pressButton('Add another like this');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: /^Ford Transit 2,.*8\.0 L\/100 km/ })).toBeOnTheScreen();
+  });
+
   test('offers next year first', async () => {
     await renderScreen('/vehicles/new');
 

@@ -88,7 +88,8 @@ export function applyPickerChoice(
 ): VehicleFormValues {
   if (choice === values[name]) return values;
   const nextValues = { ...values, [name]: choice };
-  const { trims, trim = trims.length === 1 ? trims[0] : undefined } = matchCatalog(nextValues);
+  const match = matchCatalog(nextValues);
+  const trim = match.trims.length === 1 ? match.trims[0] : match.trim;
   return trim
     ? applyTrim(nextValues, trim, units)
     : { ...clearUnlistedNames(nextValues), rating: '', displacementL: '' };

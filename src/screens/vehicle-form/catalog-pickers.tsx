@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import type { Option } from '../../components/choice-group';
+import { FieldRow } from '../../components/form/field-row';
 import { SelectBox } from '../../components/form/select-box';
 import { Notice } from '../../components/notice';
 import { OptionPicker } from '../../components/option-picker';
@@ -18,6 +19,8 @@ import {
 /** Years before the table can be picked, and lead to the custom vehicle. */
 const EARLIEST_PICKER_YEAR = 1960;
 
+export const YEAR_AND_MAKE_WIDTHS = [120, 176] as const;
+
 interface PickerProps {
   form: VehicleForm;
   name: PickerName;
@@ -28,15 +31,18 @@ interface PickerProps {
 
 function CatalogPicker({ form, name, label, options }: PickerProps) {
   const { units } = useFormatter();
-  const value = useVehicleIdentity(form)[name];
-  const { errors } = useFormState({ control: form.control });
+  const {
+    field: { ref, value },
+    fieldState: { error },
+  } = useController({ control: form.control, name });
   const [isOpen, setIsOpen] = useState(false);
   const isDisabled = options.length === 0;
   return (
     <>
       <SelectBox
+        ref={ref}
         label={label}
-        error={isDisabled ? undefined : errors[name]?.message}
+        error={isDisabled ? undefined : error?.message}
         valueLabel={options.find((option) => option.value === value)?.label}
         isDisabled={isDisabled}
         onPress={() => setIsOpen(true)}
@@ -88,14 +94,16 @@ export function CatalogPickers({ form, listId, onChooseCustom }: Props) {
 
   return (
     <>
-      <CatalogPicker form={form} name="year" label="Year" options={yearOptions} />
+      <FieldRow minWidths={YEAR_AND_MAKE_WIDTHS}>
+        <CatalogPicker form={form} name="year" label="Year" options={yearOptions} />
+        <CatalogPicker form={form} name="make" label="Make" options={makeOptions} />
+      </FieldRow>
       {year > 0 && year < FIRST_CATALOG_YEAR && (
         <Notice
           message={`Vehicle data starts at model year ${FIRST_CATALOG_YEAR}`}
           action={{ label: 'Enter a custom vehicle', onPress: onChooseCustom }}
         />
       )}
-      <CatalogPicker form={form} name="make" label="Make" options={makeOptions} />
       <CatalogPicker form={form} name="model" label="Model" options={modelOptions} />
       {model && model.editionYear !== year && (
         <Notice

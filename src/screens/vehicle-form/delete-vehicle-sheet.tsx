@@ -3,7 +3,7 @@ import { Button } from '../../components/button';
 import { QueryView } from '../../components/query-view';
 import { Sheet } from '../../components/sheet';
 import { Text } from '../../components/text';
-import { SPACING, useAppTheme } from '../../components/theme';
+import { SPACING } from '../../components/theme';
 import { formatCount } from '../../domain/format-count';
 import type { Vehicle } from '../../domain/vehicles/vehicle';
 import { useLocalQuery } from '../../hooks/use-local-query';
@@ -20,7 +20,6 @@ interface Props {
 
 export function DeleteVehicleSheet({ vehicle, onArchive, onDelete, onDismiss }: Props) {
   const { vehicles } = useServices();
-  const { colors } = useAppTheme();
   const counts = useLocalQuery(['vehicle-record-counts', vehicle.id], () =>
     vehicles.countRecords(vehicle.id),
   );
@@ -33,28 +32,25 @@ export function DeleteVehicleSheet({ vehicle, onArchive, onDelete, onDismiss }: 
   return (
     <Sheet title={`Delete ${vehicle.nickname}?`} onDismiss={onDismiss}>
       <QueryView query={counts}>
-        {({ tripCount, expenseCount }) => (
-          <>
-            <Text>
-              {tripCount + expenseCount === 0
-                ? 'It has no trips or expenses.'
-                : `This also deletes its ${formatCount(tripCount, 'trip')} and ${formatCount(expenseCount, 'expense')}, with any receipt photos. It can’t be undone.`}
-            </Text>
-            {onArchive && tripCount + expenseCount > 0 && (
-              <Text>Archive it instead to keep them in your reports.</Text>
-            )}
-            <View style={styles.actions}>
-              {onArchive && <Button label="Archive" onPress={() => runAction(onArchive)} />}
-              <Button
-                label="Delete"
-                variant="destructive"
-                style={{ backgroundColor: colors.errorContainer }}
-                onPress={() => runAction(onDelete)}
-              />
-              <Button label="Cancel" variant="text" onPress={onDismiss} />
-            </View>
-          </>
-        )}
+        {({ tripCount, expenseCount }) => {
+          const hasRecords = tripCount + expenseCount > 0;
+          const canArchiveInstead = hasRecords && onArchive !== null;
+          return (
+            <>
+              <Text>
+                {hasRecords
+                  ? `This also deletes its ${formatCount(tripCount, 'trip')} and ${formatCount(expenseCount, 'expense')}, with any receipt photos. It can’t be undone.`
+                  : 'It has no trips or expenses.'}
+              </Text>
+              {canArchiveInstead && <Text>Archive it instead to keep them in your reports.</Text>}
+              <View style={styles.actions}>
+                {canArchiveInstead && <Button label="Archive" onPress={() => runAction(onArchive)} />}
+                <Button label="Delete" variant="destructive-filled" onPress={() => runAction(onDelete)} />
+                <Button label="Cancel" variant="text" onPress={onDismiss} />
+              </View>
+            </>
+          );
+        }}
       </QueryView>
     </Sheet>
   );

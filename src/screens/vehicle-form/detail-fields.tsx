@@ -26,6 +26,13 @@ export function DetailFields({ form }: { form: VehicleForm }) {
 
   return (
     <>
+      <NumberField
+        control={control}
+        name="tankSize"
+        label="Tank size"
+        suffix={units.volume}
+        hint="It’s in the owner’s manual. If you’re not sure, round up."
+      />
       <SelectField control={control} name="fuelGrade" label="Fuel" options={fuelOptions} />
       <NumberField
         control={control}
@@ -33,13 +40,6 @@ export function DetailFields({ form }: { form: VehicleForm }) {
         label="Rated consumption"
         suffix={consumptionLabel}
         hint={`${RATING_HINTS[identity.source]} Savings are measured against it.`}
-      />
-      <NumberField
-        control={control}
-        name="tankSize"
-        label="Tank size"
-        suffix={units.volume}
-        hint="It’s in the owner’s manual. If you’re not sure, round up."
       />
       <TextField
         control={control}

@@ -22,8 +22,8 @@ export function useLatestModelYear(): number {
   return new Date(useToday()).getUTCFullYear() + 1;
 }
 
-/** `vehicle` is null for a new vehicle. */
-export function useVehicleForm(vehicle: Vehicle | null): VehicleForm {
+/** `vehicle` is null for a new vehicle, which starts empty or as a copy of `template`. */
+export function useVehicleForm(vehicle: Vehicle | null, template?: Vehicle): VehicleForm {
   const { country } = useSettings();
   const { units } = useFormatter();
   const latestYear = useLatestModelYear();
@@ -31,8 +31,14 @@ export function useVehicleForm(vehicle: Vehicle | null): VehicleForm {
     .filter(({ id }) => id !== vehicle?.id)
     .map(({ nickname }) => nickname);
 
+  function createDefaultValues(): VehicleFormValues {
+    if (vehicle) return toFormValues(vehicle, country, units);
+    if (template) return { ...toFormValues(template, country, units), nickname: '' };
+    return createEmptyFormValues(country);
+  }
+
   return useForm({
-    defaultValues: vehicle ? toFormValues(vehicle, country, units) : createEmptyFormValues(country),
+    defaultValues: createDefaultValues(),
     resolver: zodResolver(createVehicleFormSchema({ units, latestYear, vehicle, otherNicknames })),
   });
 }
@@ -52,6 +58,6 @@ export function replaceFormValues(form: VehicleForm, values: VehicleFormValues):
 }
 
 /** Leads to Vehicles, also when the form was opened from another screen. */
-export function closeVehicleForm(form: VehicleForm): void {
-  closeFormScreen(form, () => router.dismissTo('/vehicles'));
+export function closeVehicleForm(form: VehicleForm, { isFirstVehicle = false } = {}): void {
+  closeFormScreen(form, () => router.dismissTo(isFirstVehicle ? '/vehicles?next=map' : '/vehicles'));
 }

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { ListRow } from '../../components/list-row';
@@ -10,7 +11,6 @@ import { useVehicles } from '../../hooks/use-vehicles';
 import { DeleteVehicleSheet } from './delete-vehicle-sheet';
 import { closeVehicleForm, type VehicleForm } from './use-vehicle-form';
 
-/** Archive, Restore and Delete. */
 export function VehicleActions({ vehicle, form }: { vehicle: Vehicle; form: VehicleForm }) {
   const { vehicles } = useServices();
   const showToast = useToast();
@@ -41,6 +41,11 @@ export function VehicleActions({ vehicle, form }: { vehicle: Vehicle; form: Vehi
   return (
     <>
       <Section>
+        <ListRow
+          icon="content-copy"
+          title="Add another like this"
+          onPress={() => router.replace({ pathname: '/vehicles/new', params: { templateId: vehicle.id } })}
+        />
         {isArchived ? (
           <ListRow
             icon="archive-arrow-up-outline"

@@ -1,9 +1,10 @@
 import { ChoiceGroup, type Option } from '../../components/choice-group';
 import { Field } from '../../components/form/field';
+import { FieldRow } from '../../components/form/field-row';
 import { TextField } from '../../components/form/text-field';
 import { applySource, matchCatalog, type VehicleSource } from '../../domain/vehicles/vehicle-form-values';
 import { useFormatter } from '../../hooks/use-formatter';
-import { CatalogPickers } from './catalog-pickers';
+import { CatalogPickers, YEAR_AND_MAKE_WIDTHS } from './catalog-pickers';
 import { DetailFields } from './detail-fields';
 import { replaceFormValues, useVehicleIdentity, type VehicleForm } from './use-vehicle-form';
 
@@ -17,8 +18,10 @@ const SOURCE_OPTIONS: Option<VehicleSource>[] = [
 function CustomIdentityFields({ form: { control } }: { form: VehicleForm }) {
   return (
     <>
-      <TextField control={control} name="year" label="Year" inputMode="numeric" />
-      <TextField control={control} name="make" label="Make" autoCapitalize="words" autoCorrect={false} />
+      <FieldRow minWidths={YEAR_AND_MAKE_WIDTHS}>
+        <TextField control={control} name="year" label="Year" inputMode="numeric" />
+        <TextField control={control} name="make" label="Make" autoCapitalize="words" autoCorrect={false} />
+      </FieldRow>
       <TextField control={control} name="model" label="Model" autoCapitalize="words" autoCorrect={false} />
     </>
   );
@@ -36,10 +39,7 @@ export function VehicleFields({ form }: { form: VehicleForm }) {
 
   return (
     <>
-      <Field
-        label="Vehicle list"
-        hint={isIdentified ? undefined : 'Not in a list? Choose Custom and enter it yourself.'}
-      >
+      <Field label="Vehicle list" hint={isIdentified ? undefined : 'Car or van not listed? Choose Custom.'}>
         <ChoiceGroup
           accessibilityLabel="Vehicle list"
           options={SOURCE_OPTIONS}

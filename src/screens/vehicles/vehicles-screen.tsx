@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { Button } from '../../components/button';
 import { ListRow } from '../../components/list-row';
 import { NoVehicleState } from '../../components/no-vehicle-state';
@@ -8,6 +8,9 @@ import { getFuelType } from '../../domain/fuel/grades';
 import { joinMakeAndModel, type Vehicle } from '../../domain/vehicles/vehicle';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useActiveVehicle, useVehicles } from '../../hooks/use-vehicles';
+
+const ACTIVE_VEHICLE_NOTE =
+  'Routes, and drives without an adapter, use the active vehicle. Switch it on the Map.';
 
 function VehicleRow({ vehicle }: { vehicle: Vehicle }) {
   const { formatConsumption, formatFuelType } = useFormatter();
@@ -27,6 +30,21 @@ function VehicleRow({ vehicle }: { vehicle: Vehicle }) {
   );
 }
 
+/** After the first vehicle is saved, the next step is the Map and not a second vehicle. */
+function FooterButtons() {
+  const isMapNext = useLocalSearchParams<{ next?: string }>().next === 'map';
+  return (
+    <>
+      {isMapNext && <Button label="Go to map" onPress={() => router.dismissTo('/')} />}
+      <Button
+        label="Add vehicle"
+        variant={isMapNext ? 'text' : 'primary'}
+        onPress={() => router.push('/vehicles/new')}
+      />
+    </>
+  );
+}
+
 export function VehiclesScreen() {
   const vehicles = useVehicles();
   const currentVehicles = vehicles.filter((vehicle) => !vehicle.isArchived);
@@ -35,13 +53,14 @@ export function VehiclesScreen() {
   const renderRow = (vehicle: Vehicle) => <VehicleRow key={vehicle.id} vehicle={vehicle} />;
 
   return (
-    <Screen
-      title="Vehicles"
-      footer={
-        hasCurrentVehicle && <Button label="Add vehicle" onPress={() => router.push('/vehicles/new')} />
-      }
-    >
-      {hasCurrentVehicle ? <Section>{currentVehicles.map(renderRow)}</Section> : <NoVehicleState />}
+    <Screen title="Vehicles" footer={hasCurrentVehicle && <FooterButtons />}>
+      {hasCurrentVehicle ? (
+        <Section footnote={currentVehicles.length > 1 ? ACTIVE_VEHICLE_NOTE : undefined}>
+          {currentVehicles.map(renderRow)}
+        </Section>
+      ) : (
+        <NoVehicleState />
+      )}
       {archivedVehicles.length > 0 && (
         <Section title="Archived" footnote="Their trips and expenses stay in your reports.">
           {archivedVehicles.map(renderRow)}
