@@ -121,6 +121,18 @@ test('saves an edited green band', async () => {
   expect(await screen.findByText('1,500–2,200 rpm')).toBeOnTheScreen();
 });
 
+test('clears the error of the highest RPM when the lowest is corrected', async () => {
+  await renderScreen('/adapter-settings');
+  await pressButton(/^Green band/);
+  await fillField('Lowest RPM', '3000');
+  await pressButton('Save');
+  await screen.findByRole('alert');
+
+  await fillField('Lowest RPM', '1300');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
 test('restores the default green band of the fuel type', async () => {
   await renderScreen('/adapter-settings', { vehicles: [{ ...DIESEL_VAN, greenMaxRpm: 3000 }] });
 

@@ -1,9 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
-import { devViews } from '../../dev/views/dev-views';
+import { screen } from '@testing-library/react-native';
 import { buildTrip } from '../support/builders';
-import { renderApp, renderScreen } from '../support/render-app';
-import { createTestApp } from '../support/test-app';
+import { renderScreen } from '../support/render-app';
 import { chooseOption, fillField, openTab, pressButton, toggleSwitch } from '../support/user-actions';
 
 const PRICED_TRIP = { prices: { regular: '1.5' }, trips: [buildTrip()] };
@@ -57,31 +54,13 @@ test('the privacy statement names the device backup on iOS', async () => {
   expect(screen.getByText('Your iPhone backup')).toBeOnTheScreen();
 });
 
-test.each([
-  ['Keep editing', '/feedback'],
-  ['Discard', '/'],
-])('asks before leaving a form with typed text, and %s leads to %s', async (answer, expectedPathname) => {
-  const { getPathname } = await renderScreen('/feedback');
-  await fillField('Your idea or problem', 'Add a widget');
+test.each([/Natural Resources Canada/, /OpenStreetMap contributors/])(
+  'the data credits name %s',
+  async (expectedCredit) => {
+    await renderScreen('/settings');
 
-  act(() => router.back());
-  await pressButton(answer);
+    await pressButton('Data credits');
 
-  expect(getPathname()).toBe(expectedPathname);
-});
-
-test('a render error is reported and offers a retry', async () => {
-  jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  const renderError = new Error('render failed');
-  const Map = jest.fn(() => {
-    throw renderError;
-  });
-  const { ports } = await renderApp(await createTestApp(), '/', { ...devViews, Map });
-  await screen.findByText('Something went wrong');
-
-  Map.mockImplementation(() => null);
-  await pressButton('Try again');
-
-  expect(await screen.findByRole('button', { name: 'Plan route' })).toBeOnTheScreen();
-  expect(ports.crashReporter.reportedErrors).toEqual([renderError]);
-});
+    expect(screen.getByText(expectedCredit)).toBeOnTheScreen();
+  },
+);

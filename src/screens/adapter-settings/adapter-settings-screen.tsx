@@ -7,6 +7,7 @@ import { useConfirmation } from '../../components/confirmation';
 import { ListRow } from '../../components/list-row';
 import { MoreDetails } from '../../components/more-details';
 import { NoVehicleState } from '../../components/no-vehicle-state';
+import { listVehicleOptions } from '../../components/options';
 import { PickerRow } from '../../components/picker-row';
 import { Screen } from '../../components/screen';
 import { Section } from '../../components/section';
@@ -83,7 +84,7 @@ export function AdapterSettingsScreen() {
         {vehicles.length > 1 && (
           <PickerRow
             title="Vehicle"
-            options={vehicles.map(({ id, nickname }) => ({ value: id, label: nickname }))}
+            options={listVehicleOptions(vehicles)}
             value={vehicle.id}
             onSelect={(selectedId) => router.setParams({ vehicleId: selectedId })}
           />

@@ -32,7 +32,13 @@ export function GreenBandSheet({ vehicle, onDismiss }: Props) {
       onSubmit={(band) => adapterSettings.saveEngineSettings(vehicle.id, band)}
       onDismiss={onDismiss}
     >
-      <NumberField control={form.control} name="greenMinRpm" label="Lowest RPM" inputMode="numeric" />
+      <NumberField
+        control={form.control}
+        name="greenMinRpm"
+        deps={['greenMaxRpm']}
+        label="Lowest RPM"
+        inputMode="numeric"
+      />
       <NumberField
         control={form.control}
         name="greenMaxRpm"
