@@ -10,6 +10,7 @@ import { createApp } from '../src/start-app';
 import { getDevBackendUrl } from './backend-url';
 import { createFakeHardware } from './fakes/hardware';
 import { createHomeCurrencyStations } from './fakes/home-currency-stations';
+import './preview.css';
 import { createSimulator } from './simulator/simulator';
 import { SimulatorPanel } from './simulator/simulator-panel';
 import { createSkippableClock } from './simulator/skippable-clock';
