@@ -1,3 +1,4 @@
+import { getUnitPriceDigitRule } from '../form-fields';
 import { MONEY_DECIMAL_PLACES, UNIT_PRICE_DECIMAL_PLACES } from '../money';
 import { convertFromKm, convertFromLitres, convertFromPricePerLitre, type Units } from '../units';
 import type { ExpenseDraft } from './expense-draft';
@@ -8,12 +9,21 @@ export const MAX_STATION_LENGTH = 80;
 
 export type ExpenseFormValues = ReturnType<typeof toExpenseFormValues>;
 
+/** Three, as pumps print, except where the field would read them as a group of thousands. */
+function getUnitPriceDecimalPlaces(currency: string): number {
+  return getUnitPriceDigitRule(currency) === 'thousands' ? MONEY_DECIMAL_PLACES : UNIT_PRICE_DECIMAL_PLACES;
+}
+
 /** The figures of `draft` as the form shows them: in the user's units, and rounded. */
-export function toDisplayedFigures({ volumeL, pricePerLitre, odometerKm }: ExpenseDraft, units: Units) {
+export function toDisplayedFigures(
+  { volumeL, pricePerLitre, odometerKm, currency }: ExpenseDraft,
+  units: Units,
+) {
   return {
     volume: volumeL && convertFromLitres(volumeL, units.volume).round(VOLUME_DECIMAL_PLACES),
     unitPrice:
-      pricePerLitre && convertFromPricePerLitre(pricePerLitre, units.volume).round(UNIT_PRICE_DECIMAL_PLACES),
+      pricePerLitre &&
+      convertFromPricePerLitre(pricePerLitre, units.volume).round(getUnitPriceDecimalPlaces(currency)),
     odometer: odometerKm && convertFromKm(odometerKm, units.distance).round(1),
   };
 }
@@ -31,7 +41,7 @@ export function toExpenseFormValues(draft: ExpenseDraft, units: Units) {
     station: draft.station?.slice(0, MAX_STATION_LENGTH) ?? '',
     photoPath: draft.photoPath,
     volume: volume?.toFixed() ?? '',
-    unitPrice: unitPrice?.toFixed() ?? '',
+    unitPrice: unitPrice?.toFixed(getUnitPriceDecimalPlaces(draft.currency)) ?? '',
     /** Null stands for the grade of the vehicle. */
     grade: draft.grade,
     odometer: odometer?.toFixed() ?? '',

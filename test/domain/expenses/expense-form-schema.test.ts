@@ -96,6 +96,15 @@ test('keeps the stored value of each converted field that is unchanged', () => {
   expect(details).toMatchObject(figures);
 });
 
+test.each([
+  ['EUR', '1.5', '1.500'],
+  ['ARS', '950.125', '950.13'],
+])('prefills a unit price in %s of %s as %j', (currency, price, expectedText) => {
+  const draft = { ...DRAFT, currency, pricePerLitre: new Big(price) };
+
+  expect(toExpenseFormValues(draft, UNITS.metric).unitPrice).toBe(expectedText);
+});
+
 test('gives a fill-up the grade of its vehicle by default', () => {
   expect(submitForm({}).details.grade).toBe('diesel');
 });
