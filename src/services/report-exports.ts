@@ -5,6 +5,7 @@ import type { ReceiptPhoto } from '../domain/reports/pdf/receipt-pages';
 import { renderReportHtml } from '../domain/reports/pdf/report-html';
 import type { Report } from '../domain/reports/report';
 import { MAX_HTML_BYTES } from '../ports/printer';
+import { EXPORT_DIRECTORY } from './export-directory';
 import { getToday } from './local-time';
 import type { ServiceContext } from './service-context';
 
@@ -12,7 +13,7 @@ type PdfExportResult = { kind: 'shared' } | { kind: 'too-large' };
 
 /** `exports/business-trips-2026-03-01-to-2026-03-31.csv` */
 function getExportPath({ filter }: Report, contentName: string, extension: string): string {
-  return `exports/${filter.purpose ?? 'all'}-${contentName}-${filter.startDate}-to-${filter.endDate}.${extension}`;
+  return `${EXPORT_DIRECTORY}/${filter.purpose ?? 'all'}-${contentName}-${filter.startDate}-to-${filter.endDate}.${extension}`;
 }
 
 export function createReportExports({ ports, reportError }: ServiceContext) {

@@ -35,13 +35,16 @@ function isPlausibleInterval({ distanceKm, volumeL }: FillUpInterval): boolean {
 
 /** The receipts of one date may be entered in any order. Those with an odometer reading are sorted by it. */
 function sortByOdometerWithinDates(fillUps: readonly FillUp[]): FillUp[] {
-  const sortedFillUps = fillUps
+  const fillUpsWithReading = fillUps
     .filter((fillUp): fillUp is FillUp & { odometerKm: Big } => fillUp.odometerKm !== null)
     .sort(
       (first, second) =>
         Date.parse(first.date) - Date.parse(second.date) || first.odometerKm.cmp(second.odometerKm),
     );
-  return fillUps.map((fillUp) => (fillUp.odometerKm && sortedFillUps.shift()) ?? fillUp);
+  // A fill-up with no reading keeps its index.
+  return fillUps.map((fillUp) =>
+    fillUp.odometerKm === null ? fillUp : (fillUpsWithReading.shift() ?? fillUp),
+  );
 }
 
 /**

@@ -32,23 +32,27 @@ export function calculateExpenseCo2KgHundredths({ volumeL, fuelGrade }: ReportEx
   return calculateCo2Kg(new Big(volumeL), getFuelType(fuelGrade)).times(100).round().toNumber();
 }
 
+function createGroupKey(vehicleId: string, fuelType: FuelType): string {
+  return `${vehicleId} ${fuelType}`;
+}
+
+function groupByVehicleAndFuel<Row extends ReportTrip | ReportExpense>(rows: readonly Row[]) {
+  return groupRows(rows, (row) => createGroupKey(row.vehicleId, getFuelType(row.fuelGrade)));
+}
+
 /** One entry for each vehicle and fuel type with a trip or a fill-up, so that each entry has one factor. */
 export function calculateVehicleEmissions(
   vehicles: readonly Vehicle[],
   trips: readonly ReportTrip[],
   expenses: readonly ReportExpense[],
 ): VehicleEmissions[] {
-  const getGroupKey = (row: ReportTrip | ReportExpense) => `${row.vehicleId} ${getFuelType(row.fuelGrade)}`;
-  const tripGroups = groupRows(trips, getGroupKey);
-  const fillUpGroups = groupRows(
-    expenses.filter((expense) => expense.volumeL !== null),
-    getGroupKey,
-  );
+  const tripGroups = groupByVehicleAndFuel(trips);
+  const fillUpGroups = groupByVehicleAndFuel(expenses.filter((expense) => expense.volumeL !== null));
 
   return vehicles.flatMap((vehicle) =>
     FUEL_TYPES.flatMap((fuelType) => {
-      const vehicleTrips = tripGroups.get(`${vehicle.id} ${fuelType}`) ?? [];
-      const fillUps = fillUpGroups.get(`${vehicle.id} ${fuelType}`) ?? [];
+      const vehicleTrips = tripGroups.get(createGroupKey(vehicle.id, fuelType)) ?? [];
+      const fillUps = fillUpGroups.get(createGroupKey(vehicle.id, fuelType)) ?? [];
       if (vehicleTrips.length === 0 && fillUps.length === 0) return [];
       const burned = {
         volume: sumHundredths(vehicleTrips.map((trip) => trip.fuelHundredths)),

@@ -23,6 +23,16 @@ interface TableDefinition<Row> {
   notes?: string[];
 }
 
+interface MeasuredColumn {
+  heading: string;
+  total: string;
+  /** 0 for a column that fits its text. */
+  flex: number;
+  isNumeric: boolean;
+  texts: string[];
+  widthPt: number;
+}
+
 export interface Block {
   html: string;
   heightPt: number;
@@ -49,8 +59,9 @@ function estimateHeightPt(text: string, widthPt: number): number {
 }
 
 function estimateFittedWidthPt(texts: readonly string[]): number {
+  const distinctTexts = [...new Set(texts)];
   // All digits are equally wide, so a column of figures has only a few distinct lines to measure.
-  const lines = new Set([...new Set(texts)].join('\n').replace(/\d/g, '0').split('\n'));
+  const lines = new Set(distinctTexts.join('\n').replace(/\d/g, '0').split('\n'));
   const widthEm = [...lines].reduce((maximum, line) => Math.max(maximum, estimateWidthEm(line)), 0);
   return widthEm * BOLD_WIDTH_RATIO * METRICS.fontSize + CELL_PADDING_PT;
 }
@@ -58,7 +69,7 @@ function estimateFittedWidthPt(texts: readonly string[]): number {
 function measureColumns<Row>(
   { rows, columns, columnGapPt = DEFAULT_COLUMN_GAP_PT }: TableDefinition<Row>,
   tableWidthPt: number,
-) {
+): MeasuredColumn[] {
   const visibleColumns = columns
     .filter((column) => !column.isHidden)
     .map(({ heading, total = '', flex = 0, isNumeric = false, getCell }) => {
@@ -74,14 +85,7 @@ function measureColumns<Row>(
   }));
 }
 
-function renderColumn({
-  heading,
-  total,
-  flex,
-  isNumeric,
-  texts,
-  widthPt,
-}: ReturnType<typeof measureColumns>[number]) {
+function renderColumn({ heading, total, flex, isNumeric, texts, widthPt }: MeasuredColumn) {
   const classAttribute = isNumeric ? ' class="number"' : '';
   // Most cells of a log repeat an earlier one: dates, vehicles, locations and reasons.
   const cellCache = new Map<string, Block>();
