@@ -10,7 +10,7 @@ import {
 } from './trip';
 
 /** Trips from one location to another are repeats of one journey. The way back is another journey. */
-export interface Journey {
+interface Journey {
   start: Coordinates;
   end: Coordinates;
 }
