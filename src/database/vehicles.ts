@@ -35,6 +35,12 @@ export function insertVehicle(database: Database, vehicle: Vehicle): Statement {
   return database.insert(vehicles).values(vehicle);
 }
 
+export async function requireVehicle(database: Database, vehicleId: string): Promise<Vehicle> {
+  const vehicle = await selectVehicle(database, vehicleId);
+  if (!vehicle) throw new RangeError(`vehicleId must identify a stored vehicle, received ${vehicleId}`);
+  return vehicle;
+}
+
 export function updateVehicle(database: Database, vehicleId: string, changes: Partial<Vehicle>): Statement {
   return database.update(vehicles).set(changes).where(eq(vehicles.id, vehicleId));
 }

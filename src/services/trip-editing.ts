@@ -1,4 +1,3 @@
-import type { Database } from '../database/database';
 import { repriceTrip } from '../database/fuel-prices';
 import { deleteProvisionalToll, updateProvisionalToll, updateTripExpenses } from '../database/trip-expenses';
 import {
@@ -9,14 +8,13 @@ import {
   selectTrip,
   updateTrip,
 } from '../database/trips';
-import { selectVehicle } from '../database/vehicles';
+import { requireVehicle } from '../database/vehicles';
 import { addCalendarDays, MS_PER_SECOND, type CalendarDate } from '../domain/calendar-date';
 import { findDuplicateTrips } from '../domain/trips/duplicate-trips';
 import { createManualTrip } from '../domain/trips/new-trip';
 import type { Trip } from '../domain/trips/trip';
 import type { TripDetails, TripFormOutput } from '../domain/trips/trip-form';
 import { correctTripDistance, correctTripVehicle } from '../domain/trips/trip-fuel';
-import type { Vehicle } from '../domain/vehicles/vehicle';
 import { getDayStart } from './local-time';
 import { buildNewLocationStatements } from './saved-locations';
 import type { ServiceContext } from './service-context';
@@ -30,12 +28,6 @@ async function chooseManualStartAt({ database, ports }: ServiceContext, date: Ca
   const nextDayStart = getDayStart(ports.clock, addCalendarDays(date, 1));
   const previousStartAt = (await selectLatestStartAt(database, date, nextDayStart)) ?? -Infinity;
   return Math.min(ports.clock.getNow(), Math.max(nextDayStart - MS_PER_SECOND, previousStartAt + 1));
-}
-
-async function requireVehicle(database: Database, vehicleId: string): Promise<Vehicle> {
-  const vehicle = await selectVehicle(database, vehicleId);
-  if (!vehicle) throw new RangeError(`vehicleId must identify a stored vehicle, received ${vehicleId}`);
-  return vehicle;
 }
 
 export function createTripEditingService(context: ServiceContext) {

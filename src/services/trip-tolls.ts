@@ -10,6 +10,7 @@ import {
   selectUnlinkedTolls,
   updateProvisionalToll,
 } from '../database/trip-expenses';
+import { selectDayTrips } from '../database/trips';
 import { addCalendarDays, type CalendarDate } from '../domain/calendar-date';
 import type { Expense } from '../domain/expenses/expense';
 import type { UnpricedTrip } from '../domain/trips/trip';
@@ -31,14 +32,17 @@ export function buildTollReplacementStatements(database: Database, expense: Expe
     : [];
 }
 
-/** The receipts for the planned toll that were saved at the booth or on arrival, with no trip to link to yet. */
+/** The receipts for the planned toll that were saved before its trip existed, and so are not linked. */
 export async function listPlannedTollReceipts(
   { database, ports }: ServiceContext,
   trip: UnpricedTrip,
 ): Promise<Expense[]> {
   if (trip.plannedTollPrice === null) return [];
   const unlinkedTolls = await selectUnlinkedTolls(database, trip, getTripEndDate(ports.clock, trip));
-  const receipts = unlinkedTolls.filter((toll) => toll.createdAt >= trip.startAt);
+  // A receipt from before the start is prepaid, unless it can be from an earlier drive of that date.
+  const [firstTrip] = await selectDayTrips(database, trip.vehicleId, trip.date);
+  const isFirstTrip = !firstTrip || firstTrip.startAt >= trip.startAt;
+  const receipts = unlinkedTolls.filter((toll) => isFirstTrip || toll.createdAt >= trip.startAt);
   return matchTollReceipts(receipts, trip.plannedTollPrice);
 }
 

@@ -3,7 +3,7 @@ import {
   deleteVehicle,
   ensureActiveVehicle,
   insertVehicle,
-  selectVehicle,
+  requireVehicle,
   selectVehiclePhotoPaths,
   selectVehicles,
   updateVehicle,
@@ -44,8 +44,7 @@ export function createVehicleService(context: ServiceContext) {
 
     /** Stored trips keep their rating and grade. A change of fuel type resets the engine settings. */
     editVehicle: async (vehicleId: string, details: VehicleDetails): Promise<void> => {
-      const vehicle = await selectVehicle(database, vehicleId);
-      if (!vehicle) throw new RangeError(`vehicleId must identify a vehicle, received ${vehicleId}`);
+      const vehicle = await requireVehicle(database, vehicleId);
       const fuelType = getFuelType(details.fuelGrade);
       const engineChanges = fuelType === getFuelType(vehicle.fuelGrade) ? {} : ENGINE_DEFAULTS[fuelType];
       await write([updateVehicle(database, vehicleId, { ...details, ...engineChanges })]);

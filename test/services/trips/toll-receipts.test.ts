@@ -88,7 +88,19 @@ describe('a receipt', () => {
     expect(await readExpenses(app)).toEqual([receipt]);
   });
 
-  test('that was saved before the drive stays unlinked', async () => {
+  test('that was prepaid is linked in place of the planned toll', async () => {
+    await saveReceiptAt('2026-03-17T07:00Z');
+
+    await recordTrip(app);
+
+    expect(await describeExpenses(app)).toEqual(['manual 5']);
+  });
+
+  test('from an earlier drive of that date is left alone', async () => {
+    await recordTrip(app, {
+      startAt: Date.parse('2026-03-17T06:00Z'),
+      endAt: Date.parse('2026-03-17T06:50Z'),
+    });
     await saveReceiptAt('2026-03-17T07:00Z');
 
     await recordTrip(app);
