@@ -1,7 +1,6 @@
 import type { RouteCandidate, RoutePoint } from '../providers/routing/routing-provider';
 
 const MAX_DIFFERENCE_FRACTION = 0.1;
-const MAX_SAMPLE_COUNT = 200;
 
 /** Whether two routes have the same toll, nearly the same distance and nearly the same points. */
 export function areRoutesSimilar(route: RouteCandidate, other: RouteCandidate): boolean {
@@ -15,11 +14,8 @@ export function areRoutesSimilar(route: RouteCandidate, other: RouteCandidate): 
 
 /** A provider returns the same points for the same road, so points are compared exactly. */
 function calculateUnsharedFraction(path: RoutePoint[], otherPath: RoutePoint[]): number {
-  const sampleInterval = Math.ceil(path.length / MAX_SAMPLE_COUNT);
-  const unsharedKeys = new Set(path.filter((_, index) => index % sampleInterval === 0).map(hashPoint));
-  const sampleCount = unsharedKeys.size;
-  for (const point of otherPath) unsharedKeys.delete(hashPoint(point));
-  return unsharedKeys.size / sampleCount;
+  const otherHashes = new Set(otherPath.map(hashPoint));
+  return path.filter((point) => !otherHashes.has(hashPoint(point))).length / path.length;
 }
 
 /** Combines the microdegrees. Two points collide only if they are an exact multiple of 10° apart. */

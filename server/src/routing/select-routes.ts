@@ -46,13 +46,15 @@ export function findLeastFuelRoute(routes: RouteCandidate[], referenceRoute: Rou
 
 /** The acceptable alternatives to `referenceRoute`, least modelled fuel first. */
 function rankByFuel(routes: RouteCandidate[], referenceRoute: RouteCandidate): RouteCandidate[] {
-  const maxDurationSeconds = referenceRoute.durationSeconds * MAX_DURATION_FACTOR + DURATION_MARGIN_SECONDS;
   return routes
-    .filter((route) => route.durationSeconds <= maxDurationSeconds && !addsFerry(route, referenceRoute))
+    .filter((route) => isWithinDurationLimit(route, referenceRoute) && !addsFerry(route, referenceRoute))
     .sort((left, right) => estimateRelativeFuel(left) - estimateRelativeFuel(right));
 }
 
-/** The toll-free route with the least modelled fuel, then the fastest. Avoiding a toll may take any time. */
+/**
+ * The toll-free route with the least modelled fuel, then the fastest. They exceed the duration limit only if
+ * every toll-free route does.
+ */
 function selectTollFreeRoutes(routes: RouteCandidate[], firstRoute: RouteCandidate): RouteCandidate[] {
   const tollFreeRoutes = routes
     .filter((route) => !route.hasToll && !addsFerry(route, firstRoute))
@@ -60,9 +62,19 @@ function selectTollFreeRoutes(routes: RouteCandidate[], firstRoute: RouteCandida
   const fastestRoute = firstRoute.hasToll ? tollFreeRoutes[0] : firstRoute;
   if (!fastestRoute) return [];
 
-  const leastFuelRoute = findLeastFuelRoute(tollFreeRoutes, fastestRoute);
+  const routesWithinLimit = tollFreeRoutes.filter((route) => isWithinDurationLimit(route, firstRoute));
+  const leastFuelRoute = findLeastFuelRoute(
+    routesWithinLimit.length > 0 ? routesWithinLimit : tollFreeRoutes,
+    fastestRoute,
+  );
   return [leastFuelRoute, fastestRoute].filter(
     (route) => route.distanceMeters >= leastFuelRoute.distanceMeters,
+  );
+}
+
+function isWithinDurationLimit(route: RouteCandidate, referenceRoute: RouteCandidate): boolean {
+  return (
+    route.durationSeconds <= referenceRoute.durationSeconds * MAX_DURATION_FACTOR + DURATION_MARGIN_SECONDS
   );
 }
 

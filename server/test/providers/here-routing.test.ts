@@ -128,9 +128,7 @@ test('reads a cancelled calculation as a failure', async (context) => {
 });
 
 test('fails on a malformed polyline', async (context) => {
-  const route = await convertSections(context, [createHereSection({ polyline: '!?' })]);
-
-  assert.throws(() => route.path, {
-    message: 'HERE Routing response has a malformed polyline',
+  await assert.rejects(convertSections(context, [createHereSection({ polyline: '!?' })]), {
+    message: 'HERE Routing response is malformed at routes.0.sections.0.polyline',
   });
 });

@@ -24,7 +24,8 @@ const sectionSchema = z.object({
     duration: z.int().nonnegative(),
     tolls: z.object({ total: priceSchema.optional() }).optional(),
   }),
-  polyline: z.string(),
+  // Checked here because it is decoded lazily. Only `A` to `f` can end a value.
+  polyline: z.string().regex(/^[\w-]+[A-Za-f]$/),
   transport: z.object({ mode: z.string() }).optional(),
   tolls: z.array(z.unknown()).default([]),
   spans: z.array(z.object({ carAttributes: z.array(z.string()).default([]) })).optional(),
