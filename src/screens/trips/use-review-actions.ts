@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { useToast } from '../../components/toast';
 import type { Purpose, Trip } from '../../domain/trips/trip';
 import { useServices } from '../../hooks/use-services';
@@ -36,5 +37,5 @@ export function useReviewActions() {
     },
   });
 
-  return { classifyTrip, confirmTrip, removeTrip };
+  return useMemo(() => ({ classifyTrip, confirmTrip, removeTrip }), [classifyTrip, confirmTrip, removeTrip]);
 }
