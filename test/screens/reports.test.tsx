@@ -40,6 +40,14 @@ test('an empty report offers no export', async () => {
   expect(screen.queryByRole('button', { name: /^Export/ })).toBeNull();
 });
 
+test('an empty business report switches to all trips with one tap', async () => {
+  await renderReports({ trips: [buildBusinessTrip({ purpose: 'personal' })] });
+
+  await pressButton('Show all trips');
+
+  expect(await screen.findByLabelText(/^Personal distance: 100.0 km/)).toBeOnTheScreen();
+});
+
 test('shows the distance and the rate behind the deduction', async () => {
   await renderReports({
     trips: [buildBusinessTrip()],
@@ -138,6 +146,14 @@ test('lists emissions from fuel bought with their factor', async () => {
 
   expect(screen.getByLabelText('From fuel bought, 10.00 L, 23.10 kg')).toBeOnTheScreen();
   expect(screen.getByText('Petrol: 2.31 kg per litre')).toBeOnTheScreen();
+});
+
+test('adds up the emissions of several vehicles', async () => {
+  await renderReports(TWO_VEHICLE_DATA);
+
+  await pressButton(/^CO₂/);
+
+  expect(screen.getByLabelText('From fuel used, 10.40 L, 24.02 kg')).toBeOnTheScreen();
 });
 
 test.each([

@@ -89,6 +89,14 @@ describe('Vehicle Overview', () => {
     ).toBeOnTheScreen();
   });
 
+  test('offers an adapter while no trip has measured fuel', async () => {
+    const { getPathname } = await renderScreen('/vehicle-overview', { prices, trips: [buildTrip()] });
+
+    await pressButton(/^Set up an adapter/);
+
+    expect(getPathname()).toBe('/adapter-settings');
+  });
+
   test('shows a dash for a percentage with no baseline', async () => {
     await renderScreen('/vehicle-overview', { prices });
 

@@ -10,12 +10,12 @@ import { describeRate } from '../../domain/mileage-rates/describe-rate';
 import type { Report } from '../../domain/reports/report';
 import { useReportFormatter } from './use-report-formatter';
 
-/** The deduction, or the distance if the report is personal or no rate covers any of its trips. */
+/** The deduction, or the distance if every trip is personal or no rate covers any business trip. */
 function HeadlineFigure({ report }: { report: Report }) {
   const formatter = useReportFormatter(report);
   const { formatReportDistance, formatTotals } = formatter;
   const dates = describeDateRange(formatter, report.filter);
-  if (report.filter.purpose === 'personal') {
+  if (report.filter.purpose !== 'business' && report.businessTripCount === 0) {
     return <Figure label="Personal distance" value={formatReportDistance(report.distance)} caption={dates} />;
   }
   if (report.uncovered && report.rateBands.length === 0) {

@@ -5,7 +5,7 @@ import { HeadlineCard } from './headline-card';
 import { IncompleteTripsNotice } from './incomplete-trips-notice';
 import { TravelSection } from './travel-section';
 
-export function ReportPreview({ report }: { report: Report }) {
+export function ReportPreview({ report, onShowAllTrips }: { report: Report; onShowAllTrips: () => void }) {
   const { filter, incompleteTripCount } = report;
   if (isEmptyReport(report)) {
     const subject = filter.purpose ? `${filter.purpose} trips` : 'trips';
@@ -14,6 +14,7 @@ export function ReportPreview({ report }: { report: Report }) {
         icon="file-chart-outline"
         title="Nothing to report"
         message={`No ${subject} or expenses in this period. Add a trip, or change the filters above.`}
+        action={filter.purpose ? { label: 'Show all trips', onPress: onShowAllTrips } : undefined}
       />
     );
   }

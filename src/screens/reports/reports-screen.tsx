@@ -59,7 +59,9 @@ function FilteredReport({ taxYearStart }: { taxYearStart: MonthDay }) {
           <VehicleFilter selectedVehicles={selectedVehicles} onChange={setCheckedVehicleIds} />
         )}
       </View>
-      <QueryView query={query}>{(report) => <ReportPreview report={report} />}</QueryView>
+      <QueryView query={query}>
+        {(report) => <ReportPreview report={report} onShowAllTrips={() => setPurpose(null)} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -3,7 +3,9 @@ import { router } from 'expo-router';
 import { Button } from '../../components/button';
 import { Notice } from '../../components/notice';
 import { Screen } from '../../components/screen';
+import { Text } from '../../components/text';
 import type { Trip } from '../../domain/trips/trip';
+import { describeTripRoute } from '../../domain/trips/trip-text';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useServices } from '../../hooks/use-services';
 import { DeleteTripButton } from './delete-trip-button';
@@ -13,6 +15,7 @@ export function UnconfirmedTrip({ trip }: { trip: Trip }) {
   const { tripReview } = useServices();
   const { formatDate } = useFormatter();
   const confirmTrip = useMutation({ mutationFn: () => tripReview.confirmTrip(trip.id) });
+  const route = describeTripRoute(trip);
   return (
     <Screen
       title={formatDate(trip.date)}
@@ -29,6 +32,7 @@ export function UnconfirmedTrip({ trip }: { trip: Trip }) {
       }
     >
       <Notice message="This may have been a walk, a bus or a ride with someone else. It isn’t counted until you confirm it." />
+      {route !== null && <Text variant="strong">{route}</Text>}
       <TripSummary trip={trip} />
     </Screen>
   );
