@@ -61,8 +61,12 @@ export function createHardwareControl({ ports, reportError }: ServiceContext, su
     },
 
     async applyState(state: RecordingState, setup: RecordingSetup) {
-      const { accuracy, geofenceCenter } = planTracking(state, { ...access, autoConnect: setup.autoConnect });
       updateAdapters(state, setup);
+      // Registered updates resume when location is switched on again. A request made while it is off ends them.
+      const needsLocation = setup.autoConnect || getLiveTrip(state.phase) !== null;
+      if (needsLocation && access.locationAccess === 'disabled') return;
+
+      const { accuracy, geofenceCenter } = planTracking(state, { ...access, autoConnect: setup.autoConnect });
       if (accuracy !== applied.accuracy) {
         applied.accuracy = accuracy;
         await locationTracker.setAccuracy(accuracy).catch(handleRequestError);

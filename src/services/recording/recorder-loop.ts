@@ -79,6 +79,8 @@ export function createRecorderLoop(
     },
 
     async handleLocationEvent(event: LocationEvent, now: number) {
+      // In the background, an event is the only sign that location was switched on again.
+      if (hardware.getAccess().locationAccess === 'disabled') await hardware.refreshAccess();
       const vehicle = getLiveTrip(store.getState().phase)?.vehicle ?? setup.activeVehicle;
       if (!vehicle) return;
       const adapterSearch = hardware.getAdapterSearch(vehicle.id);

@@ -124,6 +124,45 @@ describe('with auto-connect off', () => {
   });
 });
 
+describe('with location switched off', () => {
+  async function startAndDisableLocation() {
+    const app = await startRecordingApp();
+    app.ports.locationTracker.setAccess('disabled');
+    app.ports.backgroundExecution.enterForeground();
+    await app.ports.clock.advanceTime(0);
+    return app;
+  }
+
+  test('records the next drive once location is on again, without the app being opened', async () => {
+    const app = await startAndDisableLocation();
+
+    app.ports.locationTracker.setAccess('background');
+    await app.driveCar(40);
+
+    expect(app.recorder.getSnapshot().liveTrip).not.toBeNull();
+    expect(app.ports.locationTracker.getAccuracy()).toBe('high');
+  });
+
+  test('a launch does not change the GPS request of the previous process', async () => {
+    const ports = createTestPorts();
+    await ports.locationTracker.setAccuracy('low-power');
+    ports.locationTracker.setAccess('disabled');
+
+    await startRecordingApp({}, ports);
+
+    expect(ports.locationTracker.getAccuracy()).toBe('low-power');
+  });
+
+  test('switching auto-connect off still stops the hardware', async () => {
+    const app = await startAndDisableLocation();
+
+    await app.services.settings.updateSettings({ autoConnect: false });
+    await app.ports.clock.advanceTime(0);
+
+    expect(getHardwareUse(app)).toEqual(NO_HARDWARE_USE);
+  });
+});
+
 test('detects no drive without background access', async () => {
   expect(getHardwareUse(await startWithAccess('foreground'))).toEqual(NO_HARDWARE_USE);
 });
