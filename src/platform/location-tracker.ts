@@ -57,7 +57,10 @@ export function createLocationTracker(): LocationTracker {
   async function deliverEvent(event: LocationEvent) {
     const listener = await pendingListener;
     await listener(event);
-    // expo-task-manager destroys a JS runtime that it started 2 s after the last task callback settles.
+  }
+
+  /** expo-task-manager destroys a JS runtime that it started 2 s after the last task callback settles. */
+  async function holdFirstCallback() {
     if (Platform.OS === 'android' && isTracking && !releaseHeldCallback) {
       await new Promise<void>((resolve) => (releaseHeldCallback = resolve));
     }
@@ -66,6 +69,7 @@ export function createLocationTracker(): LocationTracker {
   // An error is a fix that could not be determined, or lost access, which the recorder reads for itself.
   TaskManager.defineTask<{ locations: Location.LocationObject[] }>(LOCATION_TASK, async ({ data, error }) => {
     if (!error) await deliverEvent({ kind: 'fixes', fixes: data.locations.map(toGpsFix) });
+    await holdFirstCallback();
   });
   TaskManager.defineTask<{ eventType: Location.GeofencingEventType }>(
     GEOFENCE_TASK,
@@ -73,6 +77,7 @@ export function createLocationTracker(): LocationTracker {
       // iOS sends entries too, because its module reads `notifyOnEntry` instead of `notifyOnEnter`.
       if (!error && data.eventType === Location.GeofencingEventType.Exit)
         await deliverEvent({ kind: 'geofence-exit' });
+      await holdFirstCallback();
     },
   );
 

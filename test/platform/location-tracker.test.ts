@@ -73,6 +73,17 @@ test('holds one task callback on Android only', async () => {
   expect([firstTask.isSettled, secondTask.isSettled]).toEqual([!isAndroid, true]);
 });
 
+test.each(['trip-location', 'parked-geofence'])(
+  'holds the callback of a %s error too, which may have started the runtime',
+  async (taskName) => {
+    createListeningTracker();
+
+    const task = await runTask(taskName, { data: {}, error: { message: 'Not available' } });
+
+    expect(task.isSettled).toBe(!isAndroid);
+  },
+);
+
 test('holds no task callback once tracking is off', async () => {
   const { tracker } = createListeningTracker();
   const task = await runTask('trip-location', { data: LOCATION_DATA });
