@@ -8,11 +8,16 @@ import { getLocationAccess } from './location-access';
 const { FOREGROUND_SERVICE_TYPE_LOCATION, FOREGROUND_SERVICE_TYPE_CONNECTED_DEVICE } =
   AndroidForegroundServiceType;
 
+/** Android 12, since which a start from the background needs unrestricted battery use. */
+const BACKGROUND_START_RESTRICTION_API_LEVEL = 31;
+
 /** A forbidden start throws in the service's own `onStartCommand`, which crashes the process. */
 async function isServiceStartAllowed(): Promise<boolean> {
   const access = await getLocationAccess();
   if (AppState.currentState === 'active') return hasPreciseLocation(access);
-  return access === 'background' && !(await notifee.isBatteryOptimizationEnabled());
+  if (access !== 'background') return false;
+  if (Number(Platform.Version) < BACKGROUND_START_RESTRICTION_API_LEVEL) return true;
+  return !(await notifee.isBatteryOptimizationEnabled());
 }
 
 /** Starts the service, or changes the types of the running one. */

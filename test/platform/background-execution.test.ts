@@ -69,6 +69,21 @@ test.each([
   },
 );
 
+test.each([
+  { apiLevel: 30, startCount: 1 },
+  { apiLevel: 31, startCount: 0 },
+])(
+  'starts $startCount services from the background with optimization on API level $apiLevel',
+  async ({ apiLevel, startCount }) => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+    mockPhone({ appState: 'background', isOptimized: true });
+
+    await createBackgroundExecution().start();
+
+    expect(notifee.displayNotification).toHaveBeenCalledTimes(startCount);
+  },
+);
+
 test('finishes the headless task when it stops the service', async () => {
   const execution = createBackgroundExecution();
   await execution.start();
