@@ -26,7 +26,7 @@ export function selectRoutes(candidates: RouteCandidate[]): RouteCandidate[] {
   const minDistanceMeters = Math.max(leastFuelRoute.distanceMeters, tollFreeRoutes[0]?.distanceMeters ?? 0);
   for (const route of rankByFuel(candidates, firstRoute)) {
     if (selectedRoutes.length >= MAX_ROUTE_COUNT) break;
-    if (route.distanceMeters < minDistanceMeters) continue;
+    if (route.distanceMeters <= minDistanceMeters) continue;
     if (!selectedRoutes.some((other) => areRoutesSimilar(route, other))) selectedRoutes.push(route);
   }
 
@@ -37,11 +37,13 @@ export function selectRoutes(candidates: RouteCandidate[]): RouteCandidate[] {
 
 /** Returns `referenceRoute` unless an acceptable alternative to it saves fuel. */
 export function findLeastFuelRoute(routes: RouteCandidate[], referenceRoute: RouteCandidate): RouteCandidate {
+  return findFuelSavingRoute(rankByFuel(routes, referenceRoute), referenceRoute);
+}
+
+/** The first of `rankedRoutes` that saves fuel against `referenceRoute`, or else `referenceRoute`. */
+function findFuelSavingRoute(rankedRoutes: RouteCandidate[], referenceRoute: RouteCandidate): RouteCandidate {
   const maxFuel = estimateRelativeFuel(referenceRoute) * (1 - MIN_FUEL_SAVING_FRACTION);
-  return (
-    rankByFuel(routes, referenceRoute).find((route) => estimateRelativeFuel(route) < maxFuel) ??
-    referenceRoute
-  );
+  return rankedRoutes.find((route) => estimateRelativeFuel(route) < maxFuel) ?? referenceRoute;
 }
 
 /** The acceptable alternatives to `referenceRoute`, least modelled fuel first. */
@@ -62,14 +64,10 @@ function selectTollFreeRoutes(routes: RouteCandidate[], firstRoute: RouteCandida
   const fastestRoute = firstRoute.hasToll ? tollFreeRoutes[0] : firstRoute;
   if (!fastestRoute) return [];
 
-  const routesWithinLimit = tollFreeRoutes.filter((route) => isWithinDurationLimit(route, firstRoute));
-  const leastFuelRoute = findLeastFuelRoute(
-    routesWithinLimit.length > 0 ? routesWithinLimit : tollFreeRoutes,
-    fastestRoute,
-  );
-  return [leastFuelRoute, fastestRoute].filter(
-    (route) => route.distanceMeters >= leastFuelRoute.distanceMeters,
-  );
+  const limitRoute = isWithinDurationLimit(fastestRoute, firstRoute) ? firstRoute : fastestRoute;
+  const leastFuelRoute = findFuelSavingRoute(rankByFuel(tollFreeRoutes, limitRoute), fastestRoute);
+  const isFastestLonger = fastestRoute.distanceMeters > leastFuelRoute.distanceMeters;
+  return isFastestLonger ? [leastFuelRoute, fastestRoute] : [leastFuelRoute];
 }
 
 function isWithinDurationLimit(route: RouteCandidate, referenceRoute: RouteCandidate): boolean {
