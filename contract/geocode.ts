@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { coordinatesSchema, latitudeParameterSchema, longitudeParameterSchema } from './coordinates';
+import { coordinatesSchema, latitudeTextSchema, longitudeTextSchema } from './coordinates';
 
 const MAX_QUERY_LENGTH = 200;
 
@@ -12,8 +12,8 @@ export const geocodeQuerySchema = z
       .min(1)
       .max(MAX_QUERY_LENGTH)
       .describe('A name or an address, possibly incomplete.'),
-    lat: latitudeParameterSchema.optional().describe('Latitude that biases the results. Requires `lng`.'),
-    lng: longitudeParameterSchema.optional().describe('Longitude that biases the results. Requires `lat`.'),
+    lat: latitudeTextSchema.optional().describe('Latitude that biases the results. Requires `lng`.'),
+    lng: longitudeTextSchema.optional().describe('Longitude that biases the results. Requires `lat`.'),
   })
   .refine(
     ({ lat, lng }) => (lat === undefined) === (lng === undefined),

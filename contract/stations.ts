@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import {
+  convertDecimalText,
   coordinatesSchema,
-  latitudeParameterSchema,
-  longitudeParameterSchema,
-  numberParameterSchema,
+  latitudeTextSchema,
+  longitudeTextSchema,
 } from './coordinates';
 import { currencyCodeSchema, decimalStringSchema } from './money';
 
@@ -11,10 +11,13 @@ const gradeSchema = z.enum(['regular', 'midgrade', 'premium', 'diesel']);
 
 /** The query string of `GET /stations`. */
 export const stationsQuerySchema = z.object({
-  lat: latitudeParameterSchema,
-  lng: longitudeParameterSchema,
-  radiusKm: numberParameterSchema.pipe(z.number().positive().max(50)).default(10),
-  grade: gradeSchema.optional().describe('Filters the prices of each station, not the stations.'),
+  lat: latitudeTextSchema,
+  lng: longitudeTextSchema,
+  radiusKm: z.preprocess(convertDecimalText, z.number().positive().max(50).default(10)),
+  grade: z
+    .preprocess((value) => String(value).trim().toLowerCase(), gradeSchema)
+    .optional()
+    .describe('Filters the prices of each station, not the stations.'),
 });
 
 const stationPriceSchema = z.object({

@@ -22,6 +22,8 @@ async function main(): Promise<void> {
   const extractPath = process.env.OSM_EXTRACT;
   if (extractPath) console.log(`Building routing tiles from ${extractPath}`);
   const extract = extractPath ? await startExtractProviders(extractPath) : undefined;
+  const feedDirectory = process.env.STATION_FEED_DIRECTORY;
+  if (feedDirectory) console.log(`Loading station feeds from ${feedDirectory}`);
   const stations = await createDevStationProvider(process.env);
 
   const server = await buildServer(configuration, { ...fakeProviders, ...extract?.providers, stations });

@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { parseConfiguration } from '../../server/src/configuration';
 import { stationConfigurationSchema } from '../../server/src/providers/stations/configuration';
 import { createStationProvider } from '../../server/src/providers/stations/create-station-provider';
 import type { StationProvider } from '../../server/src/providers/stations/station-provider';
@@ -19,14 +20,14 @@ export async function createDevStationProvider(
 
   const feedServer = feedDirectory ? await startSavedFeedServer(feedDirectory) : undefined;
   const temporaryDirectory = await mkdtemp(join(tmpdir(), 'station-feeds-'));
-  const configuration = stationConfigurationSchema.parse({
+  const configuration = parseConfiguration(stationConfigurationSchema, {
     ...feedServer?.environment,
     STATION_OSM_EXTRACT: extractPath,
     STATION_CACHE_DIRECTORY: environment.STATION_CACHE_DIRECTORY || temporaryDirectory,
-    STATION_REFRESH_MINUTES: environment.STATION_REFRESH_MINUTES || undefined,
+    STATION_REFRESH_MINUTES: environment.STATION_REFRESH_MINUTES,
   });
-  const provider = await createStationProvider(configuration, console.warn);
-  await provider.initialRefresh;
+  const provider = await createStationProvider(configuration);
+  await provider.startRefreshing(console.warn);
 
   return {
     ...provider,

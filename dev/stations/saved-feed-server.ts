@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { promisify } from 'node:util';
@@ -7,6 +8,7 @@ import { startLoopbackServer } from '../loopback-server';
 import { createUkApiHandler, readUkExport } from './uk-api';
 
 const FRANCE_BRANDS_FILE = 'france-brands.csv.gz';
+const UK_FILE = 'uk-stations.csv.gz';
 
 /** Keyed by the last segment of the publisher's URL. */
 const SAVED_FILES = new Map([
@@ -22,10 +24,15 @@ const SAVED_FILES = new Map([
  * production loaders at it.
  */
 export async function startSavedFeedServer(directory: string) {
-  let ukRecords: ReturnType<typeof readUkExport> | undefined;
-  const handleUkRequest = createUkApiHandler(
-    () => (ukRecords ??= readUkExport(join(directory, 'uk-stations.csv.gz'))),
+  const missingFiles = [...SAVED_FILES.values(), UK_FILE].filter(
+    (name) => !existsSync(join(directory, name)),
   );
+  if (missingFiles.length > 0) {
+    throw new Error(`STATION_FEED_DIRECTORY must contain ${missingFiles.join(', ')}, received ${directory}`);
+  }
+
+  let ukRecords: ReturnType<typeof readUkExport> | undefined;
+  const handleUkRequest = createUkApiHandler(() => (ukRecords ??= readUkExport(join(directory, UK_FILE))));
 
   const { url, close } = await startLoopbackServer(async (request, response) => {
     const fileName = SAVED_FILES.get(basename(request.url.pathname));

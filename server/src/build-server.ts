@@ -2,13 +2,13 @@ import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { fastify, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import { RESPONSE_TIMEOUT_MS, type ServerConfiguration } from './configuration';
+import type { ServerConfiguration } from './configuration';
 import { registerFeedbackEndpoint } from './endpoints/feedback';
 import { registerGeocodeEndpoint } from './endpoints/geocode';
 import { registerHealthEndpoint } from './endpoints/health';
 import { registerRoutesEndpoint } from './endpoints/routes';
 import { registerStationsEndpoint } from './endpoints/stations';
-import { handleError, handleNotFound } from './error-handlers';
+import { handleConnectionError, handleError, handleNotFound } from './error-handlers';
 import { registerHandlerQueue } from './handler-queue';
 import { drainConnectionsOnClose } from './lifecycle';
 import { createLoggingOptions, type LogStream } from './logging';
@@ -17,22 +17,31 @@ import type { Providers } from './providers/create-providers';
 /** Fits the longest feedback text even if JSON escapes every character to six bytes. */
 const MAX_BODY_BYTES = 32 * 1024;
 const REQUEST_UPLOAD_TIMEOUT_MS = 10_000;
+/** Includes time in the handler queue. The rest of the app's 8 s is for the mobile network. */
+const RESPONSE_TIMEOUT_MS = 6500;
 const MAX_RATE_LIMITED_CLIENT_COUNT = 50_000;
+
+interface ServerOptions {
+  logStream?: LogStream;
+  responseTimeoutMs?: number;
+}
 
 export async function buildServer(
   configuration: ServerConfiguration,
   providers: Providers,
-  logStream: LogStream = process.stdout,
+  { logStream = process.stdout, responseTimeoutMs = RESPONSE_TIMEOUT_MS }: ServerOptions = {},
 ): Promise<FastifyInstance> {
   const server = fastify({
     ...createLoggingOptions(configuration.LOG_LEVEL, logStream),
     trustProxy: configuration.TRUST_PROXY,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_UPLOAD_TIMEOUT_MS,
-    handlerTimeout: RESPONSE_TIMEOUT_MS,
+    handlerTimeout: responseTimeoutMs,
     frameworkErrors: handleError,
+    clientErrorHandler: handleConnectionError,
     return503OnClosing: false,
   });
+  server.removeContentTypeParser('text/plain');
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(handleError);
@@ -42,8 +51,8 @@ export async function buildServer(
   server.addHook('onRequest', async (_request, reply) => {
     void reply.header('cache-control', 'no-store');
   });
-  server.addHook('onClose', () => providers.stations.close());
   drainConnectionsOnClose(server);
+  server.addHook('preClose', () => providers.stations.close());
   registerHandlerQueue(server);
 
   await server.register(rateLimit, {
@@ -58,7 +67,7 @@ export async function buildServer(
 
   registerRoutesEndpoint(server, providers.routing, configuration);
   registerGeocodeEndpoint(server, providers.geocoding, configuration);
-  registerStationsEndpoint(server, providers.stations);
+  registerStationsEndpoint(server, providers.stations, configuration);
   registerFeedbackEndpoint(server, providers.mail, configuration);
   registerHealthEndpoint(server, providers.stations);
   server.get('/openapi.json', { schema: { hide: true } }, () => server.swagger());

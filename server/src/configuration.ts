@@ -1,12 +1,11 @@
 import { z } from 'zod';
+import { baseUrlSchema } from './providers/build-upstream-url';
 import { stationConfigurationSchema } from './providers/stations/configuration';
 
-/** Includes time in the handler queue. The rest of the app's 8 s is for the mobile network. */
-export const RESPONSE_TIMEOUT_MS = 6500;
+/** Inside the app's timeout of 8 s. */
 const MAX_UPSTREAM_TIMEOUT_MS = 6000;
 
 const positiveIntegerSchema = z.coerce.number().int().positive();
-const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
 const mailboxSchema = z.string('must be set to a mail address').regex(/\S@\S/);
 const proxyAddressSchema = z.union(
   [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
@@ -30,12 +29,12 @@ export const serverConfigurationSchema = z.object({
 
 const providerConfigurationSchema = z
   .object({
-    VALHALLA_URL: httpUrlSchema.optional(),
-    PHOTON_URL: httpUrlSchema.optional(),
+    VALHALLA_URL: baseUrlSchema.optional(),
+    PHOTON_URL: baseUrlSchema.optional(),
     HERE_API_KEY: z.string().default(''),
-    HERE_ROUTING_URL: httpUrlSchema.default('https://router.hereapi.com'),
-    HERE_AUTOSUGGEST_URL: httpUrlSchema.default('https://autosuggest.search.hereapi.com'),
-    HERE_GEOCODE_URL: httpUrlSchema.default('https://geocode.search.hereapi.com'),
+    HERE_ROUTING_URL: baseUrlSchema.default('https://router.hereapi.com'),
+    HERE_AUTOSUGGEST_URL: baseUrlSchema.default('https://autosuggest.search.hereapi.com'),
+    HERE_GEOCODE_URL: baseUrlSchema.default('https://geocode.search.hereapi.com'),
   })
   .refine(({ VALHALLA_URL, HERE_API_KEY }) => VALHALLA_URL ?? HERE_API_KEY, {
     path: ['VALHALLA_URL'],

@@ -5,8 +5,10 @@ import { createProviders } from './providers/create-providers';
 
 async function main(): Promise<void> {
   const configuration = parseConfiguration(productionConfigurationSchema, process.env);
-  const server = await buildServer(configuration, await createProviders(configuration));
+  const providers = await createProviders(configuration);
+  const server = await buildServer(configuration, providers);
   await startServer(server, configuration);
+  await providers.stations.startRefreshing((message) => server.log.warn(message));
 }
 
 main().catch(exitWithStartupError);

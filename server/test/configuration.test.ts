@@ -56,6 +56,10 @@ for (const [name, value] of [
   ['VALHALLA_URL', 'valhalla:8002'],
   ['SMTP_URL', 'https://user:password@mail.example.com'],
   ['FEEDBACK_TO', 'maker'],
+  ['PHOTON_URL', 'https://user:password@photon.example.com'],
+  ['HERE_FUEL_URL', 'gateway:8080'],
+  ['STATION_FEED_MIRROR_URL', 'mirror:8080'],
+  ['STATION_OSM_EXTRACT', 'missing.osm.pbf'],
 ]) {
   test(`names an invalid ${name} without its value`, () => {
     assert.throws(

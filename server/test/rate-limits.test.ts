@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { mock, test } from 'node:test';
 import { buildTestServer } from './support/build-test-server';
 
 const PROXY_ADDRESS = '10.0.0.1';
 const BEHIND_PROXY = { TRUST_PROXY: '10.0.0.0/8' };
+
+// No time window expires during a test.
+mock.method(Date, 'now', () => 0);
 
 /** Injects `requests` in order, with a limit of one a minute, and returns their statuses. */
 async function collectStatuses(context, environment, requests) {
@@ -28,7 +31,7 @@ test('responds with rate_limited and Retry-After over the limit', async (context
   const response = await server.inject('/stations?lat=42.5&lng=1.5');
 
   assert.equal(response.json().code, 'rate_limited');
-  assert.ok(Number(response.headers['retry-after']) > 0);
+  assert.equal(Number(response.headers['retry-after']), 60);
 });
 
 test('limits each client behind a trusted proxy separately', async (context) => {

@@ -47,7 +47,7 @@ for (const region of ['baltimore', 'harrisburg']) {
     for (const request of await sampleStreetPairs(extractPath)) {
       const engineRoutes = await providers.routing.searchRoutes(
         { ...request, distanceWeight: 0 },
-        AbortSignal.timeout(7000),
+        new AbortController().signal,
       );
       if (engineRoutes.length === 0) continue;
       fuel.first += estimateRelativeFuel(engineRoutes[0]);

@@ -62,14 +62,16 @@ function readItaly() {
     (offersById[id] ??= []).push({ fuel, price: Number(price), isSelf: isSelf === '1' });
   }
 
-  function findPrice(id, isFuel) {
+  function findPrice(id, isFuel, minPrice = 0) {
     const offers = (offersById[id] ?? []).filter(
-      ({ fuel, price }) => isFuel(fuel) && price > PLACEHOLDER_PRICE_LIMIT,
+      ({ fuel, price }) => isFuel(fuel) && price > PLACEHOLDER_PRICE_LIMIT && price >= minPrice,
     );
     const selfServiceOffers = offers.filter(({ isSelf }) => isSelf);
     const prices = (selfServiceOffers.length > 0 ? selfServiceOffers : offers).map(({ price }) => price);
     return prices.length > 0 ? Math.min(...prices) : 0;
   }
+
+  const findRegularPrice = (id) => findPrice(id, (fuel) => fuel === 'Benzina');
 
   return readItalianCells('italy-stations.csv').map((cells) => ({
     id: `italy:${cells[0]}`,
@@ -78,8 +80,12 @@ function readItaly() {
     address: cells.at(-5),
     currency: 'EUR',
     prices: {
-      regular: findPrice(cells[0], (fuel) => fuel === 'Benzina'),
-      premium: findPrice(cells[0], (fuel) => fuel !== 'Benzina' && !ITALIAN_NON_PETROL_PATTERN.test(fuel)),
+      regular: findRegularPrice(cells[0]),
+      premium: findPrice(
+        cells[0],
+        (fuel) => fuel !== 'Benzina' && !ITALIAN_NON_PETROL_PATTERN.test(fuel),
+        findRegularPrice(cells[0]) * 0.75,
+      ),
       diesel: findPrice(cells[0], (fuel) => fuel === 'Gasolio'),
     },
   }));

@@ -1,20 +1,43 @@
 import type { FastifyInstance } from 'fastify';
 import { errorResponseSchema } from '../../../contract/error';
-import { stationsQuerySchema, stationsResponseSchema, type StationsQuery } from '../../../contract/stations';
+import {
+  stationsQuerySchema,
+  stationsResponseSchema,
+  type Station,
+  type StationsQuery,
+} from '../../../contract/stations';
+import type { FuelGrade } from '../../../src/domain/fuel/grades';
+import type { ServerConfiguration } from '../configuration';
 import { serializeStationsResponse } from '../providers/stations/serialize-stations';
 import type { StationProvider } from '../providers/stations/station-provider';
 
-export function registerStationsEndpoint(server: FastifyInstance, provider: StationProvider): void {
-  const schema = {
-    summary: 'Find fuel stations and their prices within a radius',
-    querystring: stationsQuerySchema,
-    response: { 200: stationsResponseSchema, default: errorResponseSchema },
-  };
+const schema = {
+  summary: 'Find fuel stations and their prices within a radius',
+  querystring: stationsQuerySchema,
+  response: { 200: stationsResponseSchema, default: errorResponseSchema },
+};
 
-  server.get<{ Querystring: StationsQuery }>('/stations', { schema }, async ({ query }, reply) => {
-    const response = await provider.findStations(query);
+export function registerStationsEndpoint(
+  server: FastifyInstance,
+  provider: StationProvider,
+  configuration: ServerConfiguration,
+): void {
+  server.get<{ Querystring: StationsQuery }>('/stations', { schema }, async ({ query, log }, reply) => {
+    const { grade, ...circle } = query;
+    const response = await provider.findStations(circle, {
+      timeoutMs: configuration.UPSTREAM_TIMEOUT_MS,
+      logWarning: (message) => log.warn(message),
+    });
+    const stations = grade
+      ? response.stations.map((station) => filterPrices(station, grade))
+      : response.stations;
+
     void reply.type('application/json; charset=utf-8');
     // A buffer bypasses the zod serializer. Stations are validated once, when they are loaded.
-    return serializeStationsResponse(response, query.grade);
+    return serializeStationsResponse({ ...response, stations });
   });
+}
+
+function filterPrices(station: Station, grade: FuelGrade): Station {
+  return { ...station, prices: station.prices.filter((price) => price.grade === grade) };
 }

@@ -1,4 +1,10 @@
+import { z } from 'zod';
 import type { Coordinates } from '../../../src/domain/coordinates';
+
+/** `fetch` rejects a URL that has credentials. */
+export const baseUrlSchema = z
+  .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
+  .refine((url) => !/^\w+:\/\/[^/?#]*@/.test(url), 'must not contain credentials before the host');
 
 /** Keeps the path prefix and the query string of `baseUrl`, where a hosted service takes its key. */
 export function buildUpstreamUrl(

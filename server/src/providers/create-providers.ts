@@ -17,7 +17,7 @@ export interface Providers {
 }
 
 /** HERE serves routes and destination search where no open provider is configured. */
-export async function createProviders(configuration: ProductionConfiguration): Promise<Providers> {
+export async function createProviders(configuration: ProductionConfiguration) {
   const { VALHALLA_URL, PHOTON_URL, SMTP_URL, FEEDBACK_FROM, FEEDBACK_TO } = configuration;
   const hereOptions = {
     apiKey: configuration.HERE_API_KEY,
@@ -29,7 +29,7 @@ export async function createProviders(configuration: ProductionConfiguration): P
   return {
     routing: VALHALLA_URL ? createValhallaProvider(VALHALLA_URL) : createHereRoutingProvider(hereOptions),
     geocoding: PHOTON_URL ? createPhotonProvider(PHOTON_URL) : createHereGeocodingProvider(hereOptions),
-    stations: await createStationProvider(configuration, console.warn),
+    stations: await createStationProvider(configuration),
     mail: createSmtpMailProvider({ url: SMTP_URL, from: FEEDBACK_FROM, to: FEEDBACK_TO }),
-  };
+  } satisfies Providers;
 }

@@ -96,6 +96,7 @@ test('responds with 504 if the SMTP server hangs', async (context) => {
 });
 
 test('limits feedback per hour', async (context) => {
+  context.mock.method(Date, 'now', () => 0);
   const { sendFeedback } = await startFeedbackServer(context, {
     environment: { FEEDBACK_RATE_LIMIT_PER_HOUR: '1' },
   });
@@ -104,5 +105,5 @@ test('limits feedback per hour', async (context) => {
   const response = await sendFeedback();
 
   assert.equal(response.statusCode, 429);
-  assert.ok(Number(response.headers['retry-after']) > 3500);
+  assert.equal(Number(response.headers['retry-after']), 3600);
 });

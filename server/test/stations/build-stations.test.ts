@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildStations } from '../../src/providers/stations/build-stations';
-import { keepOnePerForecourt } from '../../src/providers/stations/feeds/osm';
+import { isPublicFuelStation, keepOnePerForecourt } from '../../src/providers/stations/feeds/osm';
 
 function createRecord(overrides = {}) {
   return {
@@ -31,6 +31,14 @@ for (const [brand, expectedBrand] of [
   ['Élan', 'Elan'],
   ['Total Access', 'TotalEnergies'],
   ["SHELLEY'S GARAGE", "Shelley's Garage"],
+  ['Système U;Super U', 'Système U'],
+  ['U', 'Système U'],
+  ['U. S. PETROL', 'U. S. Petrol'],
+  ['CO-OP', 'Co-op'],
+  ['COOP. SAN ISIDRO', 'Coop. San Isidro'],
+  ['HILL FUELS LTD', 'Hill Fuels'],
+  ['GASOLEOS NORTE, S.L.', 'Gasoleos Norte'],
+  ['ENERGI\u0301A SUR', 'Energía Sur'],
   ['Pompe Bianche', null],
   ['(SIN RÓTULO)', null],
   ['-', null],
@@ -58,26 +66,84 @@ test('names a station that has no name and no brand', () => {
   assert.equal(buildStations('test', [createRecord()])[0].name, 'Fuel station');
 });
 
+test('removes control characters from a name', () => {
+  assert.equal(buildStations('test', [createRecord({ name: 'Hill Garage\0' })])[0].name, 'Hill Garage');
+});
+
 test('lists a repeated id once', () => {
   assert.deepEqual(buildStationIds([createRecord(), createRecord({ addressParts: ['High St'] })]), [
     'test:1',
   ]);
 });
 
-test('keeps the registration with the latest price when a site has two', () => {
-  const records = [
-    createRecord({ id: 'old', prices: createPrices('2025-01-01T00:00:00Z') }),
-    createRecord({ id: 'new', prices: createPrices('2026-01-01T00:00:00Z') }),
-  ];
+for (const [description, overrides, expectedIds] of [
+  ['drops an older registration 14 m away', { location: { lat: 50.00013, lng: 1 } }, ['test:new']],
+  [
+    'keeps a station of the same brand 16 m away',
+    { location: { lat: 50.00014, lng: 1 } },
+    ['test:old', 'test:new'],
+  ],
+  [
+    'drops an older registration whose address adds a postcode',
+    { addressParts: ['1, HIGH STREET', 'AB1 2CD'] },
+    ['test:new'],
+  ],
+  [
+    'keeps a station that shares a position but not an address',
+    { addressParts: ['8 High Street'] },
+    ['test:old', 'test:new'],
+  ],
+  [
+    'drops an unpriced registration of the same brand with another address',
+    { addressParts: ['A1 km 4'], prices: [] },
+    ['test:new'],
+  ],
+  [
+    'keeps an unpriced neighbour of another brand and address',
+    { brand: 'Esso', addressParts: ['A1 km 4'], prices: [] },
+    ['test:old', 'test:new'],
+  ],
+  [
+    'keeps another brand at the same address whose prices are 14 days older',
+    { brand: 'Esso', prices: createPrices('2026-01-06T00:00:00Z') },
+    ['test:old', 'test:new'],
+  ],
+  [
+    'drops another brand at the same address whose prices are 15 days older',
+    { brand: 'Esso', prices: createPrices('2026-01-05T00:00:00Z') },
+    ['test:new'],
+  ],
+]) {
+  test(description, () => {
+    const records = [
+      createRecord({ id: 'old', brand: 'Shell', prices: createPrices('2026-01-19T00:00:00Z'), ...overrides }),
+      createRecord({ id: 'new', brand: 'Shell', prices: createPrices('2026-01-20T00:00:00Z') }),
+    ];
 
-  assert.deepEqual(buildStationIds(records), ['test:new']);
-});
+    assert.deepEqual(buildStationIds(records), expectedIds);
+  });
+}
 
-test('keeps two stations that share a position but not an address', () => {
-  const records = [createRecord(), createRecord({ id: '2', addressParts: ['8 High Street'] })];
+for (const [description, grade, price, expectedPrices] of [
+  ['drops a premium price under 75% of the regular price', 'premium', '1.499', ['2.000']],
+  ['keeps a premium price of 75% of the regular price', 'premium', '1.500', ['2.000', '1.500']],
+  ['does not compare diesel with petrol', 'diesel', '1.400', ['2.000', '1.400']],
+]) {
+  test(description, () => {
+    const [basePrice] = createPrices('2026-01-20T00:00:00Z');
+    const prices = [
+      { ...basePrice, grade: 'regular', price: '2.000' },
+      { ...basePrice, grade, price },
+    ];
 
-  assert.deepEqual(buildStationIds(records), ['test:1', 'test:2']);
-});
+    const [station] = buildStations('test', [createRecord({ prices })]);
+
+    assert.deepEqual(
+      station.prices.map(({ price }) => price),
+      expectedPrices,
+    );
+  });
+}
 
 for (const [description, neighbour, expectedIds] of [
   ['merges an unnamed roof 55 m away', { location: { lat: 50.0005, lng: 1 } }, ['node']],
@@ -92,5 +158,16 @@ for (const [description, neighbour, expectedIds] of [
       keepOnePerForecourt(records).map(({ id }) => id),
       expectedIds,
     );
+  });
+}
+
+for (const [tag, value, expected] of [
+  ['access', 'customers', true],
+  ['access', 'private', false],
+  ['motorcar', 'no', false],
+  ['disused', 'yes', false],
+]) {
+  test(`for OpenStreetMap, ${expected ? 'keeps' : 'leaves out'} a station with ${tag}=${value}`, () => {
+    assert.equal(isPublicFuelStation({ amenity: 'fuel', [tag]: value }), expected);
   });
 }

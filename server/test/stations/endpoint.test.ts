@@ -1,14 +1,21 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { stationsResponseSchema } from '../../../contract/stations';
+import { stationsQuerySchema, stationsResponseSchema } from '../../../contract/stations';
 import { stationConfigurationSchema } from '../../src/providers/stations/configuration';
 import { createStationProvider } from '../../src/providers/stations/create-station-provider';
 import { buildTestServer } from '../support/build-test-server';
-import { startJsonUpstream } from '../support/start-upstream';
+import { startJsonUpstream, startUpstream } from '../support/start-upstream';
 
-async function requestStations(context, query, providers = {}) {
-  const server = await buildTestServer(context, { providers });
+async function requestStations(context, query, serverOptions = {}) {
+  const server = await buildTestServer(context, serverOptions);
   return server.inject(`/stations?${query}`);
+}
+
+async function requestHereStations(context, upstream, environment = {}) {
+  const stations = await createStationProvider(
+    stationConfigurationSchema.parse({ HERE_FUEL_URL: upstream.url, HERE_FUEL_API_KEY: 'secret-key' }),
+  );
+  return requestStations(context, 'lat=39.3&lng=-76.6', { providers: { stations }, environment });
 }
 
 test('responds in the form of the contract', async (context) => {
@@ -35,10 +42,17 @@ test('filters prices by grade and keeps every station', async (context) => {
   assert.deepEqual(grades, [['premium'], [], ['premium'], [], []]);
 });
 
+test('reads decimal commas, spaces and capitals in the query', () => {
+  const query = stationsQuerySchema.parse({ lat: '42,5', lng: ' -1,52', radiusKm: '2,5', grade: 'Diesel ' });
+
+  assert.deepEqual(query, { lat: 42.5, lng: -1.52, radiusKm: 2.5, grade: 'diesel' });
+});
+
 for (const [query, parameterName] of [
   ['lng=1', 'lat'],
   ['lat=&lng=1', 'lat'],
   ['lat=91&lng=1', 'lat'],
+  ['lat=0x10&lng=1', 'lat'],
   ['lat=1&lng=east', 'lng'],
   ['lat=1&lng=1&radiusKm=0', 'radiusKm'],
   ['lat=1&lng=1&radiusKm=50.1', 'radiusKm'],
@@ -54,17 +68,22 @@ for (const [query, parameterName] of [
 
 test('responds with 502 and without the key when HERE refuses the key', async (context) => {
   const upstream = await startJsonUpstream(context, { error_description: 'secret-key is not entitled' }, 403);
-  const configuration = stationConfigurationSchema.parse({
-    HERE_FUEL_URL: upstream.url,
-    HERE_FUEL_API_KEY: 'secret-key',
-  });
-  const stations = await createStationProvider(configuration, () => {});
 
-  const response = await requestStations(context, 'lat=39.3&lng=-76.6', { stations });
+  const response = await requestHereStations(context, upstream);
 
   assert.equal(response.statusCode, 502);
   assert.deepEqual(response.json(), {
     code: 'upstream_failure',
     message: 'HERE Fuel Prices responded with status 403',
   });
+});
+
+test('responds with 504 when HERE exceeds UPSTREAM_TIMEOUT_MS', async (context) => {
+  const upstream = await startUpstream(context, () => {});
+  const createTimeout = context.mock.method(AbortSignal, 'timeout');
+
+  const response = await requestHereStations(context, upstream, { UPSTREAM_TIMEOUT_MS: '20' });
+
+  assert.equal(response.statusCode, 504);
+  assert.deepEqual(createTimeout.mock.calls[0].arguments, [20]);
 });

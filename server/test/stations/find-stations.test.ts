@@ -6,7 +6,7 @@ import { spainFeed } from '../../src/providers/stations/feeds/spain';
 import { findStations } from '../../src/providers/stations/find-stations';
 import { SpatialIndex } from '../../src/providers/stations/spatial-index';
 import { UpstreamError } from '../../src/providers/upstream-error';
-import { createStation, MADRID } from './fixtures';
+import { createStation, MADRID, SEARCH_CONTEXT } from './fixtures';
 
 /** Pairs of neighbouring towns on each side of the French border. */
 const HENDAYE = { lat: 43.36, lng: -1.76 };
@@ -29,7 +29,8 @@ const rejectHereRequest = () => Promise.reject(new UpstreamError('HERE', 'failed
 async function searchAround(centre, sources) {
   const response = await findStations(
     { ...centre, radiusKm: 10 },
-    { nationalFeeds: [], logWarning: () => {}, ...sources },
+    { nationalFeeds: [], ...sources },
+    SEARCH_CONTEXT,
   );
   return { ...response, ids: response.stations.map(({ id }) => id) };
 }

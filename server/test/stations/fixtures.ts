@@ -5,8 +5,10 @@ import { stationConfigurationSchema } from '../../src/providers/stations/configu
 import { FeedReader } from '../../src/providers/stations/feeds/feed-reader';
 import { downloadSnapshot } from '../../src/providers/stations/refresh/download-snapshot';
 import { startUpstream } from '../support/start-upstream';
+import { TEST_TIMEOUT_MS } from '../support/wait-until';
 
 export const MADRID = { lat: 40.4168, lng: -3.7038 };
+export const SEARCH_CONTEXT = { timeoutMs: TEST_TIMEOUT_MS, logWarning: () => {} };
 
 export function createStation(overrides = {}) {
   return {
@@ -39,7 +41,7 @@ export function createSpanishRow(overrides = {}) {
 
 export function createSpanishRows(rowCount, overrides = {}) {
   return Array.from({ length: rowCount }, (_, index) =>
-    createSpanishRow({ IDEESS: String(index), Dirección: `CALLE MAYOR, ${index}`, ...overrides }),
+    createSpanishRow({ IDEESS: String(index), Latitud: `40,${100 + index}`, ...overrides }),
   );
 }
 

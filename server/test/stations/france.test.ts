@@ -41,11 +41,13 @@ test('joins a French station with its name and brand', async (context) => {
 
 for (const [feedTime, expectedInstant] of [
   ['2026-07-15T09:00:00+00:00', '2026-07-15T07:00:00.000Z'],
+  ['2026-07-15T07:00:00Z', '2026-07-15T07:00:00.000Z'],
+  ['2026-07-15T03:00:00-04:00', '2026-07-15T07:00:00.000Z'],
   ['2026-01-15T09:00:00+00:00', '2026-01-15T08:00:00.000Z'],
   ['2026-03-29T01:30:00+00:00', '2026-03-29T00:30:00.000Z'],
   ['2026-03-29T03:30:00+00:00', '2026-03-29T01:30:00.000Z'],
 ]) {
-  test(`reads ${feedTime} as Paris time`, async (context) => {
+  test(`reads ${feedTime} as ${expectedInstant}`, async (context) => {
     const { stations } = await downloadFrance(context, [
       createRow({ 'Prix Gazole mis à jour le': feedTime }),
     ]);
@@ -87,4 +89,11 @@ test('refreshes prices with the previous names when the brand table is corrupt',
 
   assert.deepEqual([stations[0].name, stations[0].prices[0].price], ['Relais du Louvre', '1.95']);
   assert.match(warning, /names and brands were not refreshed/);
+});
+
+test('names a column that the price file lacks', async (context) => {
+  const row = createRow();
+  delete row.geom;
+
+  await assert.rejects(downloadFrance(context, [row]), /no column "geom"/);
 });

@@ -14,12 +14,16 @@ function createPriceLine(fuel, price, isSelf = 1) {
 
 function downloadItaly(
   context,
-  { stationLines = [STATION_LINE], priceLines = [createPriceLine('Benzina', '1.799')] },
+  {
+    stationHeader = STATION_HEADER,
+    stationLines = [STATION_LINE],
+    priceLines = [createPriceLine('Benzina', '1.799')],
+  },
 ) {
   return downloadFromLoopback(context, italyFeed, ({ url }, response) => {
     const lines = url.pathname.includes('prezzo')
       ? [PRICE_HEADER, ...priceLines]
-      : [STATION_HEADER, ...stationLines];
+      : [stationHeader, ...stationLines];
     response.end(['Estrazione del 2026-02-04', ...lines].join('\n'));
   });
 }
@@ -81,4 +85,24 @@ test('rejects a file that ends in the middle of a row', async (context) => {
   const priceLines = [createPriceLine('Benzina', '1.799'), '7|Gasolio|1.'];
 
   await assert.rejects(downloadItaly(context, { priceLines }), /last row has 3 of 5 cells/);
+});
+
+test('rejects a price file that ends in the middle of its last cell', async (context) => {
+  const priceLines = [createPriceLine('Benzina', '1.799'), '7|Gasolio|1.7|1|03/02/2026 08:0'];
+
+  await assert.rejects(downloadItaly(context, { priceLines }), /truncated/);
+});
+
+test('rejects a station file whose columns are in another order', async (context) => {
+  const stationHeader = STATION_HEADER.replace('Gestore|Bandiera', 'Bandiera|Gestore');
+
+  await assert.rejects(downloadItaly(context, { stationHeader }), /line 2 must be idImpianto/);
+});
+
+test('reads a file with mixed line endings', async (context) => {
+  const { stations } = await downloadItaly(context, {
+    priceLines: [createPriceLine('Benzina', '1.799'), `${createPriceLine('Gasolio', '1.750')}\r\n`],
+  });
+
+  assert.deepEqual(getPricesByGrade(stations[0]), { regular: '1.799', diesel: '1.750' });
 });

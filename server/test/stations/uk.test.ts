@@ -6,7 +6,8 @@ import { ukFeed } from '../../src/providers/stations/feeds/uk';
 import { downloadFromLoopback, getPricesByGrade } from './fixtures';
 
 function createStationRecord(id, overrides = {}) {
-  const location = { address_line_1: `${id} HIGH STREET`, city: 'LEEDS', latitude: 53.8, longitude: -1.55 };
+  const latitude = 53.799 + Number(id) / 1000;
+  const location = { address_line_1: `${id} HIGH STREET`, city: 'LEEDS', latitude, longitude: -1.55 };
   return { node_id: id, trading_name: 'LEEDS EXTRA', brand_name: 'TESCO', location, ...overrides };
 }
 

@@ -1,10 +1,14 @@
-import type { Station } from '../../../../contract/stations';
+import type { Station, StationPrice } from '../../../../contract/stations';
 import { FUEL_GRADES } from '../../../../src/domain/fuel/grades';
 import { createBrandNormalizer, findChain } from './brands';
 import type { StationRecord } from './feeds/feed';
 import { createLabelKey, normalizeLabel } from './labels';
+import { removeDuplicates } from './remove-duplicates';
 
 const UNNAMED_STATION = 'Fuel station';
+
+/** Against the station's regular grade. Some stations enter 1.000 for a higher grade that they do not sell. */
+const MIN_PETROL_PRICE_RATIO = 0.75;
 
 /** Converts the records of one source to the contract's form, with each station once. */
 export function buildStations(sourceName: string, records: StationRecord[]): Station[] {
@@ -20,36 +24,23 @@ export function buildStations(sourceName: string, records: StationRecord[]): Sta
       brand,
       address: record.addressParts.map(normalizeLabel).filter(Boolean).join(', ') || null,
       location: { lat: roundDegrees(record.location.lat), lng: roundDegrees(record.location.lng) },
-      prices: FUEL_GRADES.flatMap((grade) => record.prices.find((price) => price.grade === grade) ?? []),
+      prices: selectPrices(record.prices),
     };
   });
 
-  // A station that changes operator is registered again under a new id, and the old row often remains.
-  return keepLatestPerKey(
-    keepLatestPerKey(stations, ({ id }) => id),
-    createSiteKey,
+  return removeDuplicates(stations);
+}
+
+/** The first price of each grade that is not a placeholder. */
+function selectPrices(prices: StationPrice[]): StationPrice[] {
+  const regularPrice = Number(prices.find(({ grade }) => grade === 'regular')?.price ?? 0);
+  const validPrices = prices.filter(
+    ({ grade, price }) => grade === 'diesel' || Number(price) >= regularPrice * MIN_PETROL_PRICE_RATIO,
   );
+  return FUEL_GRADES.flatMap((grade) => validPrices.find((price) => price.grade === grade) ?? []);
 }
 
 /** Six decimals are about 0.1 m. */
 function roundDegrees(degrees: number): number {
   return Number(degrees.toFixed(6));
-}
-
-function createSiteKey({ location, brand, address }: Station): string {
-  return [location.lat, location.lng, brand, createLabelKey(address ?? '')].join();
-}
-
-function keepLatestPerKey(stations: Station[], createKey: (station: Station) => string): Station[] {
-  const stationsByKey = new Map<string, Station>();
-  for (const station of stations) {
-    const key = createKey(station);
-    const duplicate = stationsByKey.get(key);
-    if (!duplicate || getLastUpdateMs(station) > getLastUpdateMs(duplicate)) stationsByKey.set(key, station);
-  }
-  return [...stationsByKey.values()];
-}
-
-function getLastUpdateMs({ prices }: Station): number {
-  return Math.max(0, ...prices.map(({ updatedAt }) => Date.parse(updatedAt)));
 }

@@ -1,66 +1,43 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { access, constants, mkdir } from 'node:fs/promises';
 import type { StationConfiguration } from './configuration';
 import { getConfiguredFeeds } from './feeds/configured-feeds';
 import { findStations, type StationSources } from './find-stations';
 import { fetchHereStations } from './here-fuel';
 import { FeedStore } from './refresh/feed-store';
+import { RefreshScheduler } from './refresh/refresh-scheduler';
 import type { StationProvider } from './station-provider';
 
-/** Inside the app's timeout of 8 s. */
-const HERE_TIMEOUT_MS = 6000;
-
-/**
- * Resolves once the cached feeds are loaded, and refreshes them in the background from then on.
- * `initialRefresh` resolves when each missing or expired feed has had one attempt.
- */
+/** Resolves once the cached feeds are loaded. Nothing is downloaded before `startRefreshing`. */
 export async function createStationProvider(
   configuration: StationConfiguration,
-  logWarning: (message: string) => void,
-): Promise<StationProvider & { initialRefresh: Promise<void> }> {
+): Promise<StationProvider & Pick<RefreshScheduler, 'startRefreshing'>> {
   const stores = getConfiguredFeeds(configuration).map((feed) => new FeedStore(feed, configuration));
+  if (stores.length > 0) await createCacheDirectory(configuration.STATION_CACHE_DIRECTORY);
   await Promise.all(stores.map((store) => store.loadSnapshot()));
+  const scheduler = new RefreshScheduler(stores);
 
   const { HERE_FUEL_API_KEY: apiKey, HERE_FUEL_URL: baseUrl } = configuration;
   const sources: StationSources = {
     nationalFeeds: stores.filter(({ feed }) => feed.territoryCodes !== null),
     osmExtract: stores.find(({ feed }) => feed.territoryCodes === null),
     findHereStations: apiKey
-      ? (circle) => fetchHereStations(circle, { baseUrl, apiKey, timeoutMs: HERE_TIMEOUT_MS })
+      ? (circle, signal) => fetchHereStations(circle, { baseUrl, apiKey }, signal)
       : undefined,
-    logWarning,
   };
-
-  const abortController = new AbortController();
-  const { signal } = abortController;
-
-  /** One feed at a time, which bounds memory and leaves CPU for requests. */
-  async function refreshDueFeeds(): Promise<void> {
-    for (const store of stores) {
-      if (signal.aborted || store.nextRefreshAt > Date.now()) continue;
-      await store.refreshSnapshot(signal);
-      const { name, lastError } = store.getStatus();
-      if (lastError && !signal.aborted) logWarning(`Station feed ${name}: ${lastError}`);
-    }
-  }
-
-  async function refreshUntilClosed(): Promise<void> {
-    while (stores.length > 0 && !signal.aborted) {
-      const delayMs = Math.min(...stores.map((store) => store.nextRefreshAt)) - Date.now();
-      await sleep(Math.max(0, delayMs), undefined, { signal }).catch(() => undefined);
-      await refreshDueFeeds();
-    }
-  }
-
-  const initialRefresh = refreshDueFeeds();
-  const refreshLoop = initialRefresh.then(refreshUntilClosed);
 
   return {
-    initialRefresh,
-    findStations: (circle) => findStations(circle, sources),
+    findStations: (circle, context) => findStations(circle, sources, context),
     getFeedStatuses: () => stores.map((store) => store.getStatus()),
-    async close() {
-      abortController.abort();
-      await refreshLoop;
-    },
+    startRefreshing: (logWarning) => scheduler.startRefreshing(logWarning),
+    close: () => scheduler.stopRefreshing(),
   };
+}
+
+async function createCacheDirectory(directory: string): Promise<void> {
+  try {
+    await mkdir(directory, { recursive: true });
+    await access(directory, constants.W_OK);
+  } catch (cause) {
+    throw new Error(`STATION_CACHE_DIRECTORY must be a writable directory, received ${directory}`, { cause });
+  }
 }

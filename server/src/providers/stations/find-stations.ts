@@ -3,8 +3,9 @@ import { calculateDistanceKm } from '../../../../src/domain/coordinates';
 import { HERE_ATTRIBUTION } from '../attributions';
 import { UpstreamError } from '../upstream-error';
 import type { StationFeed } from './feeds/feed';
-import type { SpatialIndex } from './spatial-index';
 import type { SearchCircle } from './search-circle';
+import type { SpatialIndex } from './spatial-index';
+import type { StationSearchContext } from './station-provider';
 import { getTerritoryCode, getTerritoryCodesInCircle } from './territories';
 
 /** The distance by which two sources may disagree on the position of one station. */
@@ -18,8 +19,7 @@ interface IndexedFeed {
 export interface StationSources {
   nationalFeeds: IndexedFeed[];
   osmExtract: IndexedFeed | undefined;
-  findHereStations: ((circle: SearchCircle) => Promise<Station[]>) | undefined;
-  logWarning: (message: string) => void;
+  findHereStations: ((circle: SearchCircle, signal: AbortSignal) => Promise<Station[]>) | undefined;
 }
 
 interface SourceResult {
@@ -28,7 +28,11 @@ interface SourceResult {
 }
 
 /** Each territory has one source: its national feed, or else HERE, or else the OpenStreetMap extract. */
-export async function findStations(circle: SearchCircle, sources: StationSources): Promise<StationsResponse> {
+export async function findStations(
+  circle: SearchCircle,
+  sources: StationSources,
+  { timeoutMs, logWarning }: StationSearchContext,
+): Promise<StationsResponse> {
   const loadedFeeds = sources.nationalFeeds.filter(({ index }) => index !== null);
   const hasLoadedFeed = (territoryCode: string | null) => findFeed(loadedFeeds, territoryCode) !== undefined;
   const centreCode = getTerritoryCode(circle);
@@ -40,7 +44,7 @@ export async function findStations(circle: SearchCircle, sources: StationSources
     !getTerritoryCodesInCircle(circle).every(hasLoadedFeed);
   if (nationalResponse.hasCoverage && !needsFallback) return nationalResponse;
 
-  const fallback = await searchFallback(circle, sources);
+  const fallback = await searchFallback(circle, sources, AbortSignal.timeout(timeoutMs));
   const fallbackStations = fallback.stations.filter(
     (station) =>
       !hasLoadedFeed(getTerritoryCode(station.location)) && !isNextToAny(station, nationalResponse.stations),
@@ -53,7 +57,7 @@ export async function findStations(circle: SearchCircle, sources: StationSources
   if (!hasCoverage && expectedFeed?.index === null) {
     throw new UpstreamError(`Station feed ${expectedFeed.feed.name}`, 'is not loaded');
   }
-  if (fallback.error) sources.logWarning(fallback.error.message);
+  if (fallback.error) logWarning(fallback.error.message);
 
   return createResponse([...nationalResults, { ...fallback, stations: fallbackStations }], hasCoverage);
 }
@@ -61,9 +65,10 @@ export async function findStations(circle: SearchCircle, sources: StationSources
 async function searchFallback(
   circle: SearchCircle,
   { findHereStations, osmExtract }: StationSources,
+  signal: AbortSignal,
 ): Promise<SourceResult & { error?: UpstreamError }> {
   try {
-    const stations = (await findHereStations?.(circle)) ?? [];
+    const stations = (await findHereStations?.(circle, signal)) ?? [];
     return stations.length > 0 ? { stations, attribution: HERE_ATTRIBUTION } : searchFeed(osmExtract, circle);
   } catch (error) {
     if (!(error instanceof UpstreamError)) throw error;

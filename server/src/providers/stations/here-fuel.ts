@@ -57,13 +57,14 @@ const herePriceSchema = z.object({
 interface HereFuelOptions {
   baseUrl: string;
   apiKey: string;
-  /** For all pages together. */
-  timeoutMs: number;
 }
 
 /** Calls HERE Fuel Prices v3. HERE's terms forbid sharing a response between users, so nothing is cached. */
-export async function fetchHereStations(circle: SearchCircle, options: HereFuelOptions): Promise<Station[]> {
-  const signal = AbortSignal.timeout(options.timeoutMs);
+export async function fetchHereStations(
+  circle: SearchCircle,
+  options: HereFuelOptions,
+  signal: AbortSignal,
+): Promise<Station[]> {
   const url = buildUpstreamUrl(options.baseUrl, '/v3/stations', {
     in: `circle:${formatCoordinatesParameter(circle)};r=${Math.ceil(circle.radiusKm * 1000)}`,
     returnAllStations: 'true',

@@ -1,8 +1,11 @@
 const UPPER_CASE_WORD_PATTERN = /^([b-df-hj-np-tv-xz]{1,3}|.*\d.*)$/i;
 
-/** Collapses whitespace, and converts text that is all in one case to title case. */
+/** Collapses whitespace and control characters, and converts text that is all in one case to title case. */
 export function normalizeLabel(text: string | null | undefined): string {
-  const label = (text ?? '').replace(/\s+/g, ' ').trim();
+  const label = (text ?? '')
+    .normalize('NFC')
+    .replace(/[\s\p{Control}]+/gu, ' ')
+    .trim();
   const isMixedCase = label !== label.toUpperCase() && label !== label.toLowerCase();
   return isMixedCase ? label : convertToTitleCase(label);
 }

@@ -1,32 +1,27 @@
 import type { Station, StationsResponse } from '../../../../contract/stations';
-import type { FuelGrade } from '../../../../src/domain/fuel/grades';
 
+const COMMA = Buffer.from(',');
 const textEncoder = new TextEncoder();
 
-/** The latest encoding of each station. A feed's stations are the same objects until its next refresh. */
-const encodings = new WeakMap<Station, { grade: FuelGrade | undefined; element: Uint8Array }>();
+/** A feed's stations are the same objects until its next refresh. */
+const encodedStations = new WeakMap<Station, Uint8Array>();
 
-/** Returns `response` as JSON. With a `grade`, each station has only its price of that grade. */
-export function serializeStationsResponse(response: StationsResponse, grade?: FuelGrade): Buffer {
-  const { stations, hasCoverage, attribution } = response;
-  const [firstElement = Buffer.from(','), ...otherElements] = stations.map((station) =>
-    encodeArrayElement(station, grade),
-  );
-  return Buffer.concat([
-    Buffer.from('{"stations":['),
-    firstElement.subarray(','.length),
-    ...otherElements,
-    Buffer.from(`],"hasCoverage":${hasCoverage},"attribution":${JSON.stringify(attribution)}}`),
-  ]);
+/** Returns `response` as JSON. Each station is encoded once, as that is most of the CPU time of a city search. */
+export function serializeStationsResponse({ stations, hasCoverage, attribution }: StationsResponse): Buffer {
+  const chunks: Uint8Array[] = [Buffer.from('{"stations":[')];
+  for (const [index, station] of stations.entries()) {
+    if (index > 0) chunks.push(COMMA);
+    chunks.push(encodeStation(station));
+  }
+  chunks.push(Buffer.from(`],"hasCoverage":${hasCoverage},"attribution":${JSON.stringify(attribution)}}`));
+  return Buffer.concat(chunks);
 }
 
-/** Returns a comma followed by the station's JSON. */
-function encodeArrayElement(station: Station, grade?: FuelGrade): Uint8Array {
-  const encoding = encodings.get(station);
-  if (encoding && encoding.grade === grade) return encoding.element;
-
-  const prices = station.prices.filter((price) => grade === undefined || price.grade === grade);
-  const element = textEncoder.encode(`,${JSON.stringify({ ...station, prices })}`);
-  encodings.set(station, { grade, element });
-  return element;
+function encodeStation(station: Station): Uint8Array {
+  let json = encodedStations.get(station);
+  if (!json) {
+    json = textEncoder.encode(JSON.stringify(station));
+    encodedStations.set(station, json);
+  }
+  return json;
 }

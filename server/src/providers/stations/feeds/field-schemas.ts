@@ -1,6 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
 import { z } from 'zod';
-import { coordinatesSchema, numberParameterSchema } from '../../../../../contract/coordinates';
+import { convertDecimalText, coordinatesSchema } from '../../../../../contract/coordinates';
 import { decimalStringSchema } from '../../../../../contract/money';
 import { MS_PER_MINUTE } from '../../../../../src/domain/calendar-date';
 
@@ -8,18 +8,18 @@ const MIN_PRICE_PER_LITRE = 0.5;
 const MAX_PRICE_PER_LITRE = 8;
 
 /** Euros or pounds. A price outside the range is a placeholder or has a misplaced decimal point. */
-export const pricePerLitreSchema = decimalStringSchema.refine(
-  (price) => Number(price) >= MIN_PRICE_PER_LITRE && Number(price) <= MAX_PRICE_PER_LITRE,
-);
-
-export const degreesSchema = z.number().or(numberParameterSchema.pipe(z.number()));
+export const pricePerLitreSchema = z
+  .string()
+  .transform((text) => text.replace(',', '.'))
+  .pipe(decimalStringSchema)
+  .refine((price) => Number(price) >= MIN_PRICE_PER_LITRE && Number(price) <= MAX_PRICE_PER_LITRE);
 
 /** `48.183, 3.309` */
 export const coordinatePairSchema = z
   .string()
   .transform((pair) => pair.split(','))
-  .pipe(z.tuple([numberParameterSchema, numberParameterSchema]))
-  .transform(([lat, lng]) => ({ lat, lng }))
+  .pipe(z.tuple([z.string(), z.string()]))
+  .transform(([lat, lng]) => ({ lat: convertDecimalText(lat), lng: convertDecimalText(lng) }))
   .pipe(coordinatesSchema);
 
 /** Converts a timestamp with any offset to UTC. */

@@ -7,7 +7,12 @@ import { FUEL_GRADES } from '../../../../../src/domain/fuel/grades';
 import { OSM_ATTRIBUTION } from '../../attributions';
 import type { StationFeed } from './feed';
 import type { FeedReader } from './feed-reader';
-import { coordinatePairSchema, createLocalTimeSchema, pricePerLitreSchema } from './field-schemas';
+import {
+  coordinatePairSchema,
+  createLocalTimeSchema,
+  instantSchema,
+  pricePerLitreSchema,
+} from './field-schemas';
 import { parseCsvObjects } from './parse-csv';
 
 const PRICES_URL =
@@ -17,11 +22,28 @@ const LABELS_URL = 'https://www.data.gouv.fr/api/1/datasets/r/fcab3bd4-6c6d-4b73
 
 const GRADES_BY_FUEL = { E10: 'regular', SP95: 'regular', SP98: 'premium', Gazole: 'diesel' };
 
+const PRICE_FILE_COLUMNS = [
+  'id',
+  'Adresse',
+  'Ville',
+  'geom',
+  ...Object.keys(GRADES_BY_FUEL).flatMap((fuel) => [`Prix ${fuel}`, `Prix ${fuel} mis à jour le`]),
+];
+const LABEL_FILE_COLUMNS = ['ref:FR:prix-carburants', 'name', 'brand'];
+
+/** The feed appends +00:00 to Paris time. Any other offset is taken as true. */
+const updateTimeSchema = z.union([
+  z
+    .string()
+    .refine((text) => !text.endsWith('+00:00'))
+    .pipe(instantSchema),
+  createLocalTimeSchema('Europe/Paris'),
+]);
+
 const priceSchema = z.object({
   grade: z.enum(FUEL_GRADES),
   price: pricePerLitreSchema,
-  // The feed appends +00:00 to Paris time.
-  updatedAt: createLocalTimeSchema('Europe/Paris'),
+  updatedAt: updateTimeSchema,
 });
 
 const rowSchema = z.object({
@@ -42,7 +64,7 @@ export const franceFeed: StationFeed = {
     const labelsById = await readLabels(reader).catch((error: unknown) => {
       reader.warning = `names and brands were not refreshed: ${String(error)}`;
     });
-    const rows = parseCsvObjects(priceFile, { delimiter: ';' }).map((row) => ({
+    const rows = parseCsvObjects(priceFile, PRICE_FILE_COLUMNS, { delimiter: ';' }).map((row) => ({
       ...row,
       prices: Object.entries(GRADES_BY_FUEL)
         .map(([fuel, grade]) => ({
@@ -64,7 +86,10 @@ export const franceFeed: StationFeed = {
 };
 
 async function readLabels(reader: FeedReader) {
-  const rows = parseCsvObjects(await decompressBzip2(await reader.downloadFile(LABELS_URL)));
+  const rows = parseCsvObjects(
+    await decompressBzip2(await reader.downloadFile(LABELS_URL)),
+    LABEL_FILE_COLUMNS,
+  );
   return new Map(rows.map((row) => [row['ref:FR:prix-carburants'], { name: row.name, brand: row.brand }]));
 }
 

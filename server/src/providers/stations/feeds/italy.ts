@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { latitudeTextSchema, longitudeTextSchema } from '../../../../../contract/coordinates';
 import type { StationPrice } from '../../../../../contract/stations';
 import type { FuelGrade } from '../../../../../src/domain/fuel/grades';
 import type { StationFeed } from './feed';
 import type { FeedReader } from './feed-reader';
-import { createDayFirstTimeSchema, degreesSchema, pricePerLitreSchema } from './field-schemas';
+import { createDayFirstTimeSchema, pricePerLitreSchema } from './field-schemas';
 import { parseCsvObjects, parseCsvTable } from './parse-csv';
 
 const STATIONS_URL = 'https://www.mimit.gov.it/images/exportCSV/anagrafica_impianti_attivi.csv';
@@ -15,6 +16,11 @@ const CSV_OPTIONS = { delimiter: '|', quote: false, fromLine: 2 };
 /** Each brand has its own name for petrol of 98 octane or more. */
 const PREMIUM_PETROL_PATTERN = /^(benzina .+|blue super|hiq perform.*|v-power|f-?101|verde speciale)$/i;
 
+const STATION_HEADER =
+  'idImpianto|Gestore|Bandiera|Tipo Impianto|Nome Impianto|Indirizzo|Comune|Provincia|Latitudine|Longitudine';
+const PRICE_COLUMNS = ['idImpianto', 'descCarburante', 'prezzo', 'isSelf', 'dtComu'];
+const COMPLETE_TIME_PATTERN = /:\d\d:\d\d$/;
+
 const UNBRANDED = 'Pompe Bianche';
 
 const stationRowSchema = z.object({
@@ -23,7 +29,7 @@ const stationRowSchema = z.object({
   brand: z.string(),
   street: z.string(),
   town: z.string(),
-  location: z.object({ lat: degreesSchema, lng: degreesSchema }),
+  location: z.object({ lat: latitudeTextSchema, lng: longitudeTextSchema }),
 });
 
 const priceRowSchema = z.object({
@@ -42,7 +48,10 @@ export const italyFeed: StationFeed = {
   async readRecords(reader) {
     const stationFile = await reader.downloadFile(STATIONS_URL);
     const pricesById = parsePrices(reader, await reader.downloadFile(PRICES_URL));
-    const rows = parseCsvTable(stationFile, CSV_OPTIONS).rows.map((cells) => {
+    const table = parseCsvTable(stationFile, CSV_OPTIONS);
+    if (table.header.join('|') !== STATION_HEADER) throw new Error(`CSV line 2 must be ${STATION_HEADER}`);
+
+    const rows = table.rows.map((cells) => {
       // A name may contain the delimiter, so the cells after it are counted from the end.
       const [street, town, , lat, lng] = cells.slice(-5);
       return { id: cells[0], brand: cells[2], name: cells[4], street, town, location: { lat, lng } };
@@ -62,7 +71,12 @@ export const italyFeed: StationFeed = {
 
 /** Each station's prices, with self-service before attended service, then lowest first. */
 function parsePrices(reader: FeedReader, priceFile: Buffer): Map<string, StationPrice[]> {
-  const rows = parseCsvObjects(priceFile, CSV_OPTIONS)
+  const csvRows = parseCsvObjects(priceFile, PRICE_COLUMNS, CSV_OPTIONS);
+  if (!COMPLETE_TIME_PATTERN.test(csvRows.at(-1)?.dtComu ?? '')) {
+    throw new Error('CSV file is truncated: its last row has an incomplete dtComu');
+  }
+
+  const rows = csvRows
     .map((row) => ({ ...row, grade: getGrade(row.descCarburante ?? '') }))
     .filter(({ grade }) => grade !== null);
   const sortedRows = reader

@@ -29,7 +29,7 @@ export function createOsmFeed(extractPath: string): StationFeed {
   };
 }
 
-function isPublicFuelStation(tags: OsmTags): boolean {
+export function isPublicFuelStation(tags: OsmTags): boolean {
   const isClosed = tags.disused === 'yes' || tags.abandoned === 'yes' || tags.opening_hours === 'closed';
   const isRestricted = tags.access === 'private' || tags.access === 'no' || tags.motorcar === 'no';
   return tags.amenity === 'fuel' && !isClosed && !isRestricted;

@@ -1,9 +1,16 @@
 import { parse, type Options } from 'csv-parse/sync';
 
+const LENIENT_OPTIONS: Options = {
+  bom: true,
+  recordDelimiter: ['\r\n', '\n', '\r'],
+  relaxColumnCount: true,
+  relaxQuotes: true,
+  skipEmptyLines: true,
+};
+
 /** Rows may have any number of cells, so that one invalid row does not fail the file. */
 export function parseCsvTable(content: Buffer, options: Options): { header: string[]; rows: string[][] } {
-  const lenientOptions = { bom: true, relaxColumnCount: true, relaxQuotes: true, skipEmptyLines: true };
-  const [header = [], ...rows] = parse(content, { ...lenientOptions, ...options });
+  const [header = [], ...rows] = parse(content, { ...LENIENT_OPTIONS, ...options });
 
   const lastRow = rows.at(-1);
   if (!lastRow) throw new Error('CSV file has no rows');
@@ -14,7 +21,15 @@ export function parseCsvTable(content: Buffer, options: Options): { header: stri
 }
 
 /** Returns one object per row, keyed by the header. */
-export function parseCsvObjects(content: Buffer, options: Options = {}): Partial<Record<string, string>>[] {
+export function parseCsvObjects(
+  content: Buffer,
+  requiredColumns: string[],
+  options: Options = {},
+): Partial<Record<string, string>>[] {
   const { header, rows } = parseCsvTable(content, options);
+  const missingColumn = requiredColumns.find((column) => !header.includes(column));
+  if (missingColumn) {
+    throw new Error(`CSV header has no column "${missingColumn}": expected the publisher's layout in UTF-8`);
+  }
   return rows.map((cells) => Object.fromEntries(header.map((column, index) => [column, cells[index]])));
 }

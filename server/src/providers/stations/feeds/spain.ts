@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { latitudeParameterSchema, longitudeParameterSchema } from '../../../../../contract/coordinates';
+import { latitudeTextSchema, longitudeTextSchema } from '../../../../../contract/coordinates';
 import { FUEL_GRADES } from '../../../../../src/domain/fuel/grades';
 import { fetchUpstreamJson } from '../../fetch-upstream';
 import type { StationFeed } from './feed';
@@ -21,8 +21,7 @@ const RESTRICTED_SALE = 'R';
 /** Stations that face each other across a main road have the same kilometre point as their address. */
 const ROAD_SIDES: Partial<Record<string, string>> = { D: 'margen derecho', I: 'margen izquierdo' };
 
-const decimalCommaSchema = z.string().transform((text) => text.replace(',', '.'));
-const priceSchema = decimalCommaSchema.pipe(z.literal('').or(pricePerLitreSchema));
+const priceSchema = z.literal('').or(pricePerLitreSchema);
 
 const fileSchema = z.object({
   Fecha: createDayFirstTimeSchema('Europe/Madrid'),
@@ -36,8 +35,8 @@ const rowSchema = z.object({
   Margen: z.string().default('N'),
   Municipio: z.string(),
   'Tipo Venta': z.string().optional(),
-  Latitud: decimalCommaSchema.pipe(latitudeParameterSchema),
-  'Longitud (WGS84)': decimalCommaSchema.pipe(longitudeParameterSchema),
+  Latitud: latitudeTextSchema,
+  'Longitud (WGS84)': longitudeTextSchema,
   [PRICE_FIELDS.regular]: priceSchema,
   [PRICE_FIELDS.midgrade]: priceSchema,
   [PRICE_FIELDS.premium]: priceSchema,

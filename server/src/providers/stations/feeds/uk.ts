@@ -1,9 +1,10 @@
 import Big from 'big.js';
 import { z } from 'zod';
+import { latitudeTextSchema, longitudeTextSchema } from '../../../../../contract/coordinates';
 import { FUEL_GRADES, type FuelGrade } from '../../../../../src/domain/fuel/grades';
 import type { StationFeed } from './feed';
 import type { FeedReader } from './feed-reader';
-import { createLocalTimeSchema, degreesSchema, instantSchema, pricePerLitreSchema } from './field-schemas';
+import { createLocalTimeSchema, instantSchema, pricePerLitreSchema } from './field-schemas';
 import { fetchAccessToken, fetchAllBatches } from './uk-api';
 
 const GRADES_BY_FUEL = new Map<string, FuelGrade>([
@@ -21,8 +22,8 @@ const stationRowSchema = z.object({
   location: z.object({
     address_line_1: z.string().nullish(),
     city: z.string().nullish(),
-    latitude: degreesSchema,
-    longitude: degreesSchema,
+    latitude: latitudeTextSchema,
+    longitude: longitudeTextSchema,
   }),
 });
 
