@@ -6,6 +6,16 @@ import { splitModelName } from './model-names';
 import type { SourceRow } from './source-row';
 import { describeEngine, describeTransmission, joinTrimParts } from './trim-names';
 
+const REQUIRED_COLUMNS = [
+  'model year',
+  'make',
+  'model',
+  'engine size (l)',
+  'transmission',
+  'fuel type',
+  'combined (l/100 km)',
+];
+
 /** E (E85) and N (natural gas) have no grade. A flex-fuel vehicle also has a row for petrol. */
 const FUEL_GRADES: Record<string, FuelGrade> = { X: 'regular', Z: 'premium', D: 'diesel' };
 
@@ -36,5 +46,5 @@ function convertRecord(record: CsvRecord): SourceRow[] {
 
 /** Parses one fuel consumption ratings file of Natural Resources Canada. */
 export function parseCanadaList(csvText: string): SourceRow[] {
-  return parseCsv(csvText).flatMap(convertRecord);
+  return parseCsv(csvText, REQUIRED_COLUMNS).flatMap(convertRecord);
 }

@@ -23,11 +23,17 @@ export function readCsvFiles(directory: string): string[] {
     .map(([, bytes]) => decodeWindows1252(bytes));
 }
 
-export function parseCsv(text: string): CsvRecord[] {
-  return parse<CsvRecord>(text, {
+/** Throws if one of `requiredColumns` is missing, which would otherwise read as empty cells. */
+export function parseCsv(text: string, requiredColumns: string[]): CsvRecord[] {
+  const { data, meta } = parse<CsvRecord>(text, {
     delimiter: ',',
     header: true,
     transformHeader: (header, index) => header.trim().toLowerCase() || `unnamed ${index}`,
     transform: (cell) => cell.trim(),
-  }).data;
+  });
+  const missingColumns = requiredColumns.filter((column) => !meta.fields?.includes(column));
+  if (missingColumns.length > 0) {
+    throw new Error(`The first line must be a comma-separated header with: ${missingColumns.join(', ')}`);
+  }
+  return data;
 }

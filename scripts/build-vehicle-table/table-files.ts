@@ -10,7 +10,7 @@ import { parseUsList } from './us-epa';
 
 export const OUTPUT_DIRECTORY = join(__dirname, '../../src/domain/vehicles/catalog-data');
 
-/** Throws if a file gives no row, which means that the publisher has renamed its columns. */
+/** Throws if a file gives no row, which means that the publisher has renamed its fuel types or rating columns. */
 function readRows(directory: string, parseList: (csvText: string) => SourceRow[]): SourceRow[] {
   return readCsvFiles(directory).flatMap((csvText) => {
     const rows = parseList(csvText);

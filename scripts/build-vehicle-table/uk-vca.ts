@@ -15,6 +15,16 @@ const HEADER_2009 =
   'Manufacturer,Model,Description,Transmission,Engine Capacity,Fuel Type,Metric Urban,Metric Extra-Urban,' +
   'Metric Combined,Imperial Urban,Imperial Extra-Urban,Imperial Combined,CO2 g/km\r\n';
 
+/** Each edition has the rating columns of one test cycle or of both. */
+const REQUIRED_COLUMNS = [
+  'manufacturer',
+  'model',
+  'description',
+  'transmission',
+  'engine capacity',
+  'fuel type',
+];
+
 const RATING_COLUMNS = {
   WLTP: { lPer100: 'wltp metric combined', mpg: 'wltp imperial combined', co2: 'wltp co2' },
   NEDC: { lPer100: 'metric combined', mpg: 'imperial combined', co2: 'co2 g/km' },
@@ -112,6 +122,6 @@ function convertRecord(record: CsvRecord, year: number): SourceRow[] {
 
 /** Parses one file of the Vehicle Certification Agency's edition for `year`. */
 export function parseUkList(csvText: string, year: number): SourceRow[] {
-  const records = parseCsv(year === 2009 ? HEADER_2009 + csvText : csvText);
+  const records = parseCsv(year === 2009 ? HEADER_2009 + csvText : csvText, REQUIRED_COLUMNS);
   return records.flatMap((record) => convertRecord(record, year));
 }

@@ -8,6 +8,18 @@ import { splitModelName } from './model-names';
 import type { SourceRow } from './source-row';
 import { describeEngine, describeTransmission, joinTrimParts } from './trim-names';
 
+const REQUIRED_COLUMNS = [
+  'year',
+  'make',
+  'basemodel',
+  'model',
+  'fueltype1',
+  'comb08',
+  'displ',
+  'trany',
+  'drive',
+];
+
 const FUEL_GRADES: Record<string, FuelGrade> = {
   'Regular Gasoline': 'regular',
   'Midgrade Gasoline': 'midgrade',
@@ -72,5 +84,5 @@ function convertRecord(record: CsvRecord): SourceRow[] {
 
 /** Parses vehicles.csv of fueleconomy.gov. */
 export function parseUsList(csvText: string): SourceRow[] {
-  return parseCsv(csvText).flatMap(convertRecord);
+  return parseCsv(csvText, REQUIRED_COLUMNS).flatMap(convertRecord);
 }

@@ -35,6 +35,12 @@ describe('US list', () => {
     expect(parseRecord({ fuelType1 })[0].fuelGrade).toBe(expectedGrade);
   });
 
+  test('names a column that the file lacks', () => {
+    expect(() => parseUsList('year,make,model,fuelType1,comb08,displ,trany,drive\n')).toThrow(
+      'The first line must be a comma-separated header with: basemodel',
+    );
+  });
+
   test('skips an electric vehicle', () => {
     expect(parseRecord({ fuelType1: 'Electricity' })).toEqual([]);
   });
