@@ -12,6 +12,7 @@ import { requireSettings } from '../database/settings';
 import type { Coordinates } from '../domain/coordinates';
 import type { NavigationApp } from '../domain/routes/navigation-apps';
 import type { StationOffer } from '../domain/stations/compare-stations';
+import { removeDuplicateStations } from '../domain/stations/duplicate-stations';
 import type { Favourites } from '../domain/stations/favourites';
 import {
   createSearchArea,
@@ -52,7 +53,7 @@ export function createStationsService(context: ServiceContext) {
     );
     if (result.kind !== 'answered') return result;
 
-    const stations = selectNearbyStations(result.reply.stations, position);
+    const stations = removeDuplicateStations(selectNearbyStations(result.reply.stations, position));
     if (stations.length > 0) return { kind: 'found', ...result.reply, position, stations };
     return { kind: result.reply.hasCoverage ? 'no-stations' : 'no-coverage' };
   }

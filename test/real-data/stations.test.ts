@@ -39,25 +39,14 @@ function measureKm(from, to) {
   return 6371 * Math.acos(Math.min(1, cosine));
 }
 
-function isSameSite(left, right) {
-  return measureKm(left, right) < 0.016;
-}
-
-/** A saved station may be absent only if another registration of the same site is listed. */
 function assertEqualsBruteForce(stations, point) {
   const candidates = savedStations.filter(
     (saved) => Math.abs(saved.lat - point.lat) < 0.1 && measureKm(point, saved) <= 10,
   );
-  const listedCandidates = candidates.filter((saved) => stations.some(({ id }) => id === saved.id));
-  const expectedLines = candidates
-    .filter(
-      (saved) =>
-        listedCandidates.includes(saved) || !listedCandidates.some((listed) => isSameSite(listed, saved)),
-    )
-    .map(({ id, currency, prices }) => {
-      const offers = Object.entries(prices).filter(([, price]) => price > 0);
-      return [id, ...offers.map(([grade, price]) => `${grade} ${price} ${currency}`)].join();
-    });
+  const expectedLines = candidates.map(({ id, currency, prices }) => {
+    const offers = Object.entries(prices).filter(([, price]) => price > 0);
+    return [id, ...offers.map(([grade, price]) => `${grade} ${price} ${currency}`)].join();
+  });
 
   const lines = stations.map(({ id, prices }) =>
     [id, ...prices.map(({ grade, price, currency }) => `${grade} ${Number(price)} ${currency}`)].join(),

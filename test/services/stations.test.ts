@@ -29,6 +29,17 @@ describe('search', () => {
     ]);
   });
 
+  test('lists a station that is registered under two ids once', async () => {
+    const { services, ports } = await createTestApp();
+    const site = { name: 'Esso', brand: 'Esso', address: '1 High Street', location: POSITION, prices: [] };
+    ports.backend.endpoints['/stations'] = () => ({
+      stations: ['old', 'new'].map((id) => ({ ...site, id })),
+      attribution: '',
+    });
+
+    expect((await services.stations.findNearbyStations(POSITION)).stations).toHaveLength(1);
+  });
+
   test('reports a malformed response as unavailable', async () => {
     const { services, ports } = await createTestApp();
     ports.backend.endpoints['/stations'] = () => ({ stations: [{ id: 1 }] });

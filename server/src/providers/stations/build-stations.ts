@@ -3,14 +3,13 @@ import { FUEL_GRADES } from '../../../../src/domain/fuel/grades';
 import { createBrandNormalizer, findChain } from './brands';
 import type { StationRecord } from './feeds/feed';
 import { createLabelKey, normalizeLabel } from './labels';
-import { removeDuplicates } from './remove-duplicates';
 
 const UNNAMED_STATION = 'Fuel station';
 
 /** Against the station's regular grade. Some stations enter 1.000 for a higher grade that they do not sell. */
 const MIN_PETROL_PRICE_RATIO = 0.75;
 
-/** Converts the records of one source to the contract's form, with each station once. */
+/** Converts the records of one source to the contract's form, with each id once. */
 export function buildStations(sourceName: string, records: StationRecord[]): Station[] {
   const normalizeBrand = createBrandNormalizer();
 
@@ -28,7 +27,7 @@ export function buildStations(sourceName: string, records: StationRecord[]): Sta
     };
   });
 
-  return removeDuplicates(stations);
+  return [...new Map(stations.map((station) => [station.id, station])).values()];
 }
 
 /** The first price of each grade that is not a placeholder. */
