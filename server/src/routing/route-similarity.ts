@@ -1,6 +1,8 @@
 import type { RouteCandidate, RoutePoint } from '../providers/routing/routing-provider';
 
 const MAX_DIFFERENCE_FRACTION = 0.1;
+/** A set of every point of a 500 km route would take milliseconds to build for each comparison. */
+const MAX_SAMPLE_COUNT = 200;
 
 /** Whether two routes have the same toll, nearly the same distance and nearly the same points. */
 export function areRoutesSimilar(route: RouteCandidate, other: RouteCandidate): boolean {
@@ -14,8 +16,11 @@ export function areRoutesSimilar(route: RouteCandidate, other: RouteCandidate): 
 
 /** A provider returns the same points for the same road, so points are compared exactly. */
 function calculateUnsharedFraction(path: RoutePoint[], otherPath: RoutePoint[]): number {
-  const otherHashes = new Set(otherPath.map(hashPoint));
-  return path.filter((point) => !otherHashes.has(hashPoint(point))).length / path.length;
+  const sampleInterval = Math.ceil(path.length / MAX_SAMPLE_COUNT);
+  const unsharedHashes = new Set(path.filter((_point, index) => index % sampleInterval === 0).map(hashPoint));
+  const sampleCount = unsharedHashes.size;
+  for (const point of otherPath) unsharedHashes.delete(hashPoint(point));
+  return unsharedHashes.size / sampleCount;
 }
 
 /** Combines the microdegrees. Two points collide only if they are an exact multiple of 10° apart. */

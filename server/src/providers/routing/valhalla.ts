@@ -4,7 +4,7 @@ import { OSM_ATTRIBUTION } from '../attributions';
 import { buildUpstreamUrl } from '../build-upstream-url';
 import { fetchUpstreamJson } from '../fetch-upstream';
 import { UpstreamError } from '../upstream-error';
-import type { RouteCandidate, RouteSearch, RoutingProvider } from './routing-provider';
+import type { RouteCandidate, RoutePoint, RouteSearch, RoutingProvider } from './routing-provider';
 
 const PROVIDER_NAME = 'Valhalla';
 const SHAPE_PRECISION = 6;
@@ -79,12 +79,16 @@ function buildRequestBody({ origin, destination, alternatives, avoidTolls, dista
 }
 
 function convertTrip({ summary, legs }: z.infer<typeof tripSchema>): RouteCandidate {
+  let path: RoutePoint[] | undefined;
   return {
     distanceMeters: Math.round(summary.length * 1000),
     durationSeconds: Math.round(summary.time),
     hasToll: summary.has_toll,
     tollPrice: null,
     hasFerry: summary.has_ferry,
-    path: decode(legs[0].shape, SHAPE_PRECISION),
+    // Most candidates are rejected by their summary alone.
+    get path() {
+      return (path ??= decode(legs[0].shape, SHAPE_PRECISION));
+    },
   };
 }
