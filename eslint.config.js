@@ -27,6 +27,13 @@ const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedPaths]) =
   message: 'See the import rules in docs/architecture.md.',
 }));
 
+/** Also covers a new file or directory that `ALLOWED_IMPORTS` does not list. */
+const PRODUCTION_ZONE = {
+  target: 'src',
+  from: ['dev', 'test', 'scripts', 'server'],
+  message: 'The app must not import development or server code.',
+};
+
 const screenZones = readdirSync(`${__dirname}/src/screens`).map((screen) => ({
   target: `src/screens/${screen}`,
   from: 'src/screens',
@@ -52,9 +59,17 @@ const HARDWARE_PACKAGES = {
   message: 'Only src/platform may import hardware and network packages. Use a port.',
 };
 
-const REACT_PACKAGES = {
-  group: ['react', 'react-*', 'expo', 'expo-*', '@tanstack/*'],
-  message: 'This layer runs in background tasks with no React tree mounted.',
+const REACT_NATIVE_HARDWARE = {
+  group: ['react-native'],
+  importNames: ['Linking', 'NativeModules', 'PermissionsAndroid', 'Share', 'TurboModuleRegistry'],
+  message: HARDWARE_PACKAGES.message,
+};
+
+/** Matches every package except the listed pure libraries. */
+const IMPURE_PACKAGES = {
+  regex: String.raw`^(?!\.|(big\.js|date-fns|drizzle-orm|fflate|papaparse|zod)(/|$))`,
+  message:
+    'This layer imports only pure libraries: it runs with no React tree and reaches hardware through ports.',
 };
 
 const SERVICE_VALUES = {
@@ -64,6 +79,11 @@ const SERVICE_VALUES = {
 };
 
 const DEV_GLOBAL = { name: '__DEV__', message: 'The entry selects implementations.' };
+
+const NETWORK_GLOBALS = ['fetch', 'WebSocket', 'XMLHttpRequest'].map((name) => ({
+  name,
+  message: 'Only src/platform may use the network. Use a port.',
+}));
 
 // Node, Jest and the browser preview have all of these, so no test would notice one.
 const HERMES_MESSAGE = 'Hermes, the JavaScript engine on the phone, cannot be relied on to have this.';
@@ -114,7 +134,7 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
-        { basePath: __dirname, zones: [...layerZones, ...screenZones] },
+        { basePath: __dirname, zones: [PRODUCTION_ZONE, ...layerZones, ...screenZones] },
       ],
     },
   },
@@ -129,9 +149,13 @@ module.exports = defineConfig([
       'no-restricted-globals': ['error', DEV_GLOBAL],
     },
   },
-  restrictImports(['src/{domain,database,services}/**/*.ts'], [HARDWARE_PACKAGES, REACT_PACKAGES]),
-  restrictImports(['src/{ports,hooks,components,app}/**', 'src/start-app.tsx'], [HARDWARE_PACKAGES]),
-  restrictImports(['src/screens/**'], [HARDWARE_PACKAGES, SERVICE_VALUES]),
+  // For each rule, the last block that matches a file replaces the earlier ones.
+  {
+    ...restrictImports(['src/**'], [HARDWARE_PACKAGES, REACT_NATIVE_HARDWARE]),
+    ignores: ['src/platform/**'],
+  },
+  restrictImports(['src/screens/**'], [HARDWARE_PACKAGES, REACT_NATIVE_HARDWARE, SERVICE_VALUES]),
+  restrictImports(['src/{domain,database,services}/**', 'contract/**'], [IMPURE_PACKAGES]),
   {
     files: ['{src,contract}/**/*.{ts,tsx}'],
     rules: {
@@ -144,9 +168,11 @@ module.exports = defineConfig([
     files: ['src/**/*.{ts,tsx}'],
     ignores: ['src/platform/**'],
     rules: {
+      'no-restricted-globals': ['error', DEV_GLOBAL, ...NON_HERMES_GLOBALS, ...NETWORK_GLOBALS],
       'no-restricted-syntax': [
         'error',
         ITERATOR_HELPER_SYNTAX,
+        { selector: 'ImportExpression', message: 'Use a static import, which the import rules can check.' },
         {
           selector:
             'NewExpression[callee.name="Date"][arguments.length=0], MemberExpression[object.name="Date"][property.name="now"]',
