@@ -21,6 +21,7 @@ export function createFakeHardware(clock: Clock, logEvent: (message: string) => 
     backgroundExecution: createFakeBackgroundExecution(),
     bluetooth: createFakeBluetooth(clock),
     cacheFiles,
+    clearMapCache: () => Promise.resolve(),
     connectivity: createFakeConnectivity(),
     crashReporter: createFakeCrashReporter(logEvent),
     currentPosition: createFakeCurrentPosition(),

@@ -30,5 +30,8 @@ export function createFakePrinter(): FakePrinter {
       if (bytes.length === 0) throw new Error(`No image data in file ${name}`);
       return encodeBase64(bytes);
     },
+    clearCache() {
+      printedDocuments.length = 0;
+    },
   };
 }

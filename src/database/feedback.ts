@@ -11,6 +11,11 @@ export async function selectUnsentFeedback(database: Database): Promise<Feedback
   return database.select().from(feedback).where(ne(feedback.status, 'sent')).orderBy(feedback.createdAt);
 }
 
+export async function isFeedbackStored(database: Database, id: string): Promise<boolean> {
+  const rows = await database.select({ id: feedback.id }).from(feedback).where(eq(feedback.id, id));
+  return rows.length > 0;
+}
+
 export function insertFeedback(database: Database, item: Feedback): Statement {
   return database.insert(feedback).values(item);
 }

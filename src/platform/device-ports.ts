@@ -1,3 +1,4 @@
+import { OfflineManager } from '@maplibre/maplibre-react-native';
 import { randomUUID } from 'expo-crypto';
 import { Paths } from 'expo-file-system';
 import type { Ports } from '../ports/ports';
@@ -18,7 +19,7 @@ import { deviceKeepAwake } from './keep-awake';
 import { deviceLinking } from './linking';
 import { createLocationTracker } from './location-tracker';
 import { createPhotoPicker } from './photo-picker';
-import { devicePrinter } from './printer';
+import { createPrinter } from './printer';
 import { deviceSharing } from './sharing';
 import { openDeviceSqlite } from './sqlite';
 import { deviceTextRecognizer } from './text-recognizer';
@@ -32,6 +33,7 @@ export function createDevicePorts(): Ports {
     backgroundExecution: createBackgroundExecution(),
     bluetooth: createBluetooth(),
     cacheFiles,
+    clearMapCache: () => OfflineManager.resetDatabase(),
     clock: systemClock,
     connectivity: createConnectivity(),
     crashReporter: createCrashReporter(configuration.bugsnagApiKey),
@@ -46,7 +48,7 @@ export function createDevicePorts(): Ports {
     locationTracker: createLocationTracker(),
     openSqlite: openDeviceSqlite,
     photoPicker: createPhotoPicker(cacheFiles),
-    printer: devicePrinter,
+    printer: createPrinter(cacheFiles),
     sharing: deviceSharing,
     textRecognizer: deviceTextRecognizer,
   };

@@ -25,6 +25,8 @@ export interface Ports {
   backgroundExecution: BackgroundExecution;
   bluetooth: Bluetooth;
   cacheFiles: FileStore;
+  /** Deletes the cached map tiles, which show the areas that the user viewed. */
+  clearMapCache: () => Promise<void>;
   clock: Clock;
   connectivity: Connectivity;
   crashReporter: CrashReporter;

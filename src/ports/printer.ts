@@ -8,4 +8,6 @@ export interface Printer {
   printToPdf(html: string, pageFormat: PageFormat): Promise<string>;
   /** Returns the photo at `uri` as a base64 JPEG that is reduced to print size. */
   encodePhoto(uri: string): Promise<string>;
+  /** Deletes the temporary PDF files that were never moved. */
+  clearCache(): void;
 }

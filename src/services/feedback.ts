@@ -1,5 +1,6 @@
 import {
   insertFeedback,
+  isFeedbackStored,
   selectRecentFeedback,
   selectUnsentFeedback,
   updateFeedback,
@@ -15,6 +16,8 @@ export function createFeedbackService({ database, ports, write, reportError }: S
 
   async function sendUnsentFeedback(): Promise<void> {
     for (const item of await selectUnsentFeedback(database)) {
+      // Delete all data may have run while the previous item was being sent.
+      if (!(await isFeedbackStored(database, item.id))) continue;
       const result = await requestBackend(connectivity, () => feedbackSender.sendFeedback(item));
       if (result.kind === 'offline') return;
       const changes: Partial<Feedback> =

@@ -32,6 +32,16 @@ test.each([
   expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
 });
 
+test('says how many photos the backup lacks', async () => {
+  const { ports } = await renderApp(await createSampleApp(), '/backup');
+  ports.documentFiles.deleteDirectory('photos');
+
+  await pressButton('Back up now');
+  await pressButton('Yes, it’s saved');
+
+  expect(await screen.findByText(/but not 1 receipt photo that this phone no longer has/)).toBeOnTheScreen();
+});
+
 test('shares nothing when a backup in progress is cancelled', async () => {
   const { ports } = await renderApp(await createSampleApp(), '/backup');
   ports.documentFiles.readFile = () => new Promise((resolve) => setTimeout(resolve, 5000, new Uint8Array()));

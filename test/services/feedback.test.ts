@@ -37,3 +37,17 @@ test('sends an item once when several deliveries are triggered at the same time'
     { text: 'Add a widget', appVersion: '1.2.3' },
   ]);
 });
+
+test('sends no more queued items once all data is deleted', async () => {
+  const { ports, services } = await createTestApp();
+  ports.connectivity.setOnline(false);
+  await services.feedback.submitFeedback('First');
+  await services.feedback.submitFeedback('Second');
+  await services.feedback.deliverFeedback();
+  ports.backend.endpoints['/feedback'] = () => services.backup.deleteAllData();
+  ports.connectivity.setOnline(true);
+
+  await services.feedback.deliverFeedback();
+
+  expect(ports.backend.requests.map(({ parameters }) => parameters.text)).toEqual(['First']);
+});

@@ -1,7 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { Button } from '../../components/button';
 import { useConfirmation } from '../../components/confirmation';
 import { Notice } from '../../components/notice';
+import { formatCount } from '../../domain/format-count';
 import { useServices } from '../../hooks/use-services';
 import { ProgressSheet } from './progress-sheet';
 import { useTransfer } from './use-transfer';
@@ -9,6 +11,7 @@ import { useTransfer } from './use-transfer';
 export function BackupButton() {
   const { backup, settings } = useServices();
   const askConfirmation = useConfirmation();
+  const [missingPhotoCount, setMissingPhotoCount] = useState(0);
 
   // The share sheet does not report a cancellation, and the date of a backup that nobody kept would mislead.
   const recordBackupTime = useMutation({
@@ -26,6 +29,7 @@ export function BackupButton() {
   const { startTransfer, isPending, progress, failureMessage } = useTransfer(async (options) => {
     const result = await backup.shareBackup(options);
     if (result.kind !== 'shared') return result.kind;
+    setMissingPhotoCount(result.missingPhotoCount);
     recordBackupTime.mutate(result.createdAt);
     return null;
   });
@@ -33,6 +37,11 @@ export function BackupButton() {
   return (
     <>
       {failureMessage !== null && <Notice tone="error" message={failureMessage} />}
+      {missingPhotoCount > 0 && (
+        <Notice
+          message={`The backup has all your records, but not ${formatCount(missingPhotoCount, 'receipt photo')} that this phone no longer has.`}
+        />
+      )}
       <Button label="Back up now" isBusy={isPending} onPress={startTransfer} />
       {progress && <ProgressSheet title="Backing up" {...progress} />}
     </>

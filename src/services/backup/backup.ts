@@ -1,5 +1,6 @@
-import { openBackupArchive } from '../../domain/backup/backup-archive';
-import { toFailureResult, type BackupFailure } from '../../domain/backup/backup-error';
+import { selectPendingPhotoPaths } from '../../database/pending-photos';
+import { openBackupArchive, type BackupArchive } from '../../domain/backup/backup-archive';
+import { BackupError, toFailureResult, type BackupFailure } from '../../domain/backup/backup-error';
 import type { Manifest } from '../../domain/backup/manifest';
 import type { ProgressOptions } from '../../domain/backup/progress';
 import { createSerialQueue } from '../../domain/serial-queue';
@@ -9,7 +10,7 @@ import { getToday } from '../local-time';
 import type { createRecorder } from '../recording/recorder';
 import type { ServiceContext } from '../service-context';
 import { deleteAllData, purgeDeletedData } from './delete-all-data';
-import { restoreArchive } from './restore-archive';
+import { activateArchive, deleteUnusedData, stageArchive } from './restore-archive';
 import { writeBackup } from './write-backup';
 
 interface RestoreOptions extends ProgressOptions {
@@ -17,7 +18,8 @@ interface RestoreOptions extends ProgressOptions {
   confirmRestore: (manifest: Manifest) => Promise<boolean>;
 }
 
-type BackupResult = { kind: 'shared'; createdAt: number } | { kind: BackupFailure };
+type BackupResult =
+  { kind: 'shared'; createdAt: number; missingPhotoCount: number } | { kind: BackupFailure };
 type RestoreResult = { kind: 'restored' | BackupFailure };
 
 /** A shared backup stays until the next one, because Android's receiving app reads it after the sheet closes. */
@@ -29,6 +31,11 @@ export function createBackupService(context: ServiceContext, recorder: ReturnTyp
   // The operations share the staging tables and the photo directory.
   const enqueueOperation = createSerialQueue();
 
+  function assertNoLiveTrip(): void {
+    if (recorder.getSnapshot().liveTrip) throw new BackupError('live-trip', 'liveTrip must be null');
+  }
+
+  /** Discards the live trip, if there is one. */
   async function runWithoutRecorder(operation: () => Promise<void>): Promise<void> {
     try {
       await recorder.deactivate();
@@ -42,12 +49,12 @@ export function createBackupService(context: ServiceContext, recorder: ReturnTyp
     const path = `${OUTPUT_DIRECTORY}/fuel-route-planner-backup-${getToday(clock)}.zip`;
     options.onProgress(0);
     try {
-      const { createdAt } = await enqueueOperation(() => {
+      const summary = await enqueueOperation(() => {
         cacheFiles.deleteDirectory(OUTPUT_DIRECTORY);
         return writeBackup(context, path, options);
       });
       await sharing.shareFile(cacheFiles.getUri(path), 'zip');
-      return { kind: 'shared', createdAt };
+      return { kind: 'shared', ...summary };
     } catch (error) {
       cacheFiles.deleteFile(path);
       return toFailureResult(error);
@@ -64,19 +71,31 @@ export function createBackupService(context: ServiceContext, recorder: ReturnTyp
     }
   }
 
+  /** All or nothing: the current data is untouched until one transaction activates the staged data. */
+  async function restoreArchive(archive: BackupArchive, options: ProgressOptions): Promise<void> {
+    const formPhotoPaths = await selectPendingPhotoPaths(context.database);
+    try {
+      await stageArchive(context, archive, options);
+      // Staging can take minutes, so recording goes on during it.
+      assertNoLiveTrip();
+      await runWithoutRecorder(() => activateArchive(context, archive));
+    } finally {
+      await deleteUnusedData(context, formPhotoPaths).catch(context.reportError);
+    }
+  }
+
   async function restoreBackup(options: RestoreOptions): Promise<RestoreResult> {
-    const isTripLive = () => recorder.getSnapshot().liveTrip !== null;
-    if (isTripLive()) return { kind: 'live-trip' };
     let file: FileReader | undefined;
     try {
+      assertNoLiveTrip();
       if ((await documentPicker.pickFile(PICKED_FILE_PATH)) === 'cancelled') return { kind: 'cancelled' };
       file = cacheFiles.openReader(PICKED_FILE_PATH);
       const archive = openBackupArchive(file);
       if (!(await options.confirmRestore(archive.manifest))) return { kind: 'cancelled' };
       // A trip may have started while the picker or the question was open.
-      if (isTripLive()) return { kind: 'live-trip' };
+      assertNoLiveTrip();
       options.onProgress(0);
-      await enqueueOperation(() => runWithoutRecorder(() => restoreArchive(context, archive, options)));
+      await enqueueOperation(() => restoreArchive(archive, options));
       return { kind: 'restored' };
     } catch (error) {
       return toFailureResult(error);

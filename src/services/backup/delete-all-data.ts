@@ -1,4 +1,9 @@
-import { compactDatabase, deleteAllRecords } from '../../database/backup/replace-records';
+import {
+  compactDatabase,
+  deleteAllPendingPhotos,
+  deleteAllRecords,
+} from '../../database/backup/replace-records';
+import { dropStagingTables } from '../../database/backup/staging';
 import { runBatch } from '../../database/database';
 import { selectSettings } from '../../database/settings';
 import { PHOTO_DIRECTORY } from '../expenses/receipt-photos';
@@ -9,6 +14,7 @@ import type { ServiceContext } from '../service-context';
 export async function purgeDeletedData({ database, ports }: ServiceContext): Promise<void> {
   if (await selectSettings(database)) return;
   ports.documentFiles.deleteDirectory(PHOTO_DIRECTORY);
+  await runBatch(database, [deleteAllPendingPhotos(database)]);
   await compactDatabase(database);
 }
 
@@ -18,7 +24,10 @@ export async function deleteAllData(context: ServiceContext): Promise<void> {
   ports.cacheFiles.deleteDirectory(EXPORT_DIRECTORY);
   ports.photoPicker.clearCache();
   ports.imageEditor.clearCache();
-  await runBatch(database, deleteAllRecords(database));
+  ports.printer.clearCache();
+  // A fault in the map library must not keep the records from being deleted.
+  await ports.clearMapCache().catch(reportError);
+  await runBatch(database, [...dropStagingTables(database), ...deleteAllRecords(database)]);
   // The next start-up repeats a purge that failed or was killed.
   await purgeDeletedData(context).catch(reportError);
   dataChanges.emit();

@@ -45,6 +45,18 @@ async function stagePhotos(context: ServiceContext, archive: BackupArchive, fini
   }
 }
 
+/** Copies `archive` to the staging tables and to new photo files. It changes no current data. */
+export async function stageArchive(
+  context: ServiceContext,
+  archive: BackupArchive,
+  options: ProgressOptions,
+) {
+  const { pageEntryNames, photoCount } = archive.manifest;
+  const finishStep = createStepCounter(pageEntryNames.length + photoCount, options);
+  await stageRecords(context.database, archive, finishStep);
+  await stagePhotos(context, archive, finishStep);
+}
+
 /** Keeps this phone's adapter pairings, and its refusal of crash reports. */
 async function buildDeviceStateStatements(database: Database): Promise<Statement[]> {
   const statements = (await selectVehicles(database)).map(({ id, adapterId, adapterName }) =>
@@ -56,13 +68,14 @@ async function buildDeviceStateStatements(database: Database): Promise<Statement
   return statements;
 }
 
-async function activateRecords({ database, write }: ServiceContext, lastBackupAt: number) {
+/** Replaces the current records with the staged ones in one transaction. */
+export async function activateArchive({ database, write }: ServiceContext, { manifest }: BackupArchive) {
   const deviceStateStatements = await buildDeviceStateStatements(database);
   try {
     await write([
       ...activateStagedRecords(database),
       ...deviceStateStatements,
-      updateSettings(database, { lastBackupAt }),
+      updateSettings(database, { lastBackupAt: manifest.createdAt }),
     ]);
   } catch (error) {
     if (error instanceof Error && error.message.includes('constraint failed')) {
@@ -72,26 +85,14 @@ async function activateRecords({ database, write }: ServiceContext, lastBackupAt
   }
 }
 
-/** The pending photos are the staged ones before activation, and the replaced ones after it. */
-async function deleteUnusedData(context: ServiceContext) {
+/**
+ * Deletes the pending photos, which are the staged ones before activation and the replaced ones after it.
+ * `formPhotoPaths` are pending too, but belong to an open expense form.
+ */
+export async function deleteUnusedData(context: ServiceContext, formPhotoPaths: readonly string[]) {
   const { database } = context;
-  await releasePhotos(context, await selectPendingPhotoPaths(database));
+  const pendingPaths = await selectPendingPhotoPaths(database);
+  const unusedPaths = pendingPaths.filter((path) => !formPhotoPaths.includes(path));
+  await releasePhotos(context, unusedPaths);
   await runBatch(database, dropStagingTables(database));
-}
-
-/** All or nothing: the current data is untouched until one transaction activates the staged data. */
-export async function restoreArchive(
-  context: ServiceContext,
-  archive: BackupArchive,
-  options: ProgressOptions,
-): Promise<void> {
-  const { createdAt, pageEntryNames, photoCount } = archive.manifest;
-  const finishStep = createStepCounter(pageEntryNames.length + photoCount, options);
-  try {
-    await stageRecords(context.database, archive, finishStep);
-    await stagePhotos(context, archive, finishStep);
-    await activateRecords(context, createdAt);
-  } finally {
-    await deleteUnusedData(context).catch(context.reportError);
-  }
 }

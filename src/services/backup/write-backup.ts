@@ -13,11 +13,18 @@ import { runBatch, type Database } from '../../database/database';
 import { expenses } from '../../database/schema/expenses';
 import { trips } from '../../database/schema/trips';
 import { vehicles } from '../../database/schema/vehicles';
-import { createManifest, MANIFEST_ENTRY_NAME, type Manifest } from '../../domain/backup/manifest';
+import { createManifest, MANIFEST_ENTRY_NAME } from '../../domain/backup/manifest';
 import { createStepCounter, type ProgressOptions } from '../../domain/backup/progress';
 import { getPageEntryName, ROWS_PER_PAGE } from '../../domain/backup/record-page';
 import { createZipWriter, type ZipWriter } from '../../domain/backup/zip-writer';
 import type { ServiceContext } from '../service-context';
+
+interface BackupSummary {
+  /** Epoch ms. */
+  createdAt: number;
+  /** Photos that an expense refers to and whose file does not exist. */
+  missingPhotoCount: number;
+}
 
 async function listStagedPages(database: Database) {
   const pages = [];
@@ -35,7 +42,7 @@ async function writeEntries(
   { database, ports }: ServiceContext,
   zip: ZipWriter,
   options: ProgressOptions,
-): Promise<Manifest> {
+): Promise<BackupSummary> {
   const createdAt = ports.clock.getNow();
   const photoPaths = await selectStagedPhotoPaths(database);
   const pages = await listStagedPages(database);
@@ -68,7 +75,7 @@ async function writeEntries(
   });
   zip.addEntry(MANIFEST_ENTRY_NAME, strToU8(JSON.stringify(manifest)));
   zip.writeDirectory();
-  return manifest;
+  return { createdAt, missingPhotoCount: photoPaths.length - photoCount };
 }
 
 /** Writes the records as they are at this call, and their photos, to `cachePath`. */
@@ -76,7 +83,7 @@ export async function writeBackup(
   context: ServiceContext,
   cachePath: string,
   options: ProgressOptions,
-): Promise<Manifest> {
+): Promise<BackupSummary> {
   const { database, ports, reportError } = context;
   const writer = ports.cacheFiles.openWriter(cachePath);
   try {

@@ -32,6 +32,11 @@ function createInterruptedPorts(ports: TestPorts, interruption: Interruption, st
         const reader = store.openReader(path);
         return { ...reader, readBytes: wrapOperation(reader.readBytes), close: wrapOperation(reader.close) };
       }),
+      openWriter: wrapOperation((path) => {
+        const writer = store.openWriter(path);
+        return { writeBytes: wrapOperation(writer.writeBytes), close: wrapOperation(writer.close) };
+      }),
+      readFile: wrapOperation(store.readFile),
       writeFile: wrapOperation((path, content) => {
         store.writeFile(path, content.slice(0, 1));
         startStep();
@@ -40,7 +45,7 @@ function createInterruptedPorts(ports: TestPorts, interruption: Interruption, st
     };
   }
 
-  const interruptedPorts: TestPorts = {
+  const interruptedPorts = {
     ...ports,
     cacheFiles: wrapFileStore(ports.cacheFiles),
     documentFiles: wrapFileStore(ports.documentFiles),

@@ -145,6 +145,26 @@ test('keeps a trip that starts while the confirmation is open', async () => {
   expect(await selectStoredTrips(app)).toMatchObject([{ source: 'obd' }]);
 });
 
+test('keeps a trip that starts while the file is being staged', async () => {
+  const app = await startRecordingApp({ vehicles: [PAIRED_VEHICLE] });
+
+  const result = await restoreFile(app, backupFile, {
+    onProgress: (percent) => percent === 9 && app.recorder.startTrip(),
+  });
+
+  expect(result).toBe('live-trip');
+  expect(app.recorder.getSnapshot().liveTrip).not.toBeNull();
+});
+
+test('keeps the photo of an open expense form', async () => {
+  const app = await createTestApp();
+  const { photoPath } = await app.services.receiptScans.scanReceipt('camera');
+
+  await restoreFile(app, backupFile);
+
+  expect(app.ports.documentFiles.hasFile(photoPath)).toBe(true);
+});
+
 test.each([
   ['finished', () => backupFile],
   ['failed', () => editEntry(backupFile, 'records/trips-1.json', '{', '')],

@@ -9,6 +9,7 @@ import {
   restoreFile,
 } from '../../support/backup';
 import { createEmptyApp, createTestApp } from '../../support/test-app';
+import { interruptEachStep } from './interrupt-each-step';
 
 async function readBackedUpData(file) {
   const app = createEmptyApp();
@@ -47,6 +48,27 @@ test('keeps an expense whose photo file is missing', async () => {
     fileCount: 0,
   });
 });
+
+test('reports how many photos it had to leave out', async () => {
+  const { services, ports } = await createSampleApp();
+  ports.documentFiles.deleteDirectory('photos');
+
+  expect(await services.backup.shareBackup(DEFAULT_OPTIONS)).toMatchObject({ missingPhotoCount: 1 });
+});
+
+test('an error at any step shares a complete file or none', async () => {
+  const expectedData = await readBackedUpData(await createBackupFile(await createSampleApp()));
+
+  for await (const { restartedApp, hasResolved } of interruptEachStep(
+    'error',
+    createSampleApp,
+    createBackupFile,
+  )) {
+    const { sharedFiles } = restartedApp.ports.sharing;
+    const sharedData = await Promise.all(sharedFiles.map(({ bytes }) => readBackedUpData(bytes)));
+    expect(sharedData).toEqual(hasResolved ? [expectedData] : []);
+  }
+}, 60_000);
 
 test('reports progress for each of its 11 entries', async () => {
   const percents = [];
