@@ -6,15 +6,15 @@ interface Timer {
   onElapsed: () => void;
 }
 
-export type FakeClock = ReturnType<typeof createFakeClock>;
-
 export function createFakeClock(startTime = '2026-03-18T12:00:00Z') {
   let now = Date.parse(startTime);
   let getOffsetMinutes: Clock['getUtcOffsetMinutes'] = () => 0;
   const timers = new Set<Timer>();
 
   function findNextTimer(endAt: number): Timer | undefined {
-    return [...timers].filter((timer) => timer.dueAt <= endAt).sort((a, b) => a.dueAt - b.dueAt)[0];
+    return [...timers]
+      .filter((timer) => timer.dueAt <= endAt)
+      .sort((first, second) => first.dueAt - second.dueAt)[0];
   }
 
   const clock: Clock = {

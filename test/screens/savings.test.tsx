@@ -1,15 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import Big from 'big.js';
-import { buildTrip, buildVehicle } from '../support/builders';
+import { buildSavingTrip, buildTrip, buildVehicle } from '../support/builders';
 import { renderScreen } from '../support/render-app';
 import { chooseOption, fillField, pressButton } from '../support/user-actions';
 
 const prices = { regular: '1.5' };
-
-/** Saves 2 of 8 L, which is 3.00 EUR. */
-function buildSavingTrip(overrides = {}) {
-  return buildTrip({ fuelL: new Big(6), fuelMethod: 'measured', ...overrides });
-}
 
 describe('the savings card', () => {
   test('shows the savings of earlier trips once a price is entered', async () => {

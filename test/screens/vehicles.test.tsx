@@ -1,10 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { buildExpense, buildTrip, buildVehicle, US_REGION, VEHICLE_ID } from '../support/builders';
+import {
+  buildExpense,
+  buildFleet,
+  buildTrip,
+  buildVehicle,
+  US_REGION,
+  VEHICLE_ID,
+} from '../support/builders';
 import { renderScreen } from '../support/render-app';
 import { chooseOption, fillField, pressButton } from '../support/user-actions';
 import { pickOptions } from '../support/vehicle-form';
-import { buildFleet } from '../support/fleet';
 
 const EDIT_URL = `/vehicles/${VEHICLE_ID}`;
 const LIMIT_MESSAGE = 'You can have up to 20 vehicles. Archive or delete one first.';

@@ -1,8 +1,7 @@
 import Big from 'big.js';
 import { expenses } from '../../src/database/schema/expenses';
 import { trips } from '../../src/database/schema/trips';
-import { buildExpense, buildTrip, buildVehicle, VEHICLE_ID } from '../support/builders';
-import { buildFleet } from '../support/fleet';
+import { buildExpense, buildFleet, buildTrip, buildVehicle, VEHICLE_ID } from '../support/builders';
 import { createTestApp } from '../support/test-app';
 
 const VAN_DETAILS = {

@@ -37,6 +37,13 @@ export function buildVehicle(overrides: Partial<Vehicle> = {}): Vehicle {
   };
 }
 
+/** Ids are `vehicle-1`…, oldest first. */
+export function buildFleet(vehicleCount: number): Vehicle[] {
+  return Array.from({ length: vehicleCount }, (_, index) =>
+    buildVehicle({ id: `vehicle-${index + 1}`, nickname: `Van ${index + 1}`, createdAt: index }),
+  );
+}
+
 export type TripRow = typeof trips.$inferInsert;
 
 /** A reviewed 100 km GPS trip from 08:00 to 09:00 UTC, whose fuel follows from its distance and rating. */
@@ -73,6 +80,11 @@ export function buildTrip(overrides: Partial<TripRow> = {}): TripRow {
     greenBandSeconds: 0,
     ...overrides,
   };
+}
+
+/** `buildTrip()` with a measured 6 L, which is 2 L under its rating. */
+export function buildSavingTrip(overrides: Partial<TripRow> = {}): TripRow {
+  return buildTrip({ fuelL: new Big(6), fuelMethod: 'measured', ...overrides });
 }
 
 /** A fuel expense of 60 EUR with no volume. */
