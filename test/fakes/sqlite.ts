@@ -1,12 +1,13 @@
 import initSqlJs from 'sql.js';
-import type { OpenSqlite, SqliteConnection, SqlValue } from '../../src/ports/sqlite';
+import type { SqlValue } from '../../src/ports/sqlite';
 
 /** An in-memory SQLite database. Every call of the result opens the same one, as after an app restart. */
-export function createMemorySqlite(): OpenSqlite {
-  const connection = initSqlJs().then(({ Database }): SqliteConnection => {
-    const database = new Database();
+export function createMemorySqlite(initialFile?: Uint8Array) {
+  const connection = initSqlJs().then(({ Database }) => {
+    const database = new Database(initialFile);
     return {
-      async execute(sql, parameters = []) {
+      exportFile: () => database.export(),
+      async execute(sql: string, parameters: SqlValue[] = []) {
         const statement = database.prepare(sql, parameters);
         try {
           const rows: SqlValue[][] = [];
