@@ -5,7 +5,7 @@ import type { Route } from './route';
 
 export type RouteOrder = 'cost' | 'time';
 
-export interface PricedRoute extends Route {
+interface PricedRoute extends Route {
   /** The index in the backend's reply, which identifies the route in any order. */
   index: number;
   fuelL: Big;
