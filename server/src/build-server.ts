@@ -17,8 +17,8 @@ import type { Providers } from './providers/create-providers';
 /** Fits the longest feedback text even if JSON escapes every character to six bytes. */
 const MAX_BODY_BYTES = 32 * 1024;
 const REQUEST_UPLOAD_TIMEOUT_MS = 10_000;
-/** Includes time in the handler queue. The rest of the app's 8 s is for the mobile network. */
-const RESPONSE_TIMEOUT_MS = 6500;
+/** Includes time in the handler queue. The rest of the app's 8 s is for connecting and the mobile network. */
+const RESPONSE_TIMEOUT_MS = 5500;
 const MAX_RATE_LIMITED_CLIENT_COUNT = 50_000;
 
 interface ServerOptions {

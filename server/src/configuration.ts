@@ -3,7 +3,7 @@ import { baseUrlSchema } from './providers/build-upstream-url';
 import { stationConfigurationSchema } from './providers/stations/configuration';
 
 /** Inside the app's timeout of 8 s. */
-const MAX_UPSTREAM_TIMEOUT_MS = 6000;
+const MAX_UPSTREAM_TIMEOUT_MS = 5000;
 
 const positiveIntegerSchema = z.coerce.number().int().positive();
 const mailboxSchema = z.string('must be set to a mail address').regex(/\S@\S/);

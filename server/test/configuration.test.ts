@@ -51,7 +51,7 @@ test('accepts a sender with a display name', () => {
 for (const [name, value] of [
   ['PORT', 'eighty'],
   ['RATE_LIMIT_PER_MINUTE', '-5'],
-  ['UPSTREAM_TIMEOUT_MS', '6001'],
+  ['UPSTREAM_TIMEOUT_MS', '5001'],
   ['TRUST_PROXY', 'true'],
   ['VALHALLA_URL', 'valhalla:8002'],
   ['SMTP_URL', 'https://user:password@mail.example.com'],
