@@ -53,7 +53,6 @@ export async function buildServer(
   });
   drainConnectionsOnClose(server);
   server.addHook('preClose', () => providers.stations.close());
-  registerHandlerQueue(server);
 
   await server.register(rateLimit, {
     max: configuration.RATE_LIMIT_PER_MINUTE,
@@ -65,10 +64,15 @@ export async function buildServer(
     transform: jsonSchemaTransform,
   });
 
-  registerRoutesEndpoint(server, providers.routing, configuration);
-  registerGeocodeEndpoint(server, providers.geocoding, configuration);
+  // These handlers always call a provider, which costs far more CPU time than a lookup in memory.
+  await server.register((queuedScope, _options, done) => {
+    registerHandlerQueue(queuedScope);
+    registerRoutesEndpoint(queuedScope, providers.routing, configuration);
+    registerGeocodeEndpoint(queuedScope, providers.geocoding, configuration);
+    registerFeedbackEndpoint(queuedScope, providers.mail, configuration);
+    done();
+  });
   registerStationsEndpoint(server, providers.stations, configuration);
-  registerFeedbackEndpoint(server, providers.mail, configuration);
   registerHealthEndpoint(server, providers.stations);
   server.get('/openapi.json', { schema: { hide: true } }, () => server.swagger());
 

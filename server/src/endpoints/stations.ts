@@ -1,12 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { errorResponseSchema } from '../../../contract/error';
-import {
-  stationsQuerySchema,
-  stationsResponseSchema,
-  type Station,
-  type StationsQuery,
-} from '../../../contract/stations';
-import type { FuelGrade } from '../../../src/domain/fuel/grades';
+import { stationsQuerySchema, stationsResponseSchema, type StationsQuery } from '../../../contract/stations';
 import type { ServerConfiguration } from '../configuration';
 import { serializeStationsResponse } from '../providers/stations/serialize-stations';
 import type { StationProvider } from '../providers/stations/station-provider';
@@ -28,16 +22,9 @@ export function registerStationsEndpoint(
       timeoutMs: configuration.UPSTREAM_TIMEOUT_MS,
       logWarning: (message) => log.warn(message),
     });
-    const stations = grade
-      ? response.stations.map((station) => filterPrices(station, grade))
-      : response.stations;
 
     void reply.type('application/json; charset=utf-8');
     // A buffer bypasses the zod serializer. Stations are validated once, when they are loaded.
-    return serializeStationsResponse({ ...response, stations });
+    return serializeStationsResponse(response, grade);
   });
-}
-
-function filterPrices(station: Station, grade: FuelGrade): Station {
-  return { ...station, prices: station.prices.filter((price) => price.grade === grade) };
 }
