@@ -10,7 +10,7 @@ async function fetchPaths(context) {
 test('lists every endpoint', async (context) => {
   const paths = await fetchPaths(context);
 
-  assert.deepEqual(Object.keys(paths), ['/routes', '/geocode', '/stations', '/feedback', '/health']);
+  assert.deepEqual(Object.keys(paths), ['/routes', '/geocode', '/feedback', '/stations', '/health']);
 });
 
 test('requires only the origin and the destination of a route', async (context) => {

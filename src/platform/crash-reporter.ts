@@ -35,6 +35,7 @@ export function createCrashReporter(apiKey: string | undefined): CrashReporter {
       autoTrackSessions: false,
       enabledBreadcrumbTypes: [],
       maxBreadcrumbs: 0,
+      logger: null,
       // Redacts all metadata, where Bugsnag puts a thrown value that is not an Error.
       redactedKeys: [/./],
       onError: (event) => {
