@@ -1,11 +1,10 @@
 import { MS_PER_HOUR, MS_PER_SECOND } from '../../src/domain/calendar-date';
-import type { Coordinates } from '../../src/domain/coordinates';
+import { KM_PER_DEGREE_OF_LATITUDE, type Coordinates } from '../../src/domain/coordinates';
 import type { ObdValues } from '../../src/domain/obd/sample';
 import type { Clock } from '../../src/ports/clock';
 import type { FakeBluetooth } from './bluetooth';
 import type { FakeLocationTracker } from './location-tracker';
 
-export const KM_PER_LATITUDE_DEGREE = 111.19508;
 const INITIAL_ODOMETER_KM = 42_000;
 
 interface CarPorts {
@@ -26,7 +25,7 @@ export function createFakeCar({ clock, bluetooth, locationTracker }: CarPorts, s
   async function updateState(values: Partial<ObdValues> & { speedKmh: number }) {
     const recordedAt = clock.getNow();
     const distanceKm = (speedKmh * (recordedAt - updatedAt)) / MS_PER_HOUR;
-    lat += (northSign * distanceKm) / KM_PER_LATITUDE_DEGREE;
+    lat += (northSign * distanceKm) / KM_PER_DEGREE_OF_LATITUDE;
     odometerKm += distanceKm;
     speedKmh = values.speedKmh;
     updatedAt = recordedAt;

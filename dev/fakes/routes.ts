@@ -1,6 +1,6 @@
 import { encode } from '@googlemaps/polyline-codec';
 import type { Route, RoutesRequest, RoutesResponse } from '../../contract/routes';
-import { calculateDistanceKm, type Coordinates } from '../../src/domain/coordinates';
+import { calculateDistanceKm, getLongitudeScale, type Coordinates } from '../../src/domain/coordinates';
 
 /**
  * Fastest first. `distanceFactor` and `lateralOffset` are multiples of the straight-line distance,
@@ -42,7 +42,7 @@ function createCurvedPath(
 ): Coordinates[] {
   const latitudeDelta = destination.lat - origin.lat;
   const longitudeDelta = destination.lng - origin.lng;
-  const longitudeScale = Math.cos((origin.lat * Math.PI) / 180);
+  const longitudeScale = getLongitudeScale(origin.lat);
 
   return Array.from({ length: SEGMENT_COUNT + 1 }, (_, index) => {
     const progress = index / SEGMENT_COUNT;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { Circle, Defs, Path, Pattern, Polyline, Rect, Svg } from 'react-native-svg';
-import type { Coordinates } from '../../src/domain/coordinates';
+import { getLongitudeScale, type Coordinates } from '../../src/domain/coordinates';
 import { calculateBounds } from '../../src/domain/map-content';
 import type { NativeMapProps } from '../../src/ports/native-views';
 
@@ -10,7 +10,7 @@ const FILL_RATIO = 0.75;
 
 function createProjection(focus: Coordinates[], width: number, height: number) {
   const { west, south, east, north } = calculateBounds(focus) ?? WORLD_BOUNDS;
-  const longitudeScale = Math.cos((((south + north) / 2) * Math.PI) / 180);
+  const longitudeScale = getLongitudeScale((south + north) / 2);
   const scale = FILL_RATIO * Math.min(width / ((east - west) * longitudeScale), height / (north - south));
   return ({ lat, lng }: Coordinates) => ({
     x: width / 2 + (lng - (west + east) / 2) * longitudeScale * scale,

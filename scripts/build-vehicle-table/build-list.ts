@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { groupRows, type NonEmptyArray } from '../../src/domain/group-rows';
 import { sumDecimals } from '../../src/domain/money';
 import type { Edition, ModelIndex, ModelRecord, TrimRecord } from '../../src/domain/vehicles/catalog-format';
 import { normalizeForSearch } from '../../src/domain/text-search';
@@ -10,19 +11,13 @@ interface BuiltList {
   editions: Record<number, Edition>;
 }
 
-type RowGroup = [SourceRow, ...SourceRow[]];
+type RowGroup = NonEmptyArray<SourceRow>;
 
 const nameCollator = new Intl.Collator('en', { numeric: true });
 
 /** Groups rows whose names differ only in case, accents, spacing or punctuation. Groups are sorted by name. */
 function groupByName(rows: SourceRow[], getName: (row: SourceRow) => string): RowGroup[] {
-  const groups = new Map<string, RowGroup>();
-  for (const row of rows) {
-    const key = normalizeForSearch(getName(row));
-    const group = groups.get(key);
-    if (group) group.push(row);
-    else groups.set(key, [row]);
-  }
+  const groups = groupRows(rows, (row) => normalizeForSearch(getName(row)));
   return [...groups.values()].sort(([first], [second]) =>
     nameCollator.compare(getName(first), getName(second)),
   );

@@ -1,17 +1,16 @@
 import { between, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
-import type { Coordinates } from '../domain/coordinates';
+import { getLongitudeScale, KM_PER_DEGREE_OF_LATITUDE, type Coordinates } from '../domain/coordinates';
 import { LOCATION_RADIUS_KM } from '../domain/trips/saved-location';
 
 type PositionColumns = Record<keyof Coordinates, SQLiteColumn>;
 
-const KM_PER_DEGREE_OF_LATITUDE = 111.195;
 const RADIUS_DEGREES = LOCATION_RADIUS_KM / KM_PER_DEGREE_OF_LATITUDE;
 
 /** In squared degrees of latitude, on a plane, because SQLite may be built without trigonometric functions. */
 export function buildSquaredDistance(columns: PositionColumns, { lat, lng }: Coordinates): SQL {
   const northOffset = sql`(${columns.lat} - ${lat})`;
-  const eastOffset = sql`((${columns.lng} - ${lng}) * ${Math.cos((lat * Math.PI) / 180)})`;
+  const eastOffset = sql`((${columns.lng} - ${lng}) * ${getLongitudeScale(lat)})`;
   return sql`(${northOffset} * ${northOffset} + ${eastOffset} * ${eastOffset})`;
 }
 

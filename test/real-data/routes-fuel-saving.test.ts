@@ -1,19 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import Big from 'big.js';
 import { nat, sample, tuple } from 'fast-check';
 import { routesRequestSchema } from '../../contract/routes';
 import { readOsmFeatures } from '../../server/src/providers/read-osm-features';
 import { estimateRelativeFuel } from '../../server/src/routing/fuel-model';
+import { findTopRankedRoute } from '../../server/test/support/find-top-ranked-route';
 import { calculateDistanceKm } from '../../src/domain/coordinates';
-import { rankRoutes } from '../../src/domain/routes/rank-routes';
 import { startExtractServer } from './start-extract-server';
 
 const SEED = Number(process.env.ROUTE_PAIR_SEED ?? 2027);
 const PAIR_COUNT = 300;
 const MIN_PAIR_DISTANCE_KM = 3;
 const STREET_TYPES = ['primary', 'secondary', 'tertiary', 'unclassified', 'residential'];
-const COST_BASIS = { ratedLPer100: new Big(8), pricePerLitre: new Big('1.50') };
 
 async function sampleStreetPairs(extractPath) {
   const streets = await readOsmFeatures(extractPath, (tags) => STREET_TYPES.includes(tags.highway));
@@ -21,15 +19,6 @@ async function sampleStreetPairs(extractPath) {
   return sample(tuple(position, position), { seed: SEED, numRuns: PAIR_COUNT * 10, unbiased: true })
     .filter(([origin, destination]) => calculateDistanceKm(origin, destination) >= MIN_PAIR_DISTANCE_KM)
     .map(([origin, destination]) => routesRequestSchema.parse({ origin, destination }));
-}
-
-/** The route that the app lists first. */
-function findTopRankedRoute(routes) {
-  const appRoutes = routes.map((route) => ({
-    ...route,
-    distanceKm: new Big(route.distanceMeters).div(1000),
-  }));
-  return rankRoutes(appRoutes, COST_BASIS, 'cost')[0];
 }
 
 function findShortestAlternate(engineRoutes) {

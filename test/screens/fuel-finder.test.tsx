@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { KM_PER_DEGREE_OF_LATITUDE } from '../../src/domain/coordinates';
 import { buildVehicle, US_REGION } from '../support/builders';
 import { renderApp } from '../support/render-app';
 import { createTestApp } from '../support/test-app';
@@ -12,7 +13,7 @@ function buildStationBody({
   currency = 'EUR',
   updatedAt = '2026-03-18T09:00:00Z',
 }) {
-  const location = { lat: 42.5069 + northKm / 111.195, lng: 1.5212 };
+  const location = { lat: 42.5069 + northKm / KM_PER_DEGREE_OF_LATITUDE, lng: 1.5212 };
   return {
     id: name,
     name,

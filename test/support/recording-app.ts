@@ -39,3 +39,7 @@ export async function startRecordingApp(data: TestData = {}, ports = createTestP
   await app.services.recorder.activate();
   return { ...app, ...createDriver(ports), recorder: app.services.recorder };
 }
+
+export function startPairedApp() {
+  return startRecordingApp({ vehicles: [PAIRED_VEHICLE] });
+}

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { replacePlannedRoute } from '../../src/database/planned-routes';
 import { expenses } from '../../src/database/schema/expenses';
-import type { Coordinates } from '../../src/domain/coordinates';
+import { KM_PER_DEGREE_OF_LATITUDE, type Coordinates } from '../../src/domain/coordinates';
 import type { PlannedRoute } from '../../src/domain/routes/route';
 import type { RecordedTrip } from '../../src/domain/trips/recorded-trip';
 import {
@@ -19,8 +19,8 @@ import type { TestApp } from './test-app';
 export const HOME = { lat: 53.3, lng: -6.2 };
 export const OFFICE = { lat: 53.9, lng: -6.8 };
 
-export function offsetNorth({ lat, lng }: Coordinates, metres: number): Coordinates {
-  return { lat: lat + metres / 111_195, lng };
+export function offsetNorth({ lat, lng }: Coordinates, distanceMeters: number): Coordinates {
+  return { lat: lat + distanceMeters / 1000 / KM_PER_DEGREE_OF_LATITUDE, lng };
 }
 
 /** A confirmed 100 km GPS drive from `HOME` to `OFFICE`, on 2026-03-17 from 08:00 to 09:00 UTC. */

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import type { Coordinates } from '../../../src/domain/coordinates';
 
 /** `fetch` rejects a URL that has credentials. */
 export const baseUrlSchema = z
@@ -18,9 +17,4 @@ export function buildUpstreamUrl(
     if (value !== undefined) url.searchParams.set(name, String(value));
   }
   return url;
-}
-
-/** Returns `lat,lng` in fixed notation, because `String` writes a value near 0° with an exponent. */
-export function formatCoordinatesParameter({ lat, lng }: Coordinates): string {
-  return `${lat.toFixed(6)},${lng.toFixed(6)}`;
 }

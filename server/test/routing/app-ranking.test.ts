@@ -1,13 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import Big from 'big.js';
 import { array, boolean, integer, sample, tuple } from 'fast-check';
-import { rankRoutes } from '../../../src/domain/routes/rank-routes';
 import { estimateRelativeFuel } from '../../src/routing/fuel-model';
 import { selectRoutes } from '../../src/routing/select-routes';
+import { findTopRankedRoute } from '../support/find-top-ranked-route';
 import { createCandidate } from '../support/provider-fixtures';
-
-const COST_BASIS = { ratedLPer100: new Big(8), pricePerLitre: new Big('1.50') };
 
 const candidateArbitrary = tuple(integer({ min: 15, max: 30 }), integer({ min: 12, max: 45 }), boolean()).map(
   ([distanceKm, durationMinutes, hasToll]) => createCandidate(distanceKm, durationMinutes, { hasToll }),
@@ -16,14 +13,6 @@ const CANDIDATE_LISTS = sample(array(candidateArbitrary, { minLength: 1, maxLeng
   seed: 1,
   numRuns: 2000,
 });
-
-function findTopRankedRoute(routes) {
-  const appRoutes = routes.map((route) => ({
-    ...route,
-    distanceKm: new Big(route.distanceMeters).div(1000),
-  }));
-  return routes[rankRoutes(appRoutes, COST_BASIS, 'cost')[0].index];
-}
 
 test("the app's top route is the provider's first, or burns least of the offered routes of its toll status", () => {
   for (const candidates of CANDIDATE_LISTS) {

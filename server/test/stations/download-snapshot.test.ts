@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { MS_PER_HOUR } from '../../../src/domain/calendar-date';
 import { spainFeed } from '../../src/providers/stations/feeds/spain';
 import { createSpanishFile, createSpanishRows, downloadFromLoopback } from './fixtures';
 
-const MS_PER_HOUR = 3_600_000;
 const NO_PRICE = { 'Precio Gasolina 95 E5': '' };
 
 function downloadRows(context, rows, previousSnapshot = null) {

@@ -1,11 +1,11 @@
 import Big from 'big.js';
 import { calculateCo2Kg } from '../fuel/consumption';
 import { getFuelType, type FuelType } from '../fuel/grades';
+import { groupRows } from '../group-rows';
 import { sumDecimals } from '../money';
 import { convertToLitres, type VolumeUnit } from '../units';
 import type { Vehicle } from '../vehicles/vehicle';
 import { sumHundredths } from './fixed-point';
-import { groupRows } from './group-rows';
 import type { ReportExpense, ReportTrip } from './report-rows';
 
 /** Two measures of the same Scope 1 emissions, which are never added. Volumes are in the user's unit. */

@@ -3,8 +3,8 @@
  * are exact and equal the printed totals, and thousands of rows need no big.js arithmetic.
  */
 import Big from 'big.js';
+import { groupRows } from '../group-rows';
 import type { Money } from '../money';
-import { groupRows } from './group-rows';
 
 export interface RowMoney {
   hundredths: number;

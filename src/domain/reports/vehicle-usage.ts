@@ -1,10 +1,10 @@
 import type Big from 'big.js';
 import type { CalendarDate } from '../calendar-date';
+import { groupRows } from '../group-rows';
 import type { Purpose } from '../trips/trip';
 import type { DistanceUnit } from '../units';
 import type { Vehicle } from '../vehicles/vehicle';
 import { sumTenths } from './fixed-point';
-import { groupRows } from './group-rows';
 import type { ReportExpense, ReportTrip } from './report-rows';
 
 export interface OdometerReading {

@@ -1,4 +1,4 @@
-import type { Coordinates } from '../coordinates';
+import { formatCoordinates, type Coordinates } from '../coordinates';
 
 export interface OperatingSystem {
   name: 'ios' | 'android';
@@ -22,10 +22,6 @@ export interface NavigationApp {
   /** Whether the app takes an origin and waypoints, and so follows the chosen route. */
   acceptsWaypoints: boolean;
   buildUrl: (handoff: Handoff) => string;
-}
-
-function formatCoordinates({ lat, lng }: Coordinates): string {
-  return `${lat.toFixed(6)},${lng.toFixed(6)}`;
 }
 
 function joinUrl(baseUrl: string, parameters: (string | false | null)[]): string {

@@ -1,5 +1,6 @@
 import { selectAdapterProfile, upsertAdapterProfile } from '../../database/adapter-profiles';
 import { runBatch, type Database } from '../../database/database';
+import { MS_PER_DAY } from '../../domain/calendar-date';
 import { parseVoltage } from '../../domain/obd/elm327-text';
 import type { PairedAdapter } from './paired-adapter';
 import { discoverProfile, initializeAdapter } from './discover-profile';
@@ -12,7 +13,7 @@ const ENGINE_START_RISE_VOLTS = 0.5;
 /** A battery at rest is about a volt below this, and an alternator above it. */
 const MIN_CHARGING_VOLTS = 13.7;
 /** Any command keeps the adapter awake at about 55 mA, which would drain the battery of an unused car. */
-const MAX_VOLTAGE_POLLING_MS = 24 * 60 * 60 * 1000;
+const MAX_VOLTAGE_POLLING_MS = MS_PER_DAY;
 /** The voltage rises only once, and the ECU may still be booting then. */
 const VOLTAGE_RISE_RETRY_COUNT = 2;
 /** No voltage rise follows when a car that is still running goes silent. */

@@ -1,4 +1,4 @@
-import { KM_PER_LATITUDE_DEGREE } from '../../../dev/fakes/car';
+import { KM_PER_DEGREE_OF_LATITUDE } from '../../../src/domain/coordinates';
 import type { ObdSample, ObdValues } from '../../../src/domain/obd/sample';
 import {
   advanceTrip,
@@ -32,8 +32,8 @@ export function buildSample(values: Partial<ObdSample>): ObdSample {
 export function shiftFix(fix: GpsFix, northKm: number, eastKm = 0): GpsFix {
   return {
     ...fix,
-    lat: fix.lat + northKm / KM_PER_LATITUDE_DEGREE,
-    lng: fix.lng + eastKm / KM_PER_LATITUDE_DEGREE,
+    lat: fix.lat + northKm / KM_PER_DEGREE_OF_LATITUDE,
+    lng: fix.lng + eastKm / KM_PER_DEGREE_OF_LATITUDE,
   };
 }
 

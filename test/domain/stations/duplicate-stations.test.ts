@@ -1,8 +1,7 @@
 import { MS_PER_DAY } from '../../../src/domain/calendar-date';
+import { KM_PER_DEGREE_OF_LATITUDE } from '../../../src/domain/coordinates';
 import { removeDuplicateStations } from '../../../src/domain/stations/duplicate-stations';
 import { buildNearbyStation, PRICE_TIME } from '../../support/stations';
-
-const KM_PER_DEGREE_OF_LATITUDE = 111.2;
 
 function buildRegistration(
   id,

@@ -1,7 +1,6 @@
+import { MS_PER_HOUR } from '../../../src/domain/calendar-date';
 import { connectToParkedCar, connectToRunningCar, startSupervisor } from '../../support/supervised-adapter';
 import { createEmptyApp, createTestApp } from '../../support/test-app';
-
-const HOUR_MS = 3_600_000;
 
 async function restartApp(car) {
   car.supervisor.setPairedAdapters([]);
@@ -74,7 +73,7 @@ test('stops probing a car that went silent in motion after 3 polls and 10 probes
   car.adapter.clearCommands();
 
   car.adapter.setIgnition(false);
-  await car.clock.advanceTime(HOUR_MS);
+  await car.clock.advanceTime(MS_PER_HOUR);
 
   expect(car.listBusRequests()).toHaveLength(13);
 });
@@ -82,7 +81,7 @@ test('stops probing a car that went silent in motion after 3 polls and 10 probes
 test('probes a parked car once on connecting', async () => {
   const car = await startSupervisor(await createTestApp());
 
-  await car.clock.advanceTime(HOUR_MS);
+  await car.clock.advanceTime(MS_PER_HOUR);
 
   expect(car.listBusRequests()).toEqual(['0100']);
 });
@@ -90,7 +89,7 @@ test('probes a parked car once on connecting', async () => {
 test('leaves the bus alone while parked', async () => {
   const car = await connectToParkedCar();
 
-  await car.clock.advanceTime(HOUR_MS);
+  await car.clock.advanceTime(MS_PER_HOUR);
 
   expect(car.listBusRequests()).toEqual([]);
 });
@@ -113,7 +112,7 @@ test.each([
     const car = await connectToParkedCar();
 
     car.adapter.setVoltage(voltage);
-    await car.clock.advanceTime(HOUR_MS);
+    await car.clock.advanceTime(MS_PER_HOUR);
 
     expect(car.listBusRequests()).toHaveLength(expectedProbeCount);
   },
@@ -157,7 +156,7 @@ test('ignores movement from before the car was parked', async () => {
 test('sends the adapter nothing after a day parked', async () => {
   const car = await connectToParkedCar();
 
-  car.clock.setTime(car.clock.getNow() + 24 * HOUR_MS);
+  car.clock.setTime(car.clock.getNow() + 24 * MS_PER_HOUR);
   await car.clock.advanceTime(60_000);
 
   expect(car.adapter.commands).toEqual([]);

@@ -5,7 +5,7 @@ import { runBatch } from '../../../src/database/database';
 import { startServices } from '../../../src/services/create-services';
 import { createBackupFile, createSampleApp, readUserData } from '../../support/backup';
 import { buildTrip, METRIC_REGION } from '../../support/builders';
-import { PAIRED_VEHICLE, startRecordingApp } from '../../support/recording-app';
+import { startPairedApp } from '../../support/recording-app';
 import { createEmptyApp, createTestApp } from '../../support/test-app';
 import { interruptEachStep } from './interrupt-each-step';
 
@@ -86,7 +86,7 @@ test('drops staging tables that a failed backup left', async () => {
 });
 
 test('discards the live trip and records no more', async () => {
-  const app = await startRecordingApp({ vehicles: [PAIRED_VEHICLE] });
+  const app = await startPairedApp();
   await app.driveCar(40);
 
   await app.services.backup.deleteAllData();

@@ -11,7 +11,7 @@ import {
   SAMPLE_PHOTO,
 } from '../../support/backup';
 import { buildTrip, buildVehicle } from '../../support/builders';
-import { PAIRED_VEHICLE, selectStoredTrips, startRecordingApp } from '../../support/recording-app';
+import { PAIRED_VEHICLE, selectStoredTrips, startPairedApp } from '../../support/recording-app';
 import { createEmptyApp, createTestApp } from '../../support/test-app';
 
 let backupFile;
@@ -128,7 +128,7 @@ test('does not switch crash reports back on', async () => {
 });
 
 test('refuses to open the picker during a trip', async () => {
-  const app = await startRecordingApp({ vehicles: [PAIRED_VEHICLE] });
+  const app = await startPairedApp();
   const pickFile = jest.spyOn(app.ports.documentPicker, 'pickFile');
   await app.driveCar(40);
 
@@ -137,7 +137,7 @@ test('refuses to open the picker during a trip', async () => {
 });
 
 test('keeps a trip that starts while the confirmation is open', async () => {
-  const app = await startRecordingApp({ vehicles: [PAIRED_VEHICLE] });
+  const app = await startPairedApp();
 
   await restoreFile(app, backupFile, { confirmRestore: () => app.driveCar(40).then(() => true) });
   await app.parkCar(300);
@@ -146,7 +146,7 @@ test('keeps a trip that starts while the confirmation is open', async () => {
 });
 
 test('keeps a trip that starts while the file is being staged', async () => {
-  const app = await startRecordingApp({ vehicles: [PAIRED_VEHICLE] });
+  const app = await startPairedApp();
 
   const result = await restoreFile(app, backupFile, {
     onProgress: (percent) => percent === 9 && app.recorder.startTrip(),
@@ -169,7 +169,7 @@ test.each([
   ['finished', () => backupFile],
   ['failed', () => editEntry(backupFile, 'records/trips-1.json', '{', '')],
 ])('records the next drive after a %s restore', async (_, createFile) => {
-  const app = await startRecordingApp({ vehicles: [PAIRED_VEHICLE] });
+  const app = await startPairedApp();
 
   await restoreFile(app, createFile());
   await app.driveCar(40);

@@ -1,5 +1,10 @@
 import { createTestPorts } from '../../support/test-ports';
-import { PAIRED_VEHICLE, selectStoredTrips, startRecordingApp } from '../../support/recording-app';
+import {
+  PAIRED_VEHICLE,
+  selectStoredTrips,
+  startPairedApp,
+  startRecordingApp,
+} from '../../support/recording-app';
 
 function startWithAccess(access, data = {}) {
   const ports = createTestPorts();
@@ -53,7 +58,7 @@ test.each([
 });
 
 test('GPS movement makes the adapter probe a car whose voltage did not rise', async () => {
-  const app = await startRecordingApp({ vehicles: [PAIRED_VEHICLE] });
+  const app = await startPairedApp();
   app.ports.bluetooth.adapter.configure({
     overrideReply: (command) => (command === 'ATRV' ? '12.4V\r>' : undefined),
   });
@@ -89,7 +94,7 @@ test('uses no hardware without a vehicle', async () => {
 });
 
 test('uses no hardware once deactivated', async () => {
-  const app = await startRecordingApp({ vehicles: [PAIRED_VEHICLE] });
+  const app = await startPairedApp();
   await app.driveCar(5);
 
   await app.recorder.deactivate();

@@ -3,11 +3,15 @@ import { tripSamples } from '../../../src/database/schema/recording';
 import { vehicles } from '../../../src/database/schema/vehicles';
 import { updateVehicle } from '../../../src/database/vehicles';
 import { buildVehicle, VEHICLE_ID } from '../../support/builders';
-import { PAIRED_VEHICLE, selectStoredTrips, startRecordingApp } from '../../support/recording-app';
+import {
+  PAIRED_VEHICLE,
+  selectStoredTrips,
+  startPairedApp,
+  startRecordingApp,
+} from '../../support/recording-app';
 import { createTestApp } from '../../support/test-app';
 
 const ONE_KM = expect.closeTo(1, 1);
-const startPairedApp = () => startRecordingApp({ vehicles: [PAIRED_VEHICLE] });
 
 test('records a drive for the vehicle of the adapter, not the active one', async () => {
   const app = await startRecordingApp({ vehicles: [buildVehicle({ id: 'active' }), PAIRED_VEHICLE] });

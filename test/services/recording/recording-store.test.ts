@@ -1,9 +1,7 @@
 import { createRecordingStore } from '../../../src/services/recording/recording-store';
 import { buildSample, PETROL_VEHICLE } from '../../domain/recording/simulated-drive';
-import { PAIRED_VEHICLE, startRecordingApp } from '../../support/recording-app';
+import { PAIRED_VEHICLE, startPairedApp, startRecordingApp } from '../../support/recording-app';
 import { createTestApp } from '../../support/test-app';
-
-const startPairedApp = () => startRecordingApp({ vehicles: [PAIRED_VEHICLE] });
 
 /** The store of a process that is launched now. */
 async function loadStore({ context }) {

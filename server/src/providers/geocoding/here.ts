@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { coordinatesSchema } from '../../../../contract/coordinates';
+import { formatCoordinates } from '../../../../src/domain/coordinates';
 import { HERE_ATTRIBUTION } from '../attributions';
-import { buildUpstreamUrl, formatCoordinatesParameter } from '../build-upstream-url';
+import { buildUpstreamUrl } from '../build-upstream-url';
 import { fetchUpstreamJson } from '../fetch-upstream';
 import { MAX_GEOCODE_RESULT_COUNT, type GeocodingProvider } from './geocoding-provider';
 
@@ -36,7 +37,7 @@ export function createHereGeocodingProvider({
       const url = bias
         ? buildUpstreamUrl(autosuggestUrl, '/v1/autosuggest', {
             ...parameters,
-            at: formatCoordinatesParameter(bias),
+            at: formatCoordinates(bias),
           })
         : buildUpstreamUrl(geocodeUrl, '/v1/geocode', parameters);
       const { items } = await fetchUpstreamJson({ providerName: 'HERE Search', url, signal }, responseSchema);

@@ -1,8 +1,9 @@
 import { decode } from '@here/flexpolyline';
 import Big from 'big.js';
 import { z } from 'zod';
+import { formatCoordinates } from '../../../../src/domain/coordinates';
 import { HERE_ATTRIBUTION } from '../attributions';
-import { buildUpstreamUrl, formatCoordinatesParameter } from '../build-upstream-url';
+import { buildUpstreamUrl } from '../build-upstream-url';
 import { fetchUpstreamJson } from '../fetch-upstream';
 import { UpstreamError } from '../upstream-error';
 import type { RouteCandidate, RoutePoint, RouteSearch, RoutingProvider } from './routing-provider';
@@ -77,8 +78,8 @@ function buildParameters({
 }: RouteSearch) {
   return {
     transportMode: 'car',
-    origin: formatCoordinatesParameter(origin),
-    destination: formatCoordinatesParameter(destination),
+    origin: formatCoordinates(origin),
+    destination: formatCoordinates(destination),
     routingMode: distanceWeight === 0 ? 'fast' : 'short',
     alternatives: alternatives ? 2 : 0,
     'avoid[features]': avoidTolls ? 'tollRoad' : undefined,

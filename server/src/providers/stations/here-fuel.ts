@@ -3,9 +3,10 @@ import { z } from 'zod';
 import { coordinatesSchema } from '../../../../contract/coordinates';
 import { currencyCodeSchema } from '../../../../contract/money';
 import type { Station, StationPrice } from '../../../../contract/stations';
+import { formatCoordinates } from '../../../../src/domain/coordinates';
 import type { FuelGrade } from '../../../../src/domain/fuel/grades';
 import { convertToPricePerLitre } from '../../../../src/domain/units';
-import { buildUpstreamUrl, formatCoordinatesParameter } from '../build-upstream-url';
+import { buildUpstreamUrl } from '../build-upstream-url';
 import { fetchUpstreamJson } from '../fetch-upstream';
 import { buildStations } from './build-stations';
 import type { StationRecord } from './feeds/feed';
@@ -66,7 +67,7 @@ export async function fetchHereStations(
   signal: AbortSignal,
 ): Promise<Station[]> {
   const url = buildUpstreamUrl(options.baseUrl, '/v3/stations', {
-    in: `circle:${formatCoordinatesParameter(circle)};r=${Math.ceil(circle.radiusKm * 1000)}`,
+    in: `circle:${formatCoordinates(circle)};r=${Math.ceil(circle.radiusKm * 1000)}`,
     returnAllStations: 'true',
     limit: PAGE_SIZE,
     apiKey: options.apiKey,

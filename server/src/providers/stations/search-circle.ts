@@ -1,13 +1,13 @@
-import type { Coordinates } from '../../../../src/domain/coordinates';
+import { getLongitudeScale, type Coordinates } from '../../../../src/domain/coordinates';
 
 /** Rounded down, so that a radius in degrees errs on the large side. */
-const KM_PER_DEGREE_OF_LATITUDE = 111;
+const MIN_KM_PER_DEGREE_OF_LATITUDE = 111;
 
 export interface SearchCircle extends Coordinates {
   radiusKm: number;
 }
 
 export function calculateRadiiInDegrees({ lat, radiusKm }: SearchCircle) {
-  const latitudeRadius = radiusKm / KM_PER_DEGREE_OF_LATITUDE;
-  return { latitudeRadius, longitudeRadius: latitudeRadius / Math.cos((lat * Math.PI) / 180) };
+  const latitudeRadius = radiusKm / MIN_KM_PER_DEGREE_OF_LATITUDE;
+  return { latitudeRadius, longitudeRadius: latitudeRadius / getLongitudeScale(lat) };
 }

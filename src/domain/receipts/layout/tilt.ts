@@ -1,7 +1,7 @@
+import { RADIANS_PER_DEGREE } from '../../coordinates';
 import { rankByScore } from '../ranking';
 import { deskewBoxes, getOffsetRatio, type TextBox } from './text-box';
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 /** From −10° to 10° in steps of 0.5°. */
 const CORRECTIONS_DEGREES = Array.from({ length: 41 }, (_, index) => index / 2 - 10);
 /** In aligned pairs. A large correction can also align each label with the amount of the next row. */
