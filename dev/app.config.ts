@@ -8,7 +8,6 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
   web: { bundler: 'metro', output: 'single' },
-  extra: { backendPort: process.env.PORT ?? '3000' },
 };
 
 export default config;

@@ -4,5 +4,5 @@ import Constants from 'expo-constants';
 export function getDevBackendUrl(): string {
   const bundlerHost = Constants.expoConfig?.hostUri ?? window.location.host;
   const { hostname } = new URL(`http://${bundlerHost}`);
-  return `http://${hostname}:${Constants.expoConfig?.extra?.backendPort}`;
+  return `http://${hostname}:${process.env.EXPO_PUBLIC_BACKEND_PORT}`;
 }
