@@ -71,6 +71,7 @@ test('releases the context and every bitmap when saving fails', async () => {
 
   await expect(imageEditor.saveJpeg(SOURCE_URI, OPTIONS)).rejects.toThrow('ENOSPC');
 
+  expect(images).not.toHaveLength(0);
   for (const sharedObject of [context, ...images]) expect(sharedObject.release).toHaveBeenCalledTimes(1);
 });
 

@@ -72,6 +72,8 @@ export async function* interruptEachStep(
       () => false,
     );
 
+    if (stepIndex === 0 && !wasInterrupted()) throw new Error('operation must call an interruptible port');
+
     // SQLite discards the open transaction of a process that ends.
     await (await ports.openSqlite()).execute('ROLLBACK').catch(() => undefined);
     const restartedApp = createEmptyApp(ports);

@@ -20,7 +20,7 @@ import {
 
 const RUN_OPTIONS = { seed: 20260101, numRuns: 10 };
 
-function generateDecimal(maximum, decimalPlaces) {
+function createArbitraryDecimal(maximum, decimalPlaces) {
   return fc
     .noBias(fc.integer({ min: 1, max: maximum * 10 ** decimalPlaces }))
     .map((digits) => new Big(`${digits}e-${decimalPlaces}`));
@@ -33,27 +33,27 @@ const rowFields = {
 
 const arbitraryTrip = fc.record({
   ...rowFields,
-  distanceKm: generateDecimal(300, 6),
-  fuelL: generateDecimal(30, 6),
+  distanceKm: createArbitraryDecimal(300, 6),
+  fuelL: createArbitraryDecimal(30, 6),
   fuelGrade: fc.constantFrom('regular', 'diesel'),
 });
 
 const arbitraryExpense = fc.record({
   ...rowFields,
   category: fc.constantFrom(...EXPENSE_CATEGORIES),
-  amount: generateDecimal(100, 2),
+  amount: createArbitraryDecimal(100, 2),
   currency: fc.constantFrom('EUR', 'CHF'),
-  volumeL: generateDecimal(50, 6),
+  volumeL: createArbitraryDecimal(50, 6),
   tripIndex: fc.nat(12),
 });
 
 const arbitraryRate = fc.record({
-  amountPerUnit: generateDecimal(1, 4),
+  amountPerUnit: createArbitraryDecimal(1, 4),
   unit: fc.constantFrom(...DISTANCE_UNITS),
   tier: fc.option(
     fc.record({
       threshold: fc.integer({ min: 1, max: 1000 }),
-      amountPerUnit: generateDecimal(1, 4),
+      amountPerUnit: createArbitraryDecimal(1, 4),
       scope: fc.constantFrom('all-vehicles', 'per-vehicle'),
     }),
   ),
@@ -139,6 +139,7 @@ describe.each(UNIT_SYSTEMS)('in %s units', (units) => {
 
       expect(report.distance).toEqual(sumDecimals(distances));
       expect(report.emissions.burned.volume).toEqual(sumDecimals(volumes));
+      expect(report.rateBands).not.toHaveLength(0);
       for (const band of report.rateBands)
         expect(band.amount).toEqual(band.distance.times(band.amountPerUnit).round(2));
     }));
