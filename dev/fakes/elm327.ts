@@ -57,7 +57,7 @@ export function createFakeElm327(clock: Clock) {
   let voltage = RESTING_VOLTAGE;
   let pollRequestCount = 0;
 
-  function answerAtCommand(command: string): string[] {
+  function executeAtCommand(command: string): string[] {
     const [, settingLetter, settingValue] = /^AT([ESH])([01])$/.exec(command) ?? [];
     if (settingLetter) {
       if (!options.ignoresSettings) settings = { ...settings, [settingLetter]: settingValue === '1' };
@@ -80,7 +80,7 @@ export function createFakeElm327(clock: Clock) {
     return command === 'ATRV' ? [`${voltage.toFixed(1)}V`] : ['?'];
   }
 
-  function answerFromEcu(pids: number[]): string[] {
+  function buildEcuReply(pids: number[]): string[] {
     const data = pids.flatMap((pid) => {
       const bytes = encodePidData(pid, options.supportedSignals, carState);
       return bytes ? [pid, ...bytes] : [];
@@ -90,15 +90,15 @@ export function createFakeElm327(clock: Clock) {
     return lines.map((fields) => fields.join(settings.S ? ' ' : ''));
   }
 
-  function answerPidRequest(pids: number[]): string[] {
+  function executePidRequest(pids: number[]): string[] {
     if (selectedProtocol === '0' && !hasFoundProtocol) {
       hasFoundProtocol = isIgnitionOn;
-      return ['SEARCHING...', ...(isIgnitionOn ? answerPidRequest(pids) : ['UNABLE TO CONNECT'])];
+      return ['SEARCHING...', ...(isIgnitionOn ? executePidRequest(pids) : ['UNABLE TO CONNECT'])];
     }
     if (!hasFoundProtocol && selectedProtocol !== PROTOCOL_DIGITS[options.protocol]) return ['CAN ERROR'];
     if (pids.length > 1 && options.protocol === 'kwp') return ['NO DATA'];
     if (pids.length > 1 && options.multiPid === 'rejected') return ['?'];
-    return answerFromEcu(options.multiPid === 'first-pid-only' ? pids.slice(0, 1) : pids);
+    return buildEcuReply(options.multiPid === 'first-pid-only' ? pids.slice(0, 1) : pids);
   }
 
   function buildReply(command: string): string {
@@ -107,7 +107,7 @@ export function createFakeElm327(clock: Clock) {
     const pids = pidDigits?.match(/../g)?.map((pid) => parseInt(pid, 16)) ?? [];
     if (pids.some((pid) => pid % 32 !== 0)) pollRequestCount += 1;
     if (pids.length > 1 && options.multiPid === 'hangs') return '';
-    const lines = pids.length > 0 ? answerPidRequest(pids) : answerAtCommand(command);
+    const lines = pids.length > 0 ? executePidRequest(pids) : executeAtCommand(command);
     return `${[...echo, ...lines].join('\r')}\r\r>`;
   }
 

@@ -30,9 +30,9 @@ export function createSimulator(ports: SimulatedPorts) {
     stateChanges.emit();
   }
 
-  function driveFrom(elapsedSeconds: number) {
+  function runDriveCycle(elapsedSeconds: number) {
     void car.updateState(getDriveCycleState(elapsedSeconds));
-    cancelDrive = clock.startTimer(MS_PER_SECOND, () => driveFrom(elapsedSeconds + 1));
+    cancelDrive = clock.startTimer(MS_PER_SECOND, () => runDriveCycle(elapsedSeconds + 1));
   }
 
   function setAdapterInRange(isAdapterInRange: boolean) {
@@ -53,7 +53,7 @@ export function createSimulator(ports: SimulatedPorts) {
     startDrive({ withAdapter }: { withAdapter: boolean }) {
       bluetooth.adapter.setIgnition(true);
       setAdapterInRange(withAdapter);
-      driveFrom(0);
+      runDriveCycle(0);
       updateState({ isDriving: true });
     },
 

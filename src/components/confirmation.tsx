@@ -6,7 +6,7 @@ import { SheetHost } from './sheet-host';
 import { Text } from './text';
 import { SPACING } from './theme';
 
-interface Question {
+interface ConfirmationPrompt {
   title: string;
   message?: string;
   confirmLabel: string;
@@ -14,47 +14,47 @@ interface Question {
   isDestructive?: boolean;
 }
 
-type AskConfirmation = (question: Question) => Promise<boolean>;
+type RequestConfirmation = (prompt: ConfirmationPrompt) => Promise<boolean>;
 
-const ConfirmationContext = createContext<AskConfirmation>(() => Promise.resolve(false));
+const ConfirmationContext = createContext<RequestConfirmation>(() => Promise.resolve(false));
 
-/** Returns a function that asks the user a question and resolves to whether they confirmed. */
-export function useConfirmation(): AskConfirmation {
+/** Returns a function that shows a prompt and resolves to whether the user confirmed it. */
+export function useConfirmation(): RequestConfirmation {
   return useContext(ConfirmationContext);
 }
 
 /** Contains the `SheetHost`, so that a sheet's content can ask for confirmation too. */
 export function ConfirmationProvider({ children }: { children: ReactNode }) {
-  const [pending, setPending] = useState<(Question & { resolve: (isConfirmed: boolean) => void }) | null>(
-    null,
-  );
-  const askConfirmation = useCallback<AskConfirmation>(
-    (question) => new Promise((resolve) => setPending({ ...question, resolve })),
+  const [pending, setPending] = useState<
+    (ConfirmationPrompt & { resolve: (isConfirmed: boolean) => void }) | null
+  >(null);
+  const requestConfirmation = useCallback<RequestConfirmation>(
+    (prompt) => new Promise((resolve) => setPending({ ...prompt, resolve })),
     [],
   );
 
-  function answerQuestion(isConfirmed: boolean) {
+  function resolvePrompt(isConfirmed: boolean) {
     pending?.resolve(isConfirmed);
     setPending(null);
   }
 
   return (
-    <ConfirmationContext value={askConfirmation}>
+    <ConfirmationContext value={requestConfirmation}>
       <SheetHost>
         {children}
         {pending && (
-          <Sheet title={pending.title} onDismiss={() => answerQuestion(false)}>
+          <Sheet title={pending.title} onDismiss={() => resolvePrompt(false)}>
             {pending.message !== undefined && <Text>{pending.message}</Text>}
             <View style={styles.actions}>
               <Button
                 label={pending.confirmLabel}
                 variant={pending.isDestructive ? 'destructive-filled' : 'primary'}
-                onPress={() => answerQuestion(true)}
+                onPress={() => resolvePrompt(true)}
               />
               <Button
                 label={pending.cancelLabel ?? 'Cancel'}
                 variant="text"
-                onPress={() => answerQuestion(false)}
+                onPress={() => resolvePrompt(false)}
               />
             </View>
           </Sheet>

@@ -12,10 +12,10 @@ interface Props {
 
 /** Calls `onDelete` once the user has confirmed. */
 export function DeleteButton({ label, title, message, onDelete }: Props) {
-  const askConfirmation = useConfirmation();
+  const requestConfirmation = useConfirmation();
   const { mutate: confirmAndDelete } = useMutation({
     mutationFn: async () => {
-      if (await askConfirmation({ title, message, confirmLabel: 'Delete', isDestructive: true }))
+      if (await requestConfirmation({ title, message, confirmLabel: 'Delete', isDestructive: true }))
         await onDelete();
     },
   });

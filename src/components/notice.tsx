@@ -10,7 +10,7 @@ interface Props {
   action?: { label: string; onPress: () => void };
 }
 
-/** A banner. Show one only when something needs the user. */
+/** A banner. Show one only when the user has to act. */
 export function Notice({ message, tone = 'warning', action }: Props) {
   const { colors } = useAppTheme();
   const isTextLarge = useIsTextLarge();

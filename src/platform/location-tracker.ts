@@ -35,7 +35,7 @@ function toGpsFix({ timestamp, coords }: Location.LocationObject): GpsFix {
 
 /**
  * Without background permission, Android gets updates only through expo-location's own foreground service.
- * That service cannot start from the background, so it is used for nothing but a trip started by hand.
+ * That service cannot start from the background, so it is used for nothing but a manually started trip.
  */
 async function getServiceOptions(): Promise<Location.LocationTaskOptions> {
   if (Platform.OS !== 'android' || (await Location.getBackgroundPermissionsAsync()).granted) return {};

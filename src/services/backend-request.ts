@@ -3,7 +3,7 @@ import type { Connectivity } from '../ports/connectivity';
 type BackendResult<Reply> =
   { kind: 'answered'; reply: Reply } | { kind: 'offline' } | { kind: 'unavailable' };
 
-/** Runs a backend call and tells a missing connection from a failing backend. */
+/** Runs a backend call and distinguishes a missing connection from a failing backend. */
 export async function requestBackend<Reply>(
   connectivity: Connectivity,
   sendRequest: () => Promise<Reply>,

@@ -20,12 +20,14 @@ test.each(['disabled', 'denied', 'approximate', 'foreground', 'background'])(
 );
 
 test.each([
-  { level: 'background', answer: 'foreground', expectedCount: 1 },
-  { level: 'background', answer: 'denied', expectedCount: 0 },
-  { level: 'foreground', answer: 'foreground', expectedCount: 0 },
-])('a $level request that first gets $answer shows $expectedCount more prompts', async (testCase) => {
+  { level: 'background', grantedAccess: 'foreground', expectedCount: 1 },
+  { level: 'background', grantedAccess: 'denied', expectedCount: 0 },
+  { level: 'foreground', grantedAccess: 'foreground', expectedCount: 0 },
+])('a $level request that first gets $grantedAccess shows $expectedCount more prompts', async (testCase) => {
   mockLocationAccess('denied');
-  Location.requestForegroundPermissionsAsync.mockImplementation(() => mockLocationAccess(testCase.answer));
+  Location.requestForegroundPermissionsAsync.mockImplementation(() =>
+    mockLocationAccess(testCase.grantedAccess),
+  );
 
   await requestLocationAccess(testCase.level);
 

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { scoreReceiptFile } from './receipt-scores';
 
-const MIN_RIGHT_PERCENT = { fuelNumbers: 90, date: 95, category: 95 };
-const MAX_WRONG_AMOUNT_PERCENT = 4;
+const MIN_CORRECT_PERCENT = { fuelNumbers: 90, date: 95, category: 95 };
+const MAX_INCORRECT_AMOUNT_PERCENT = 4;
 
 for (const fileName of ['receipts.jsonl', 'receipts-noisy.jsonl']) {
   describe(fileName, () => {
@@ -11,18 +11,21 @@ for (const fileName of ['receipts.jsonl', 'receipts-noisy.jsonl']) {
     console.log(fileName);
     console.table(scores);
 
-    for (const [field, minPercent] of Object.entries(MIN_RIGHT_PERCENT)) {
+    for (const [field, minPercent] of Object.entries(MIN_CORRECT_PERCENT)) {
       test(`reads ${field} correctly on at least ${minPercent}% of receipts`, () => {
-        const { right, scored } = scores[field];
+        const { correct, scored } = scores[field];
 
-        assert.ok((right / scored) * 100 >= minPercent, `${right} of ${scored} are right`);
+        assert.ok((correct / scored) * 100 >= minPercent, `${correct} of ${scored} are correct`);
       });
     }
 
-    test(`gives a wrong amount on at most ${MAX_WRONG_AMOUNT_PERCENT}% of receipts`, () => {
-      const { wrong, scored } = scores.amount;
+    test(`gives an incorrect amount on at most ${MAX_INCORRECT_AMOUNT_PERCENT}% of receipts`, () => {
+      const { incorrect, scored } = scores.amount;
 
-      assert.ok((wrong / scored) * 100 <= MAX_WRONG_AMOUNT_PERCENT, `${wrong} of ${scored} are wrong`);
+      assert.ok(
+        (incorrect / scored) * 100 <= MAX_INCORRECT_AMOUNT_PERCENT,
+        `${incorrect} of ${scored} are incorrect`,
+      );
     });
   });
 }

@@ -23,7 +23,7 @@ test('each committed file equals its rebuild', () => {
   assert.deepEqual(stalePaths, []);
 });
 
-const SPOT_VALUES = [
+const EXPECTED_RATINGS = [
   ['us/2010', 'Toyota', 'Prius', '1.8 L hybrid, CVT, FWD', 4.7],
   ['us/2018', 'Toyota', 'Camry', 'LE/SE, 2.5 L, 8-speed automatic, FWD', 7.35],
   ['us/2020', 'Ford', 'F-150', 'Pickup 4WD, 2.7 L, 10-speed automatic', 11.76],
@@ -31,7 +31,7 @@ const SPOT_VALUES = [
   ['uk/2016', 'Peugeot', '308', '1.6 BlueHDi 100 S&S Access/Active, diesel, 5-speed manual', 3.6],
 ];
 
-for (const [edition, make, model, trimName, expectedLPer100] of SPOT_VALUES) {
+for (const [edition, make, model, trimName, expectedLPer100] of EXPECTED_RATINGS) {
   test(`${edition} rates the ${make} ${model} at ${expectedLPer100} L/100 km`, () => {
     const trims = JSON.parse(rebuiltFiles.get(`${edition}.json`))[make][model];
 

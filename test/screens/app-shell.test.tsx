@@ -60,15 +60,18 @@ test('Save scrolls to a picker that has an error', async () => {
 test.each([
   ['Keep editing', '/feedback'],
   ['Discard', '/'],
-])('asks before leaving a form with typed text, and %s leads to %s', async (answer, expectedPathname) => {
-  const { getPathname } = await renderScreen('/feedback');
-  await fillField('Your idea or problem', 'Add a widget');
+])(
+  'asks before leaving a form with typed text, and %s leads to %s',
+  async (buttonLabel, expectedPathname) => {
+    const { getPathname } = await renderScreen('/feedback');
+    await fillField('Your idea or problem', 'Add a widget');
 
-  act(() => router.back());
-  await pressButton(answer);
+    act(() => router.back());
+    await pressButton(buttonLabel);
 
-  expect(getPathname()).toBe(expectedPathname);
-});
+    expect(getPathname()).toBe(expectedPathname);
+  },
+);
 
 test('a render error is reported and offers a retry', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);

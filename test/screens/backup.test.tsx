@@ -21,13 +21,13 @@ test('shares one dated file', async () => {
 });
 
 test.each([
-  { answer: 'Yes, it’s saved', expectedLabel: 'Last backup: 18 Mar 2026' },
-  { answer: 'No', expectedLabel: 'Last backup: Never' },
-])('shows "$expectedLabel" after the answer "$answer"', async ({ answer, expectedLabel }) => {
+  { buttonLabel: 'Yes, it’s saved', expectedLabel: 'Last backup: 18 Mar 2026' },
+  { buttonLabel: 'No', expectedLabel: 'Last backup: Never' },
+])('shows "$expectedLabel" after pressing "$buttonLabel"', async ({ buttonLabel, expectedLabel }) => {
   await renderApp(await createSampleApp(), '/backup');
 
   await pressButton('Back up now');
-  await pressButton(answer);
+  await pressButton(buttonLabel);
 
   expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
 });
@@ -63,13 +63,13 @@ test('shows what the chosen file holds', async () => {
 });
 
 test.each([
-  { answer: 'Replace my data', tripId: 'trip-1' },
-  { answer: 'Cancel', tripId: 'other-trip' },
-])('holds $tripId after the answer "$answer"', async ({ answer, tripId }) => {
+  { buttonLabel: 'Replace my data', tripId: 'trip-1' },
+  { buttonLabel: 'Cancel', tripId: 'other-trip' },
+])('holds $tripId after pressing "$buttonLabel"', async ({ buttonLabel, tripId }) => {
   const app = await createOtherApp();
   await pickSampleBackup(app);
 
-  await pressButton(answer);
+  await pressButton(buttonLabel);
 
   expect(await readUserData(app)).toMatchObject({ trips: [{ id: tripId }] });
 });

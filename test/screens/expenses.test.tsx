@@ -131,11 +131,11 @@ test('saves a receipt from abroad in its own currency', async () => {
 test.each([
   ['Cancel', 1],
   ['Save anyway', 2],
-])('after %s on a duplicate, holds %d expenses', async (answer, expectedCount) => {
+])('after %s on a duplicate, holds %d expenses', async (buttonLabel, expectedCount) => {
   const app = await startExpense('Fuel', '60', { expenses: [buildExpense({ date: '2026-03-18' })] });
   await pressButton('Save');
 
-  await pressButton(answer);
+  await pressButton(buttonLabel);
 
   expect(await listExpenses(app)).toHaveLength(expectedCount);
 });
@@ -169,11 +169,11 @@ test('opens with the trip, its date and the category from the URL', async () => 
 test.each([
   ['Replace it', [{ source: 'manual', tripId: TRIP.id }]],
   ['Keep both', [{ source: 'manual', tripId: null }, { source: 'plan' }]],
-])('applies %s to an unlinked toll on the date of a planned toll', async (answer, expectedExpenses) => {
+])('applies %s to an unlinked toll on the date of a planned toll', async (buttonLabel, expectedExpenses) => {
   const app = await startExpense('Toll', '3.20', { trips: [TRIP], expenses: [PLANNED_TOLL] });
   await pressButton('Save');
 
-  await pressButton(answer);
+  await pressButton(buttonLabel);
 
   expect(await listExpenses(app)).toMatchObject(expectedExpenses);
 });

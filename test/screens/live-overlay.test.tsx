@@ -99,7 +99,7 @@ describe('the overlay', () => {
   });
 });
 
-describe('recording by hand', () => {
+describe('manual recording', () => {
   const UNPAIRED = { vehicles: undefined };
 
   test('works without background access', async () => {

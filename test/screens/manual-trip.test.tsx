@@ -50,7 +50,7 @@ test('keeps a chosen purpose when the vehicle changes', async () => {
   expect(screen.getByRole('radio', { name: 'Personal' })).toBeChecked();
 });
 
-test('closes without a question while nothing is typed', async () => {
+test('closes without a confirmation while nothing is typed', async () => {
   const { getPathname } = await renderScreen('/trips');
   await pressButton('Add manual trip');
 
@@ -62,12 +62,12 @@ test('closes without a question while nothing is typed', async () => {
 test.each([
   ['Don’t add', 1],
   ['Add anyway', 2],
-])('asks before it repeats a recorded trip, and "%s" leaves %d', async (answer, expectedTripCount) => {
+])('asks before it repeats a recorded trip, and "%s" leaves %d', async (buttonLabel, expectedTripCount) => {
   const { services } = await renderScreen('/trip/new', { trips: [buildTrip({ date: '2026-03-18' })] });
   await fillField('Distance', '98');
   await pressButton('Save');
 
-  await pressButton(answer);
+  await pressButton(buttonLabel);
 
   expect(await services.trips.listTrips({ kind: 'all' }, null)).toHaveLength(expectedTripCount);
 });

@@ -207,7 +207,7 @@ describe('Trip Detail', () => {
     expect(await readExpenses(app)).toMatchObject([{ tripId: 'trip', amount: new Big('3.1') }]);
   });
 
-  test('deletes a trip with unsaved changes after one question', async () => {
+  test('deletes a trip with unsaved changes after one confirmation', async () => {
     await renderScreen('/trips', { trips: [MEASURED_TRIP] });
     await pressButton(/100\.0 km/);
     await fillField('Notes', 'Unsaved');

@@ -87,7 +87,7 @@ describe('Add vehicle', () => {
     expect(screen.getByLabelText('Rated consumption')).toHaveDisplayValue('4.7');
   });
 
-  test('names the edition that stands in for a missing one', async () => {
+  test('names the edition that substitutes for a missing one', async () => {
     await renderScreen('/vehicles/new');
 
     await pickOptions({ Year: '2021', Make: 'Volkswagen', Model: 'Polo' });

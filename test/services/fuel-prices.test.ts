@@ -32,7 +32,7 @@ test('gives every trip its cost when the first price is entered', async () => {
   expect(await listTripCosts()).toEqual(['12 EUR', '12 EUR', '12 EUR']);
 });
 
-test('leaves earlier trips alone when a new price is entered', async () => {
+test('does not reprice earlier trips when a new price is entered', async () => {
   const { addPriceAt, listTripCosts } = await createAppWithTrips();
   await addPriceAt('2026-01-01', '1.5');
 

@@ -93,7 +93,7 @@ describe('favourites', () => {
     await stations.setBrandFavourite("Sainsbury's", isFavourite);
   }
 
-  test('survive a restart', async () => {
+  test('persist across a restart', async () => {
     const { services, ports } = await createTestApp();
     await setFavourites(services, true);
 

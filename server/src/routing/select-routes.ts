@@ -76,7 +76,7 @@ function isWithinDurationLimit(route: RouteCandidate, referenceRoute: RouteCandi
   );
 }
 
-/** Ferry fares are unknown, so a ferry would pass for a free shortcut. */
+/** Ferry fares are unknown, so a ferry route would be ranked as if the crossing were free. */
 function addsFerry(route: RouteCandidate, referenceRoute: RouteCandidate): boolean {
   return route.hasFerry && !referenceRoute.hasFerry;
 }

@@ -6,10 +6,10 @@ import { selectRoutes } from '../../src/routing/select-routes';
 import { findTopRankedRoute } from '../support/find-top-ranked-route';
 import { createCandidate } from '../support/provider-fixtures';
 
-const candidateArbitrary = tuple(integer({ min: 15, max: 30 }), integer({ min: 12, max: 45 }), boolean()).map(
+const arbitraryCandidate = tuple(integer({ min: 15, max: 30 }), integer({ min: 12, max: 45 }), boolean()).map(
   ([distanceKm, durationMinutes, hasToll]) => createCandidate(distanceKm, durationMinutes, { hasToll }),
 );
-const CANDIDATE_LISTS = sample(array(candidateArbitrary, { minLength: 1, maxLength: 9 }), {
+const CANDIDATE_LISTS = sample(array(arbitraryCandidate, { minLength: 1, maxLength: 9 }), {
   seed: 1,
   numRuns: 2000,
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildStations } from '../../src/providers/stations/build-stations';
-import { isPublicFuelStation, keepOnePerForecourt } from '../../src/providers/stations/feeds/osm';
+import { isPublicFuelStation, removeDuplicateRecords } from '../../src/providers/stations/feeds/osm';
 
 function createRecord(overrides = {}) {
   return {
@@ -107,7 +107,7 @@ for (const [description, neighbour, expectedIds] of [
     const records = [createRecord({ id: 'way', ...neighbour }), createRecord({ id: 'node', brand: 'Shell' })];
 
     assert.deepEqual(
-      keepOnePerForecourt(records).map(({ id }) => id),
+      removeDuplicateRecords(records).map(({ id }) => id),
       expectedIds,
     );
   });

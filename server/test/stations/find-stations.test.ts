@@ -26,9 +26,9 @@ function indexFeed(feed, locationsById) {
 
 const rejectHereRequest = () => Promise.reject(new UpstreamError('HERE', 'failed'));
 
-async function searchAround(centre, sources) {
+async function searchStations(center, sources) {
   const response = await findStations(
-    { ...centre, radiusKm: 10 },
+    { ...center, radiusKm: 10 },
     { nationalFeeds: [], ...sources },
     SEARCH_CONTEXT,
   );
@@ -41,20 +41,20 @@ test('includes a station at 9.9 km and excludes one at 10.1 km', async () => {
     outside: { ...MADRID, lat: 40.5076 },
   });
 
-  assert.deepEqual((await searchAround(MADRID, { nationalFeeds: [spain] })).ids, ['inside']);
+  assert.deepEqual((await searchStations(MADRID, { nationalFeeds: [spain] })).ids, ['inside']);
 });
 
 test('returns both sides of a border with both attributions', async () => {
   const nationalFeeds = [indexFeed(franceFeed, { french: HENDAYE }), indexFeed(spainFeed, { spanish: IRUN })];
 
-  const { ids, attribution } = await searchAround(IRUN, { nationalFeeds });
+  const { ids, attribution } = await searchStations(IRUN, { nationalFeeds });
 
   assert.deepEqual(ids, ['french', 'spanish']);
   assert.match(attribution, /Licence Ouverte.* · Ministerio/);
 });
 
 test('takes from HERE only the side of a border that has no feed', async () => {
-  const { ids } = await searchAround(ANNEMASSE, {
+  const { ids } = await searchStations(ANNEMASSE, {
     nationalFeeds: [indexFeed(franceFeed, { french: ANNEMASSE })],
     findHereStations: async () =>
       createStations({ hereFrench: { lat: 46.18, lng: 6.26 }, hereSwiss: GENEVA }),
@@ -64,7 +64,7 @@ test('takes from HERE only the side of a border that has no feed', async () => {
 });
 
 test('lists a station once when the extract and a feed disagree on its country', async () => {
-  const { ids } = await searchAround(GENEVA, {
+  const { ids } = await searchStations(GENEVA, {
     nationalFeeds: [indexFeed(franceFeed, { french: GENEVA })],
     osmExtract: indexFeed(osmFeed, { duplicate: { ...GENEVA, lat: 46.2005 } }),
   });
@@ -75,7 +75,7 @@ test('lists a station once when the extract and a feed disagree on its country',
 test('does not call HERE inside a country that has a feed', async () => {
   const findHereStations = mock.fn();
 
-  await searchAround(MADRID, {
+  await searchStations(MADRID, {
     nationalFeeds: [indexFeed(spainFeed, { spanish: MADRID })],
     findHereStations,
   });
@@ -88,7 +88,7 @@ for (const [outcome, findHereStations] of Object.entries({
   'has no stations': async () => [],
 })) {
   test(`uses the extract when HERE ${outcome}`, async () => {
-    const { ids } = await searchAround(GENEVA, {
+    const { ids } = await searchStations(GENEVA, {
       osmExtract: indexFeed(osmFeed, { mapped: GENEVA }),
       findHereStations,
     });
@@ -101,24 +101,24 @@ test("returns the feed's stations when HERE fails across the border", async () =
   const nationalFeeds = [indexFeed(franceFeed, { french: ANNEMASSE })];
 
   assert.deepEqual(
-    (await searchAround(ANNEMASSE, { nationalFeeds, findHereStations: rejectHereRequest })).ids,
+    (await searchStations(ANNEMASSE, { nationalFeeds, findHereStations: rejectHereRequest })).ids,
     ['french'],
   );
 });
 
 test('rejects when HERE is the only source and fails', async () => {
-  await assert.rejects(searchAround(GENEVA, { findHereStations: rejectHereRequest }), UpstreamError);
+  await assert.rejects(searchStations(GENEVA, { findHereStations: rejectHereRequest }), UpstreamError);
 });
 
 test('rejects in a country whose feed is not loaded', async () => {
   await assert.rejects(
-    searchAround(MADRID, { nationalFeeds: [{ feed: spainFeed, index: null }] }),
+    searchStations(MADRID, { nationalFeeds: [{ feed: spainFeed, index: null }] }),
     /spain is not loaded/,
   );
 });
 
 test('reports coverage in an empty part of a country that has a feed', async () => {
-  const { ids, hasCoverage } = await searchAround(MADRID, {
+  const { ids, hasCoverage } = await searchStations(MADRID, {
     nationalFeeds: [indexFeed(spainFeed, { spanish: IRUN })],
   });
 
@@ -126,19 +126,19 @@ test('reports coverage in an empty part of a country that has a feed', async () 
 });
 
 test('reports no coverage in a country with no source, and lists the stations across the border', async () => {
-  const { ids, hasCoverage } = await searchAround(GENEVA, {
+  const { ids, hasCoverage } = await searchStations(GENEVA, {
     nationalFeeds: [indexFeed(franceFeed, { french: ANNEMASSE })],
   });
 
   assert.deepEqual([ids, hasCoverage], [['french'], false]);
 });
 
-for (const centre of [
+for (const center of [
   { lat: 90, lng: 0 },
   { lat: 0, lng: 180 },
 ]) {
-  test(`reports no coverage at ${centre.lat}, ${centre.lng}`, async () => {
-    const { hasCoverage } = await searchAround(centre, {
+  test(`reports no coverage at ${center.lat}, ${center.lng}`, async () => {
+    const { hasCoverage } = await searchStations(center, {
       osmExtract: indexFeed(osmFeed, { mapped: GENEVA }),
     });
 

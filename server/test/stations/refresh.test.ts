@@ -68,7 +68,7 @@ test('replaces an expired copy with a valid download', async (context) => {
   assert.equal(provider.getFeedStatuses()[0].skippedRowCount, 1);
 });
 
-test('does not download while the cached copy is younger than the refresh interval', async (context) => {
+test('does not download while the cached copy is newer than the refresh interval', async (context) => {
   context.mock.method(Date, 'now', () => NOW);
   const { initialRefresh, requests } = await startProvider(context, {
     handleRequest: sendValidFile,

@@ -21,10 +21,10 @@ export function FormScreen<Input extends FieldValues, Output>(props: Props<Input
   const { submitForm, isSubmitting } = useFormSubmit(props);
   const { isDirty } = useFormState({ control: props.form.control });
   const navigation = useNavigation();
-  const askConfirmation = useConfirmation();
+  const requestConfirmation = useConfirmation();
 
   usePreventRemove(isDirty, ({ data }) => {
-    void askConfirmation({
+    void requestConfirmation({
       title: 'Discard your changes?',
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',
@@ -49,7 +49,7 @@ export function FormScreen<Input extends FieldValues, Output>(props: Props<Input
   );
 }
 
-/** Leaves a `FormScreen` without the question about unsaved changes. Call it after a save or a delete. */
+/** Leaves a `FormScreen` without the prompt about unsaved changes. Call it after a save or a delete. */
 export function closeFormScreen<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
   navigateAway = () => router.back(),

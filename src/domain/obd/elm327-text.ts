@@ -43,19 +43,19 @@ export function findElm327Error(lines: readonly string[]): Elm327Error | undefin
   return ERROR_PATTERNS.find(({ pattern }) => lines.some((line) => pattern.test(line)))?.error;
 }
 
-/** Parses the reply to an AT command. The last line is the answer; earlier ones are echo or noise. */
+/** Parses the reply to an AT command. The last line is the result; earlier ones are echo or noise. */
 export function parseTextReply(lines: readonly string[]): TextReply {
   const text = lines[lines.length - 1] ?? '';
   const error = findElm327Error([text]);
   return error ? { kind: 'error', error } : { kind: 'text', text };
 }
 
-/** Parses the answer to ATRV, such as "12.6V". */
+/** Parses the reply to ATRV, such as "12.6V". */
 export function parseVoltage(text: string): number | null {
   return /^\d+\.\d+ ?V?$/i.test(text) ? parseFloat(text) : null;
 }
 
-/** Parses the answer to ATDPN: a protocol digit, after an "A" if it was found by search. 0 is none. */
+/** Parses the reply to ATDPN: a protocol digit, after an "A" if it was found by search. 0 is none. */
 export function parseProtocol(text: string): string | null {
   return /^A?([1-9])$/.exec(text)?.[1] ?? null;
 }

@@ -62,7 +62,7 @@ function getRowOffsetRatio(box: TextBox, row: readonly TextBox[]): number {
 
 function joinRow(row: readonly TextBox[]): string {
   return [...row]
-    .sort((a, b) => a.centre.x - b.centre.x)
+    .sort((a, b) => a.center.x - b.center.x)
     .map((box) => box.text.trim())
     .join(' ');
 }

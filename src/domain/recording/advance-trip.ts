@@ -27,7 +27,7 @@ import {
   type TripPhase,
 } from './trip-phase';
 
-/** All that the recorder knows. It is plain JSON, so that it can be stored as the checkpoint. */
+/** The recorder's complete state. It is plain JSON, so that it can be stored as the checkpoint. */
 export interface RecordingState {
   phase: TripPhase;
   gpsFilter: GpsFilter | null;

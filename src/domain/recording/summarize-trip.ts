@@ -26,13 +26,13 @@ export function summarizeTrip(trip: LiveTrip): RecordedTrip | null {
   if (!distance.movement || distance.totalKm < MIN_TRIP_DISTANCE_KM) return null;
 
   const hasSamples = trip.sampledAt !== null;
-  const isProbablyOwnDrive = isDrivingSpeed(trip.peakSpeed) && trip.adapterSearch !== 'searching';
+  const isConfirmedByGps = isDrivingSpeed(trip.peakSpeed) && trip.adapterSearch !== 'searching';
   return {
     vehicleId: vehicle.id,
     ...distance.movement,
     source: hasSamples ? 'obd' : 'gps',
     isMixed: hasSamples && distance.gpsKm >= MIN_MIXED_GPS_KM,
-    isConfirmed: hasSamples || trip.isStartedByUser || isProbablyOwnDrive,
+    isConfirmed: hasSamples || trip.isStartedByUser || isConfirmedByGps,
     distanceKm: distance.totalKm,
     start: distance.start,
     end: getEndPosition(distance),

@@ -91,7 +91,7 @@ export function applyObdSample(
   return { ...closePhase(phase), phase: continueTrip(createLiveTrip(vehicle, now)) };
 }
 
-/** The adapter fell silent at a standstill and the driver walked off, so `step` is on a bus or a train. */
+/** The adapter stopped responding at a standstill and the driver left, so `step` is on a bus or a train. */
 function isInAnotherVehicle({ distance }: LiveTrip, step: GpsStep): boolean {
   const { obdSpeed } = distance;
   const isParked = obdSpeed !== null && isStopConfirmedByObd(distance) && !isContinuous(obdSpeed, step.endAt);

@@ -25,7 +25,7 @@ function compareReadings(first: OdometerReading, second: OdometerReading): numbe
   return first.date < second.date ? -1 : 1;
 }
 
-/** Goes by date, so that a mistyped reading in the middle of the period is never printed as one of its ends. */
+/** Selects by date, so that a mistyped mid-period reading is never printed as the start or the end. */
 function findOdometerRange(trips: readonly ReportTrip[], expenses: readonly ReportExpense[]) {
   const readings = [
     ...trips.map(({ date, startOdometerTenths }) => ({ date, tenths: startOdometerTenths })),

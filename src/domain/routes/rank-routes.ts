@@ -49,7 +49,7 @@ function compareByCost(first: PricedRoute, second: PricedRoute): number {
   return Number(first.hasToll) - Number(second.hasToll) || first.fuelL.cmp(second.fuelL);
 }
 
-function subtractKnown(value: Big | null, reference: Big | null): Big | null {
+function subtractNullableAmounts(value: Big | null, reference: Big | null): Big | null {
   return value && reference && value.minus(reference);
 }
 
@@ -62,7 +62,7 @@ export function rankRoutes(routes: readonly Route[], basis: CostBasis, order: Ro
     ...route,
     isFastest: route === fastest,
     extraMinutes: Math.round(route.durationSeconds / 60) - Math.round(fastest.durationSeconds / 60),
-    extraCost: subtractKnown(route.totalCost, fastest.totalCost),
-    extraFuelCost: subtractKnown(route.fuelCost, fastest.fuelCost),
+    extraCost: subtractNullableAmounts(route.totalCost, fastest.totalCost),
+    extraFuelCost: subtractNullableAmounts(route.fuelCost, fastest.fuelCost),
   }));
 }

@@ -4,7 +4,7 @@ import type { Expense } from '../expenses/expense';
 export const PROVISIONAL_TOLL_SOURCES: readonly Expense['source'][] = ['plan', 'trip'];
 
 /**
- * Whether `expense` only holds the toll field of its trip, as planned or as typed there. It gives way to a
+ * Whether `expense` only holds the toll field of its trip, as planned or as typed there. It is replaced by a
  * toll receipt, and is deleted with the trip.
  */
 export function isProvisionalToll(expense: Expense): boolean {

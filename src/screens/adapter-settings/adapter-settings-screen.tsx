@@ -26,10 +26,10 @@ const TITLE = 'Adapter settings';
 
 function UnpairRow({ vehicle }: { vehicle: Vehicle }) {
   const { adapterSettings } = useServices();
-  const askConfirmation = useConfirmation();
+  const requestConfirmation = useConfirmation();
   const { mutate: unpairAdapter } = useMutation({
     mutationFn: async () => {
-      const isConfirmed = await askConfirmation({
+      const isConfirmed = await requestConfirmation({
         title: 'Unpair this adapter?',
         message: `Trips in ${vehicle.nickname} will be recorded by GPS only.`,
         confirmLabel: 'Unpair',

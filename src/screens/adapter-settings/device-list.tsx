@@ -26,7 +26,7 @@ function listUnscannedAdapters(vehicles: Vehicle[], devices: ScannedDevice[]): S
 
 export function DeviceList({ vehicle, devices, onPaired }: Props) {
   const { adapterSettings } = useServices();
-  const askConfirmation = useConfirmation();
+  const requestConfirmation = useConfirmation();
   const otherVehicles = useVehicles().filter(({ id }) => id !== vehicle.id);
   const [isShowingOtherDevices, setIsShowingOtherDevices] = useState(false);
   const findOwner = (device: ScannedDevice) => otherVehicles.find(({ adapterId }) => adapterId === device.id);
@@ -36,7 +36,7 @@ export function DeviceList({ vehicle, devices, onPaired }: Props) {
       const owner = findOwner(device);
       const isConfirmed =
         !owner ||
-        (await askConfirmation({
+        (await requestConfirmation({
           title: 'Move this adapter?',
           message: `New trips with it will be recorded for ${vehicle.nickname} instead of ${owner.nickname}.`,
           confirmLabel: 'Move adapter',

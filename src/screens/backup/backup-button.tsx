@@ -10,13 +10,13 @@ import { useTransfer } from './use-transfer';
 
 export function BackupButton() {
   const { backup, settings } = useServices();
-  const askConfirmation = useConfirmation();
+  const requestConfirmation = useConfirmation();
   const [missingPhotoCount, setMissingPhotoCount] = useState(0);
 
   // The share sheet does not report a cancellation, and the date of a backup that nobody kept would mislead.
   const recordBackupTime = useMutation({
     mutationFn: async (lastBackupAt: number) => {
-      const isSaved = await askConfirmation({
+      const isSaved = await requestConfirmation({
         title: 'Did you save the file?',
         message: 'Your backup is safe once the file is somewhere other than this phone.',
         confirmLabel: 'Yes, it’s saved',

@@ -30,14 +30,14 @@ function describeContents(manifest: Manifest, { clock, device }: Services): stri
 /** Uses neither the settings nor the formatter context, which do not exist during first run. */
 export function RestoreButton({ isFirstRun = false }: { isFirstRun?: boolean }) {
   const services = useServices();
-  const askConfirmation = useConfirmation();
+  const requestConfirmation = useConfirmation();
   const showToast = useToast();
 
   function confirmRestore(manifest: Manifest): Promise<boolean> {
     const title = 'Restore this backup?';
     const contents = describeContents(manifest, services);
-    if (isFirstRun) return askConfirmation({ title, message: contents, confirmLabel: 'Restore' });
-    return askConfirmation({
+    if (isFirstRun) return requestConfirmation({ title, message: contents, confirmLabel: 'Restore' });
+    return requestConfirmation({
       title,
       message: `${contents}\n\nIt replaces everything now in the app. This can’t be undone.`,
       confirmLabel: 'Replace my data',

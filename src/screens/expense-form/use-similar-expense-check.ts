@@ -11,11 +11,11 @@ import { toTripOption } from './trip-option';
 export function useSimilarExpenseCheck() {
   const { expenses } = useServices();
   const formatter = useFormatter();
-  const askConfirmation = useConfirmation();
+  const requestConfirmation = useConfirmation();
 
   function confirmDuplicate({ station, category, amount, currency, date }: Expense): Promise<boolean> {
     const payment = `${formatter.formatMoney(amount, currency)} on ${formatter.formatDate(date)}`;
-    return askConfirmation({
+    return requestConfirmation({
       title: 'Already saved?',
       message: `This looks like an expense you already have: ${station ?? CATEGORY_LABELS[category]}, ${payment}.`,
       confirmLabel: 'Save anyway',
@@ -26,7 +26,7 @@ export function useSimilarExpenseCheck() {
     const trip = await expenses.getLinkableTrip(tripId);
     if (!trip) return false;
     const { label } = toTripOption(trip, formatter);
-    return askConfirmation({
+    return requestConfirmation({
       title: 'Is this the same toll?',
       message: `Your trip (${label}) already has a toll of ${formatter.formatMoney(amount, currency)}. Replace it, and it counts only once.`,
       confirmLabel: 'Replace it',

@@ -44,7 +44,7 @@ function ManualTripForm({ initialVehicle }: { initialVehicle: Vehicle }) {
   const formatter = useFormatter();
   const vehicles = useVehicles();
   const today = useToday();
-  const askConfirmation = useConfirmation();
+  const requestConfirmation = useConfirmation();
   const form = useForm({
     resolver: zodResolver(createTripFormSchema(null, formatter.units.distance, today)),
     defaultValues: createBlankTripInput(initialVehicle, today),
@@ -57,7 +57,7 @@ function ManualTripForm({ initialVehicle }: { initialVehicle: Vehicle }) {
   async function confirmIfDuplicate(details: TripDetails): Promise<boolean> {
     const duplicateTrips = await tripEditing.listDuplicateTrips(details);
     if (duplicateTrips.length === 0) return true;
-    return askConfirmation({
+    return requestConfirmation({
       title: 'Is this trip already in your log?',
       message: describeDuplicates(duplicateTrips, formatter),
       confirmLabel: 'Add anyway',

@@ -10,7 +10,7 @@ import { useServices } from '../../hooks/use-services';
 export function DataSection() {
   const { backup } = useServices();
   const lastBackupDate = useLastBackupDate();
-  const askConfirmation = useConfirmation();
+  const requestConfirmation = useConfirmation();
   const showToast = useToast();
   const deleteAllData = useMutation({
     mutationFn: backup.deleteAllData,
@@ -18,7 +18,7 @@ export function DataSection() {
   });
 
   async function confirmDeletion() {
-    const isConfirmed = await askConfirmation({
+    const isConfirmed = await requestConfirmation({
       title: 'Delete all data?',
       message:
         'This stops recording and deletes every vehicle, trip, expense, photo and setting from this phone. It can’t be undone. Backups and reports that you saved elsewhere are kept.',

@@ -17,7 +17,7 @@ interface Discovery {
   isComplete: boolean;
 }
 
-/** Reset, echo off, spaces off, headers on. The answers are unchecked: the parser needs none of them. */
+/** Reset, echo off, spaces off, headers on. The replies are unchecked: the parser needs none of them. */
 export async function initializeAdapter(client: Elm327Client, protocol: string): Promise<void> {
   for (const command of ['ATZ', 'ATE0', 'ATS0', 'ATH1', `ATSP${protocol}`]) {
     await client.sendCommand(command);

@@ -8,7 +8,7 @@ const COMMAND_TIMEOUT_MS = 10_000;
 /** Bounds the memory used by a device that never sends a prompt. */
 const MAX_REPLY_LENGTH = 4096;
 
-/** The adapter timed out or the connection ended. Both are routine, and the remedy is to reconnect. */
+/** The adapter timed out or the connection ended. Both are expected, and the caller reconnects. */
 export class AdapterConnectionError extends Error {}
 
 export type Elm327Client = ReturnType<typeof createElm327Client>;
@@ -69,7 +69,7 @@ export function createElm327Client(write: (text: string) => Promise<void>, clock
       if (lines && pendingOperation?.onReply) endOperation()?.onReply?.(lines);
     },
 
-    /** Resolves to the answer, or to an empty string if the adapter rejects the command. */
+    /** Resolves to the reply text, or to an empty string if the adapter rejects the command. */
     async sendAtCommand(command: string): Promise<string> {
       const reply = parseTextReply(await sendCommand(command));
       return reply.kind === 'text' ? reply.text : '';
@@ -82,7 +82,7 @@ export function createElm327Client(write: (text: string) => Promise<void>, clock
     },
 
     /** Like a command, rejects as soon as the connection closes. */
-    waitIdle(durationMs: number): Promise<void> {
+    waitForDelay(durationMs: number): Promise<void> {
       return new Promise((resolve, reject) => startOperation({ reject }, durationMs, resolve));
     },
   };

@@ -37,7 +37,7 @@ async function readVoltage(client: Elm327Client): Promise<number | null> {
   return parseVoltage(await client.sendAtCommand('ATRV'));
 }
 
-/** Asks the car once and, if it answers, keeps polling. */
+/** Probes the car once and, if it responds, keeps polling. */
 async function probeAndPoll(context: MonitorContext, trigger: ProbeTrigger): Promise<PollingOutcome> {
   const { client, database, adapter } = context;
   const cachedProfile = await selectAdapterProfile(database, adapter.vehicleId);
@@ -71,7 +71,7 @@ async function probeWithRetries(context: MonitorContext, trigger: ProbeTrigger):
     }
     if (remainingRetryCount === 0) return;
     remainingRetryCount -= 1;
-    await context.client.waitIdle(PROBE_RETRY_DELAY_MS);
+    await context.client.waitForDelay(PROBE_RETRY_DELAY_MS);
   }
 }
 
@@ -91,13 +91,13 @@ async function waitForProbeTrigger(
       if (voltage - lowestVoltage >= ENGINE_START_RISE_VOLTS) return 'voltage-rise';
       lowestVoltage = Math.min(lowestVoltage, voltage);
     }
-    await client.waitIdle(VOLTAGE_INTERVAL_MS);
+    await client.waitForDelay(VOLTAGE_INTERVAL_MS);
   }
 }
 
 /**
- * Reads samples whenever the car runs, and rejects when the connection ends. A parked car's bus is left
- * alone, because requests can keep its ECUs awake or set off its alarm.
+ * Reads samples whenever the car runs, and rejects when the connection ends. A parked car's bus is not
+ * polled, because requests can keep its ECUs awake or set off its alarm.
  */
 export async function monitorEngine(context: MonitorContext): Promise<never> {
   let trigger: ProbeTrigger = 'connect';

@@ -81,6 +81,6 @@ export async function pollEngine(
 
     // The elapsed time is negative if the device's clock was set back.
     const elapsedMs = Math.max(0, clock.getNow() - requestedAt);
-    await client.waitIdle(Math.max(0, SAMPLE_INTERVAL_MS - elapsedMs));
+    await client.waitForDelay(Math.max(0, SAMPLE_INTERVAL_MS - elapsedMs));
   }
 }

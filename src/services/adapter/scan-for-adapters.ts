@@ -6,7 +6,7 @@ const SCAN_DURATION_MS = 15_000;
 const ADAPTER_NAME_PATTERN = /obd|\belm|v-?link|vgate|icar|veepeak|lelink|carista|konnwei|viecar/i;
 
 export interface ScannedDevice extends BluetoothDevice {
-  /** Judged by name, because receipt printers advertise the same services. */
+  /** Determined by name, because receipt printers advertise the same services. */
   isLikelyAdapter: boolean;
 }
 

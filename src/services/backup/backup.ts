@@ -92,7 +92,7 @@ export function createBackupService(context: ServiceContext, recorder: ReturnTyp
       file = cacheFiles.openReader(PICKED_FILE_PATH);
       const archive = openBackupArchive(file);
       if (!(await options.confirmRestore(archive.manifest))) return { kind: 'cancelled' };
-      // A trip may have started while the picker or the question was open.
+      // A trip may have started while the picker or the confirmation was open.
       assertNoLiveTrip();
       options.onProgress(0);
       await enqueueOperation(() => restoreArchive(archive, options));

@@ -20,7 +20,7 @@ export async function purgeDeletedData({ database, ports }: ServiceContext): Pro
 
 export async function deleteAllData(context: ServiceContext): Promise<void> {
   const { database, dataChanges, ports, reportError } = context;
-  // The copies go first, which on a full disk also makes room for the transaction.
+  // The copies are deleted first, which on a full disk also frees space for the transaction.
   ports.cacheFiles.deleteDirectory(EXPORT_DIRECTORY);
   ports.photoPicker.clearCache();
   ports.imageEditor.clearCache();

@@ -15,7 +15,7 @@ export function createRecorder(context: ServiceContext, supervisor: AdapterSuper
   let unsubscribeFunctions: (() => void)[] | null = null;
   let isStateLoaded = false;
 
-  /** `operation` gets the time of this call, however long it waits for its turn. */
+  /** `operation` gets the time of this call, however long it waits in the queue. */
   function enqueueWithTime<Result>(operation: (now: number) => Promise<Result>): Promise<Result> {
     const now = ports.clock.getNow();
     return enqueueOperation(() => operation(now));

@@ -45,7 +45,7 @@ test('accepts a rate of 45 in a currency with a small unit', () => {
   expect(createRateFormSchema('JPY', []).parse(input).amountPerUnit.toString()).toBe('45');
 });
 
-test('reads a separator as thousands in a currency where a kilometre pays thousands', () => {
+test('reads a separator as thousands in a currency where a rate per kilometre is in thousands', () => {
   const input = { ...toRateFormInput(buildRate()), amountPerUnit: '2,500' };
 
   expect(createRateFormSchema('IDR', []).parse(input).amountPerUnit.toString()).toBe('2500');

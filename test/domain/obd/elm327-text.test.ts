@@ -6,7 +6,7 @@ import {
 } from '../../../src/domain/obd/elm327-text';
 
 describe('splitReplies', () => {
-  test('holds text back until the prompt arrives', () => {
+  test('buffers text until the prompt arrives', () => {
     expect(splitReplies('410D28\r\r')).toEqual({ replies: [], remainder: '410D28\r\r' });
   });
 
@@ -24,7 +24,7 @@ describe('splitReplies', () => {
 });
 
 describe('parseTextReply', () => {
-  test('takes the last line as the answer', () => {
+  test('takes the last line as the result', () => {
     expect(parseTextReply(['ATRV', '?', '12.5V'])).toEqual({ kind: 'text', text: '12.5V' });
   });
 

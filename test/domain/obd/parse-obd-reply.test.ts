@@ -37,7 +37,7 @@ test('joins frames that have no headers', () => {
   expect(parseObdReply(lines, SAMPLE_PIDS)).toMatchObject({ readings: SAMPLE_READINGS });
 });
 
-test('keeps apart the interleaved frames of two ECUs', () => {
+test('separates the interleaved frames of two ECUs', () => {
   const lines = [SAMPLE_FRAMES[0], '7EA03410D27', ...SAMPLE_FRAMES.slice(1)];
 
   expect(parseObdReply(lines, SAMPLE_PIDS)).toMatchObject({
@@ -66,7 +66,7 @@ test.each([
   expect(parseObdReply(lines, SAMPLE_PIDS)).toEqual({ kind: 'error', error });
 });
 
-test('gives no wrong reading when a reply is cut short', () => {
+test('gives no incorrect reading when a reply is truncated', () => {
   const reply = SAMPLE_FRAMES.join('\r');
 
   fc.assert(

@@ -1,28 +1,28 @@
 import { parseReceipt } from '../../../src/domain/receipts/parse-receipt';
 import { parseFields } from './parse-fields';
 
-const createPumpSlip = (gallons, price, amount) =>
+const createPumpReceipt = (gallons, price, amount) =>
   `PUMP 4 UNLEADED\nGALLONS ${gallons}\nPRICE/GAL ${price}\nFUEL SALE ${amount}`;
 
 test('converts gallons to litres with six decimals', () => {
-  const { fields } = parseReceipt(createPumpSlip('10.000', '3.499', '34.99'), { country: 'US' });
+  const { fields } = parseReceipt(createPumpReceipt('10.000', '3.499', '34.99'), { country: 'US' });
 
   expect([fields.volumeL.toFixed(), fields.unitPrice.toFixed()]).toEqual(['37.854118', '0.924338']);
 });
 
 describe('arithmetic', () => {
   test.each([
-    ['a digit of the amount', createPumpSlip('11.460', '3.499', '48.10')],
-    ['a digit of the volume', createPumpSlip('17.460', '3.499', '40.10')],
-    ['a digit of the price', createPumpSlip('11.460', '8.499', '40.10')],
-    ['a dollar sign read as a digit', createPumpSlip('11.460', '53.499', '40.10')],
-    ['a G read as 6', createPumpSlip('11.4606', '3.499', '40.10')],
-    ['a price without its decimal mark', createPumpSlip('11.460', '$3499', '40.10')],
-    ['a price with a raised 9', createPumpSlip('11.460', '3.49 9', '40.10')],
-    ['a volume without its decimal mark', createPumpSlip('11460', '3.499', '40.10')],
-    ['an amount without its decimal mark', `${createPumpSlip('11.460', '3.499', '4010')}\nTOTAL 52.35`],
-    ['a price that is split over two rows', createPumpSlip('11.460', '3\n499', '40.10')],
-    ['labels that are swapped', createPumpSlip('3.499', '11.460', '40.10')],
+    ['a digit of the amount', createPumpReceipt('11.460', '3.499', '48.10')],
+    ['a digit of the volume', createPumpReceipt('17.460', '3.499', '40.10')],
+    ['a digit of the price', createPumpReceipt('11.460', '8.499', '40.10')],
+    ['a dollar sign read as a digit', createPumpReceipt('11.460', '53.499', '40.10')],
+    ['a G read as 6', createPumpReceipt('11.4606', '3.499', '40.10')],
+    ['a price without its decimal mark', createPumpReceipt('11.460', '$3499', '40.10')],
+    ['a price with a raised 9', createPumpReceipt('11.460', '3.49 9', '40.10')],
+    ['a volume without its decimal mark', createPumpReceipt('11460', '3.499', '40.10')],
+    ['an amount without its decimal mark', `${createPumpReceipt('11.460', '3.499', '4010')}\nTOTAL 52.35`],
+    ['a price that is split over two rows', createPumpReceipt('11.460', '3\n499', '40.10')],
+    ['labels that are swapped', createPumpReceipt('3.499', '11.460', '40.10')],
   ])('repairs %s', (_description, text) => {
     expect(parseFields(text, 'US')).toMatchObject({
       volumeGal: '11.460',
@@ -40,7 +40,7 @@ describe('arithmetic', () => {
     'DIESEL 40,25 1,659 66,77',
     'DIESEL 40,25l1,659 66,77',
     'DIESEL 40,25 1,65 9 €/l 66,77',
-  ])('tells the price from the volume in %j', (text) => {
+  ])('distinguishes the price from the volume in %j', (text) => {
     expect(parseFields(text, 'DE')).toMatchObject({
       volumeL: '40.25',
       pricePerLitre: '1.659',
@@ -49,11 +49,11 @@ describe('arithmetic', () => {
   });
 
   test('restores no decimal mark that leaves the sale unbalanced', () => {
-    expect(parseFields(createPumpSlip('12460', '3.499', '40.10'), 'US').volumeGal).toBeNull();
+    expect(parseFields(createPumpReceipt('12460', '3.499', '40.10'), 'US').volumeGal).toBeNull();
   });
 
   test('accepts an untypical price that multiplies out', () => {
-    expect(parseFields(createPumpSlip('20.000', '0.459', '9.18'), 'US').pricePerGallon).toBe('0.459');
+    expect(parseFields(createPumpReceipt('20.000', '0.459', '9.18'), 'US').pricePerGallon).toBe('0.459');
   });
 
   test('accepts a price in a currency without conventions', () => {
@@ -67,30 +67,30 @@ describe('arithmetic', () => {
   });
 
   test('does not repair the first digit of an amount that is printed twice', () => {
-    const text = `${createPumpSlip('11.460', '3.499', '340.10')}\nCREDIT 340.10`;
+    const text = `${createPumpReceipt('11.460', '3.499', '340.10')}\nCREDIT 340.10`;
 
     expect(parseFields(text, 'US').amount).toBe('340.10');
   });
 
   test('ignores a discount per gallon that multiplies out', () => {
-    const text = `${createPumpSlip('11.460', '3.499', '48.10')}\nYOU SAVED 0.100/GAL 1.15`;
+    const text = `${createPumpReceipt('11.460', '3.499', '48.10')}\nYOU SAVED 0.100/GAL 1.15`;
 
     expect(parseFields(text, 'US')).toMatchObject({ pricePerGallon: '3.499', amount: '40.10' });
   });
 
-  test('computes an illegible fuel amount that a shop item completes to the total', () => {
-    const text = `${createPumpSlip('11.460', '3.499', '?')}\nCAR WASH 12.25\nTOTAL 52.35`;
+  test('calculates an illegible fuel amount that a shop item completes to the total', () => {
+    const text = `${createPumpReceipt('11.460', '3.499', '?')}\nCAR WASH 12.25\nTOTAL 52.35`;
 
     expect(parseFields(text, 'US').amount).toBe('40.10');
   });
 
-  test('computes an amount that is torn off', () => {
-    expect(parseFields(createPumpSlip('11.460', '3.499', ''), 'US').amount).toBe('40.10');
+  test('calculates a missing amount', () => {
+    expect(parseFields(createPumpReceipt('11.460', '3.499', ''), 'US').amount).toBe('40.10');
   });
 });
 
 describe('numbers that contradict each other', () => {
-  const text = createPumpSlip('11.460', '3.499', '72.35');
+  const text = createPumpReceipt('11.460', '3.499', '72.35');
 
   test('leave an amount that is printed once empty', () => {
     expect(parseFields(text, 'US').amount).toBeNull();

@@ -44,16 +44,16 @@ test('refuses a text over the maximum length', () => {
 describe('on arbitrary text', () => {
   const receiptWords = ALL_RECEIPTS.flatMap(({ text }) => text.split(/ +/));
   const receiptRows = ALL_RECEIPTS.flatMap(({ text }) => text.split('\n'));
-  const anyText = fc.oneof(
+  const arbitraryText = fc.oneof(
     fc.string({ unit: 'binary', size: 'medium' }),
     fc.string({ unit: fc.constantFrom(...'0019.,-/ $€@LG\n'), size: 'medium' }),
     fc.array(fc.constantFrom(...receiptWords), { size: 'medium' }).map((words) => words.join(' ')),
     fc.array(fc.constantFrom(...receiptRows), { maxLength: 30, size: 'max' }).map((rows) => rows.join('\n')),
   );
-  const anyCountry = fc.constantFrom('US', 'CA', 'de', 'MX', 'ZZ', '');
+  const arbitraryCountry = fc.constantFrom('US', 'CA', 'de', 'MX', 'ZZ', '');
 
   function assertForAnyText(assertResult) {
-    const property = fc.property(anyText, anyCountry, (text, country) => {
+    const property = fc.property(arbitraryText, arbitraryCountry, (text, country) => {
       assertResult(parseReceipt(text, { country, today: '2025-06-30' }));
     });
     fc.assert(property, { seed: 20250630, numRuns: 400 });

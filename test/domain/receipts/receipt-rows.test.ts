@@ -62,12 +62,17 @@ test('drops blank lines', () => {
 });
 
 test('keeps every line exactly once, whatever its frame', () => {
-  const anyLength = fc.nat(300);
-  const anyFrames = fc.array(
-    fc.record({ left: anyLength, top: anyLength, width: anyLength, height: anyLength }),
+  const arbitraryLength = fc.nat(300);
+  const arbitraryFrames = fc.array(
+    fc.record({
+      left: arbitraryLength,
+      top: arbitraryLength,
+      width: arbitraryLength,
+      height: arbitraryLength,
+    }),
   );
 
-  const property = fc.property(anyFrames, (frames) => {
+  const property = fc.property(arbitraryFrames, (frames) => {
     const lines = frames.map((frame, index) => ({ text: `line${index}`, frame }));
     const words = buildReceiptRows(lines).flatMap((row) => row.split(' '));
     expect(words.sort()).toEqual(lines.map(({ text }) => text).sort());

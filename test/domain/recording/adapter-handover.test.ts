@@ -43,11 +43,11 @@ test('takes distance from GPS and fuel from a car that gives no speed', () => {
 
 test('fixes that arrive after their adapter trip has finished do not repeat it', () => {
   const drive = createSimulatedDrive();
-  const { heldFixes, holdFix } = createFixBuffer();
-  drive.playLeg({ ...OBD_KM, mapFix: holdFix });
+  const { bufferedFixes, bufferFix } = createFixBuffer();
+  drive.playLeg({ ...OBD_KM, mapFix: bufferFix });
   drive.waitSeconds(300);
 
-  drive.sendFixes(heldFixes);
+  drive.sendFixes(bufferedFixes);
 
   expect(drive.finishTrips()).toHaveLength(1);
 });

@@ -88,10 +88,10 @@ test('drift that begins with no stationary fix before it adds no distance', () =
 test('one late batch in reverse order gives the same trips as prompt fixes', () => {
   const legs = [ONE_KM, { speedKmh: 0, seconds: 400 }, ONE_KM];
   const drive = createSimulatedDrive();
-  const { heldFixes, holdFix } = createFixBuffer();
-  legs.forEach((leg) => drive.playLeg({ ...leg, mapFix: holdFix }));
+  const { bufferedFixes, bufferFix } = createFixBuffer();
+  legs.forEach((leg) => drive.playLeg({ ...leg, mapFix: bufferFix }));
 
-  drive.sendFixes(heldFixes.reverse());
+  drive.sendFixes(bufferedFixes.reverse());
 
   expect(drive.finishTrips()).toEqual(recordLegs(...legs));
 });

@@ -117,10 +117,10 @@ export function recordLegs(...legs: Leg[]) {
 export const dropFix = () => [];
 
 export function createFixBuffer() {
-  const heldFixes: GpsFix[] = [];
-  function holdFix(fix: GpsFix) {
-    heldFixes.push(fix);
+  const bufferedFixes: GpsFix[] = [];
+  function bufferFix(fix: GpsFix) {
+    bufferedFixes.push(fix);
     return [];
   }
-  return { heldFixes, holdFix };
+  return { bufferedFixes, bufferFix };
 }

@@ -99,7 +99,7 @@ test('doubles the delay between failed attempts up to a minute', async () => {
   expect(startTimer.mock.calls.map(([delayMs]) => delayMs / 1000)).toEqual([1, 2, 4, 8, 16, 32, 60, 60]);
 });
 
-test('calls a device that never answers unresponsive', async () => {
+test('reports a device that never replies as unresponsive', async () => {
   const car = await connectToRunningCar({ overrideReply: () => '' });
 
   await car.clock.advanceTime(45_000);

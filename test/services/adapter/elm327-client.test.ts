@@ -25,20 +25,20 @@ test('joins chunks up to the prompt', async () => {
 
 test('keeps waiting after the late prompt of an earlier command', async () => {
   const { client } = createClient();
-  const answer = client.sendAtCommand('ATRV');
+  const reply = client.sendAtCommand('ATRV');
 
   ['\r>', '12.5V\r>'].forEach(client.receiveChunk);
 
-  expect(await answer).toBe('12.5V');
+  expect(await reply).toBe('12.5V');
 });
 
 test('takes the later of two replies in one chunk', async () => {
   const { client } = createClient();
-  const answer = client.sendAtCommand('ATRV');
+  const reply = client.sendAtCommand('ATRV');
 
   client.receiveChunk('OK\r>12.5V\r>');
 
-  expect(await answer).toBe('12.5V');
+  expect(await reply).toBe('12.5V');
 });
 
 test('discards bytes that arrived before the command', async () => {
@@ -80,7 +80,7 @@ test('rejects a command whose write fails', async () => {
 
 test('ends an idle wait when closed', async () => {
   const { client } = createClient();
-  const wait = client.waitIdle(1000);
+  const wait = client.waitForDelay(1000);
 
   client.close();
 

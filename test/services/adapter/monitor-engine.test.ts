@@ -86,7 +86,7 @@ test('probes a parked car once on connecting', async () => {
   expect(car.listBusRequests()).toEqual(['0100']);
 });
 
-test('leaves the bus alone while parked', async () => {
+test('sends no bus request while parked', async () => {
   const car = await connectToParkedCar();
 
   await car.clock.advanceTime(MS_PER_HOUR);

@@ -11,44 +11,46 @@ const SEED = 20260318;
 /** The signatures of a data descriptor, a local header and an end record. */
 const ZIP_SIGNATURES = Uint8Array.of(80, 75, 7, 8, 80, 75, 3, 4, 80, 75, 5, 6);
 
-const anyDecimal = fc.integer({ min: 1, max: 2 ** 31 - 1 }).map((value) => new Big(value).times('0.000007'));
-const anyText = fc.option(
+const arbitraryDecimal = fc
+  .integer({ min: 1, max: 2 ** 31 - 1 })
+  .map((value) => new Big(value).times('0.000007'));
+const arbitraryText = fc.option(
   fc.oneof(fc.string({ unit: 'grapheme' }), fc.constantFrom('007', '1e3', 'null', '[1]', '"\\\n\'')),
 );
-const anyDegrees = fc.option(fc.integer().map((value) => (value / 2 ** 31) * Math.PI * 28));
+const arbitraryDegrees = fc.option(fc.integer().map((value) => (value / 2 ** 31) * Math.PI * 28));
 const sharedFields = {
   id: fc.uuid(),
   vehicleId: fc.constantFrom(...CAR_AND_VAN.map(({ id }) => id)),
   date: fc.nat(364).map((dayCount) => addCalendarDays('2026-01-01', dayCount)),
   purpose: fc.constantFrom('business', 'personal'),
 };
-const anyTrip = fc.record({
+const arbitraryTrip = fc.record({
   ...sharedFields,
   reviewState: fc.constantFrom('unconfirmed', 'unreviewed', 'reviewed'),
-  distanceKm: anyDecimal,
-  fuelL: anyDecimal,
-  startLat: anyDegrees,
-  startLng: anyDegrees,
-  endLabel: anyText,
-  reason: anyText,
+  distanceKm: arbitraryDecimal,
+  fuelL: arbitraryDecimal,
+  startLat: arbitraryDegrees,
+  startLng: arbitraryDegrees,
+  endLabel: arbitraryText,
+  reason: arbitraryText,
 });
-const anyExpense = fc.record({
+const arbitraryExpense = fc.record({
   ...sharedFields,
   category: fc.constantFrom('fuel', 'toll'),
-  amount: anyDecimal,
+  amount: arbitraryDecimal,
   currency: fc.constantFrom('EUR', 'GBP'),
-  station: anyText,
+  station: arbitraryText,
   isFullTank: fc.boolean(),
   photo: fc.option(fc.oneof(fc.uint8Array({ maxLength: 100, size: 'max' }), fc.constant(ZIP_SIGNATURES))),
 });
 
-function createDataArbitrary(constraints) {
+function createArbitraryData(constraints) {
   const listConstraints = { ...constraints, size: 'max', selector: ({ id }) => id };
   return fc
     .record({
       region: fc.constantFrom(METRIC_REGION, US_REGION, UK_REGION),
-      trips: fc.uniqueArray(anyTrip, listConstraints),
-      expenses: fc.uniqueArray(anyExpense, listConstraints),
+      trips: fc.uniqueArray(arbitraryTrip, listConstraints),
+      expenses: fc.uniqueArray(arbitraryExpense, listConstraints),
     })
     .map(({ region, trips, expenses }) => ({
       region,
@@ -65,7 +67,7 @@ function createDataArbitrary(constraints) {
 }
 
 test('a backup restores to identical records, reports and photos', async () => {
-  const property = fc.asyncProperty(createDataArbitrary({ maxLength: 15 }), async (data) => {
+  const property = fc.asyncProperty(createArbitraryData({ maxLength: 15 }), async (data) => {
     const sourceApp = await createAppWithPhotos(data);
     await sourceApp.services.mileageRates.addRates([buildRate()]);
     await sourceApp.services.settings.updateSettings({ lastBackupAt: sourceApp.ports.clock.getNow() });
@@ -85,8 +87,8 @@ test('a backup restores to identical records, reports and photos', async () => {
 test.each(['error', 'kill'])(
   'a restore that is interrupted at any step (%s) leaves the old data whole, unless it had committed',
   async (interruption) => {
-    const anyData = createDataArbitrary({ minLength: 2, maxLength: 3 });
-    const property = fc.asyncProperty(anyData, anyData, async (oldData, newData) => {
+    const arbitraryData = createArbitraryData({ minLength: 2, maxLength: 3 });
+    const property = fc.asyncProperty(arbitraryData, arbitraryData, async (oldData, newData) => {
       const file = await createBackupFile(await createAppWithPhotos(newData));
       const referenceApp = await createAppWithPhotos(oldData);
       const dataBefore = await readUserData(referenceApp);

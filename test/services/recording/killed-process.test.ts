@@ -9,7 +9,7 @@ const PARKED_SECONDS = 310;
 /** The event in flight at the kill, and the fix that the filter holds back. */
 const TOLERANCE_KM = 3 * KM_PER_SECOND;
 
-/** Starts a process that dies, without any clean-up, in place of its SQL statement number `killIndex`. */
+/** Starts a process that is killed, without any clean-up, in place of its SQL statement number `killIndex`. */
 async function startProcess(ports, killIndex = Infinity) {
   const connection = await ports.openSqlite();
   const status = { isKilled: false };

@@ -19,7 +19,7 @@ beforeEach(async () => {
   app = await createTestApp();
 });
 
-async function nameOffice() {
+async function saveOfficeLocation() {
   const trip = await recordTrip(app);
   await editTrip(app, trip.id, { endLabel: 'Office' });
   const [location] = await app.services.savedLocations.listLocations(null);
@@ -30,7 +30,7 @@ describe('naming a destination', () => {
   test('names a past trip that started there', async () => {
     const returnTrip = await recordTrip(app, RETURN_DRIVE);
 
-    await nameOffice();
+    await saveOfficeLocation();
 
     expect(await readTrip(app, returnTrip.id)).toMatchObject({ startLabel: 'Office', endLabel: null });
   });
@@ -41,13 +41,13 @@ describe('naming a destination', () => {
     ['190 m east', { lat: OFFICE.lat, lng: OFFICE.lng + 0.0029 }, 'Office'],
     ['210 m east', { lat: OFFICE.lat, lng: OFFICE.lng + 0.0032 }, null],
   ])('labels a future trip by its radius when it ends %s', async (_description, end, expectedLabel) => {
-    await nameOffice();
+    await saveOfficeLocation();
 
     expect((await recordTrip(app, { end, startAt: LATER_START_AT })).endLabel).toBe(expectedLabel);
   });
 
   test('at a saved location changes only that trip', async () => {
-    const { trip } = await nameOffice();
+    const { trip } = await saveOfficeLocation();
     const laterTrip = await recordTrip(app, { startAt: LATER_START_AT });
 
     await editTrip(app, laterTrip.id, { endLabel: 'Dentist' });
@@ -66,7 +66,7 @@ describe('naming a destination', () => {
 
 describe('renaming a location', () => {
   test('renames its past trips', async () => {
-    const { trip, location } = await nameOffice();
+    const { trip, location } = await saveOfficeLocation();
 
     await app.services.savedLocations.renameLocation(location, 'Head office');
 
@@ -74,7 +74,7 @@ describe('renaming a location', () => {
   });
 
   test('leaves a trip that has a label of its own', async () => {
-    const { trip, location } = await nameOffice();
+    const { trip, location } = await saveOfficeLocation();
     await editTrip(app, trip.id, { endLabel: 'Dentist' });
 
     await app.services.savedLocations.renameLocation(location, 'Head office');
@@ -84,7 +84,7 @@ describe('renaming a location', () => {
 });
 
 test('a deleted location stays on past trips and names no future one', async () => {
-  const { trip, location } = await nameOffice();
+  const { trip, location } = await saveOfficeLocation();
 
   await app.services.savedLocations.deleteLocation(location.id);
 
@@ -118,8 +118,8 @@ describe('a planned destination', () => {
     expect((await recordTrip(app, RETURN_DRIVE)).startLabel).toBe('Airport, Main Road');
   });
 
-  test('gives way to the name that the driver saved', async () => {
-    await nameOffice();
+  test('is overridden by the name that the driver saved', async () => {
+    await saveOfficeLocation();
     await storePlannedRoute(app);
 
     expect((await recordTrip(app, { startAt: LATER_START_AT })).endLabel).toBe('Office');

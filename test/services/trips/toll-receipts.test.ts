@@ -96,7 +96,7 @@ describe('a receipt', () => {
     expect(await describeExpenses(app)).toEqual(['manual 5']);
   });
 
-  test('from an earlier drive of that date is left alone', async () => {
+  test('from an earlier drive of that date stays unlinked', async () => {
     await recordTrip(app, {
       startAt: Date.parse('2026-03-17T06:00Z'),
       endAt: Date.parse('2026-03-17T06:50Z'),
@@ -108,7 +108,7 @@ describe('a receipt', () => {
     expect(await describeExpenses(app)).toEqual(['manual 5 unlinked', 'plan 4.5']);
   });
 
-  test('outlives its trip, unlike the planned toll', async () => {
+  test('is kept when its trip is deleted, unlike the planned toll', async () => {
     const { id } = await recordTrip(app);
     await saveTollReceipt(app, { tripId: id, category: 'parking' });
 

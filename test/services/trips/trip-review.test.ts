@@ -116,7 +116,7 @@ describe('classifyTrip', () => {
   });
 });
 
-test('restoreTrip brings back a removed unconfirmed trip exactly', async () => {
+test('restoreTrip reinserts a removed unconfirmed trip exactly', async () => {
   const trip = await recordTrip(app, { isConfirmed: false });
   await app.services.tripEditing.deleteTrip(trip.id);
 

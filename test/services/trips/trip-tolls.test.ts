@@ -140,7 +140,7 @@ describe('the toll field', () => {
     },
   );
 
-  test('corrected to the amount of an unlinked receipt gives way to that receipt', async () => {
+  test('corrected to the amount of an unlinked receipt is replaced by that receipt', async () => {
     const { id } = await recordTrip(app);
     await saveTollReceipt(app);
 

@@ -65,7 +65,7 @@ test('averages consumption as total fuel over total distance', async () => {
 test.each([
   ['an unconfirmed trip', { reviewState: 'unconfirmed' }],
   ['a trip of another vehicle', { vehicleId: 'van' }],
-])('counts %s nowhere', async (_description, overrides) => {
+])('excludes %s from every total', async (_description, overrides) => {
   const app = await createApp([buildSavingTrip({ date: TODAY, ...overrides })]);
 
   expect(await readOverview(app)).toEqual(await readOverview(await createApp([])));

@@ -35,10 +35,10 @@ export async function findStations(
 ): Promise<StationsResponse> {
   const loadedFeeds = sources.nationalFeeds.filter(({ index }) => index !== null);
   const hasLoadedFeed = (territoryCode: string | null) => findFeed(loadedFeeds, territoryCode) !== undefined;
-  const centreCode = getTerritoryCode(circle);
+  const centerCode = getTerritoryCode(circle);
 
   const nationalResults = loadedFeeds.map((feed) => searchFeed(feed, circle));
-  const nationalResponse = createResponse(nationalResults, hasLoadedFeed(centreCode));
+  const nationalResponse = createResponse(nationalResults, hasLoadedFeed(centerCode));
   const needsFallback =
     (sources.findHereStations ?? sources.osmExtract) !== undefined &&
     !getTerritoryCodesInCircle(circle).every(hasLoadedFeed);
@@ -47,12 +47,13 @@ export async function findStations(
   const fallback = await searchFallback(circle, sources, AbortSignal.timeout(timeoutMs));
   const fallbackStations = fallback.stations.filter(
     (station) =>
-      !hasLoadedFeed(getTerritoryCode(station.location)) && !isNextToAny(station, nationalResponse.stations),
+      !hasLoadedFeed(getTerritoryCode(station.location)) &&
+      !isNearAnyStation(station, nationalResponse.stations),
   );
   const hasCoverage = nationalResponse.hasCoverage || fallbackStations.length > 0;
 
   // An outage must not read as a region with no coverage.
-  const expectedFeed = findFeed(sources.nationalFeeds, centreCode) ?? sources.osmExtract;
+  const expectedFeed = findFeed(sources.nationalFeeds, centerCode) ?? sources.osmExtract;
   if (!hasCoverage && fallback.error) throw fallback.error;
   if (!hasCoverage && expectedFeed?.index === null) {
     throw new UpstreamError(`Station feed ${expectedFeed.feed.name}`, 'is not loaded');
@@ -81,10 +82,13 @@ function findFeed(feeds: IndexedFeed[], territoryCode: string | null): IndexedFe
 }
 
 function searchFeed(source: IndexedFeed | undefined, circle: SearchCircle): SourceResult {
-  return { stations: source?.index?.findWithin(circle) ?? [], attribution: source?.feed.attribution ?? '' };
+  return {
+    stations: source?.index?.findItemsInCircle(circle) ?? [],
+    attribution: source?.feed.attribution ?? '',
+  };
 }
 
-function isNextToAny({ location }: Station, stations: Station[]): boolean {
+function isNearAnyStation({ location }: Station, stations: Station[]): boolean {
   return stations.some((station) => calculateDistanceKm(station.location, location) < POSITION_TOLERANCE_KM);
 }
 

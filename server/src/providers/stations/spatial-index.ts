@@ -11,7 +11,7 @@ export class SpatialIndex<Item extends { location: Coordinates }> {
     this.tree.finish();
   }
 
-  findWithin(circle: SearchCircle): Item[] {
+  findItemsInCircle(circle: SearchCircle): Item[] {
     const { lat, lng, radiusKm } = circle;
     const { latitudeRadius, longitudeRadius } = calculateRadiiInDegrees(circle);
     const crossesAntimeridian = Math.abs(lng) + longitudeRadius > 180;

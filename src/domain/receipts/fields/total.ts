@@ -28,13 +28,13 @@ export function findTotal(rows: readonly ParsedRow[]): Big | null {
 
 function scoreAmounts(rows: readonly ParsedRow[]): { value: number; score: number }[] {
   const kindsByAmount = collectKindsByAmount(rows);
-  const computedTotals = new Set(computeTotals(rows));
+  const calculatedTotals = new Set(calculateTotals(rows));
   const hasChange = listAmounts(rows, 'change').some(({ value }) => value > 0);
   const largestValue = Math.max(0, ...kindsByAmount.keys());
   return Array.from(kindsByAmount, ([value, kinds]) => {
     const labelScore = [...kinds].reduce((sum, kind) => sum + (WEIGHT_BY_KIND[kind] ?? 0), 0);
     const supportScore = sumEvidence([
-      [computedTotals.has(value), 3],
+      [calculatedTotals.has(value), 3],
       // Where the labels are illegible or in another language, the total is repeated by its payment.
       [value === largestValue && kinds.has('unlabelled') && isAmountRepeated(rows, value), 2],
       // Cash that is not a round sum was the exact amount.
@@ -64,15 +64,16 @@ function collectKindsByAmount(rows: readonly ParsedRow[]): Map<number, Set<RowKi
 }
 
 /** Returns cash − change, subtotal + taxes and items − discounts, as far as the receipt prints them. */
-function computeTotals(rows: readonly ParsedRow[]): number[] {
-  const sumFirst = (kind: RowKind) => sumNumbers(listAmounts(rows, kind).slice(0, 1));
-  const sumAll = (kind: RowKind) => sumNumbers(listAmounts(rows, kind));
+function calculateTotals(rows: readonly ParsedRow[]): number[] {
+  const getFirstAmount = (kind: RowKind) => sumNumbers(listAmounts(rows, kind).slice(0, 1));
+  const sumAmounts = (kind: RowKind) => sumNumbers(listAmounts(rows, kind));
   const hasAmount = (kind: RowKind) => listAmounts(rows, kind).length > 0;
 
   const totals: Big[] = [];
-  if (hasAmount('change')) totals.push(sumFirst('cash').minus(sumFirst('change')));
-  if (hasAmount('subtotal') && hasAmount('tax')) totals.push(sumFirst('subtotal').plus(sumAll('tax')));
-  if (hasAmount('discount')) totals.push(sumAll('unlabelled').minus(sumAll('discount')));
+  if (hasAmount('change')) totals.push(getFirstAmount('cash').minus(getFirstAmount('change')));
+  if (hasAmount('subtotal') && hasAmount('tax'))
+    totals.push(getFirstAmount('subtotal').plus(sumAmounts('tax')));
+  if (hasAmount('discount')) totals.push(sumAmounts('unlabelled').minus(sumAmounts('discount')));
   return [...totals, ...listRunningSums(rows)].map((total) => total.toNumber());
 }
 

@@ -31,9 +31,9 @@ export function readLabelledSale(evidence: SaleEvidence): SaleNumbers {
     return { volume: isVolumeTooLarge ? null : volume, price, grossAmount };
   }
 
-  const computedAmount = new Big(volume.digits).times(price.digits).round(2);
-  if (!grossAmount || explainsTotal(computedAmount, evidence)) {
-    return { volume, price, grossAmount: computedAmount.gt(0) ? computedAmount : null };
+  const calculatedAmount = new Big(volume.digits).times(price.digits).round(2);
+  if (!grossAmount || explainsTotal(calculatedAmount, evidence)) {
+    return { volume, price, grossAmount: calculatedAmount.gt(0) ? calculatedAmount : null };
   }
 
   // One of the three is wrong. An amount that is printed twice is trusted, and then a price ending in 9.

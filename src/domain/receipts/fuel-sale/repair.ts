@@ -19,7 +19,7 @@ const LOOKALIKES_BY_DIGIT: Record<string, string> = {
 };
 /** A currency sign that was read as a digit: "$3.499" as "53.499". */
 const MISREAD_CURRENCY_SIGN = /^[3458](?=[1-9])/;
-/** The same digit can be misread twice, but a repeated amount is not overruled by more than this fraction. */
+/** The same digit can be misread twice, but a repeated amount is not changed by more than this fraction. */
 const MAX_REPEATED_AMOUNT_CHANGE = 0.25;
 /** A label on the volume or the price, and a usual format. */
 const MIN_REPAIR_PAIR_SCORE = 5;
@@ -29,7 +29,7 @@ const MAX_EQUATION_COUNT = 20;
 
 /**
  * Balances one of `equations` by correcting one character. Returns null if there is no such repair, or
- * if two repairs have equal evidence. Some repair balances many a wrong equation, so only those with
+ * if two repairs have equal evidence. A repair can also balance an incorrect equation, so only those with
  * the best-labelled volume and price are tried.
  */
 export function findRepair(
@@ -64,7 +64,7 @@ export function listCorrections<Source extends PrintedNumber>(number: Source): S
 
 function listRepairs(equation: SaleEquation, rows: readonly ParsedRow[]): SaleEquation[] {
   const { volume, price, amount } = equation;
-  // A repair must not spoil a price that already has the usual ending.
+  // A repair must not change a price that already has the usual ending.
   const prices = listCorrections(price).filter(
     (other) => endsInNineTenths(other) || !endsInNineTenths(price),
   );

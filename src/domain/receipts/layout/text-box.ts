@@ -12,7 +12,7 @@ export interface Frame {
 
 export interface TextBox {
   text: string;
-  centre: Point;
+  center: Point;
   width: number;
   height: number;
   /** Clockwise. */
@@ -30,7 +30,7 @@ export function createBoxFromCorners(text: string, cornerPoints: readonly Point[
   const right = getMidpoint(topRight, bottomRight);
   return {
     text,
-    centre: getMidpoint(left, right),
+    center: getMidpoint(left, right),
     width: getDistance(left, right),
     height: getDistance(getMidpoint(topLeft, topRight), getMidpoint(bottomLeft, bottomRight)),
     tiltRadians: Math.atan2(right.y - left.y, right.x - left.x),
@@ -38,7 +38,7 @@ export function createBoxFromCorners(text: string, cornerPoints: readonly Point[
 }
 
 export function createBoxFromFrame(text: string, { left, top, width, height }: Frame): TextBox {
-  return { text, centre: { x: left + width / 2, y: top + height / 2 }, width, height, tiltRadians: 0 };
+  return { text, center: { x: left + width / 2, y: top + height / 2 }, width, height, tiltRadians: 0 };
 }
 
 /** Rotates the page by `-tiltRadians`, and sorts the boxes from top to bottom. */
@@ -47,17 +47,17 @@ export function deskewBoxes(boxes: readonly TextBox[], tiltRadians: number): Tex
   const sine = Math.sin(tiltRadians);
   return boxes
     .map((box) => {
-      const { x, y } = box.centre;
-      return { ...box, centre: { x: x * cosine + y * sine, y: y * cosine - x * sine } };
+      const { x, y } = box.center;
+      return { ...box, center: { x: x * cosine + y * sine, y: y * cosine - x * sine } };
     })
-    .sort((a, b) => a.centre.y - b.centre.y);
+    .sort((a, b) => a.center.y - b.center.y);
 }
 
 /** Returns the vertical offset of two deskewed boxes in text heights, or Infinity if they are stacked. */
 export function getOffsetRatio(a: TextBox, b: TextBox): number {
-  const overlap = (a.width + b.width) / 2 - Math.abs(a.centre.x - b.centre.x);
+  const overlap = (a.width + b.width) / 2 - Math.abs(a.center.x - b.center.x);
   if (overlap > Math.min(a.width, b.width) * MAX_OVERLAP_RATIO) return Infinity;
-  return Math.abs(a.centre.y - b.centre.y) / Math.max((a.height + b.height) / 2, 1);
+  return Math.abs(a.center.y - b.center.y) / Math.max((a.height + b.height) / 2, 1);
 }
 
 function getMidpoint(a: Point, b: Point): Point {

@@ -6,7 +6,7 @@ export type DateOrder = 'day-first' | 'month-first' | 'year-first';
 
 export interface DateReading {
   date: CalendarDate;
-  /** Null if the format leaves no doubt. */
+  /** Null if the format is unambiguous. */
   order: DateOrder | null;
 }
 

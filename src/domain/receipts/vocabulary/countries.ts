@@ -7,7 +7,7 @@ export interface CountryConventions {
   dateOrder: 'day-first' | 'month-first' | 'mixed';
   volumeUnit: VolumeUnit;
   volumeDecimalCount: number;
-  /** A generous range per `volumeUnit`, in local currency. It ranks candidates; arithmetic overrules it. */
+  /** A wide range per `volumeUnit`, in local currency. It ranks candidates; arithmetic takes precedence. */
   typicalPrice: { min: number; max: number };
   /** The lowest octane number of each grade: AKI in North America, RON elsewhere. */
   minOctane: { regular: number; midgrade?: number; premium: number };

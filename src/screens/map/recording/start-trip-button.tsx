@@ -9,14 +9,14 @@ import { useRecorderSnapshot } from './use-recorder-snapshot';
 export function StartTripButton() {
   const { recorder } = useServices();
   const { colors } = useAppTheme();
-  const askConfirmation = useConfirmation();
+  const requestConfirmation = useConfirmation();
   const showToast = useToast();
   const canStart = useRecorderSnapshot(({ hasVehicle, liveTrip }) => hasVehicle && liveTrip === null);
 
   const startTrip = useMutation({
     mutationFn: async () => {
       if ((await recorder.startTrip()) !== 'no-location') return;
-      const isConfirmed = await askConfirmation({
+      const isConfirmed = await requestConfirmation({
         title: 'Use your location?',
         message: 'A trip is measured with your precise location, which stays on this phone.',
         confirmLabel: 'Continue',

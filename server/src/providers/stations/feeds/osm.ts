@@ -6,7 +6,7 @@ import { SpatialIndex } from '../spatial-index';
 import type { StationFeed, StationRecord } from './feed';
 
 /** One station is often mapped several times: as a node, a roof and a building. */
-const FORECOURT_RADIUS_KM = 0.06;
+const DUPLICATE_RADIUS_KM = 0.06;
 
 export function createOsmFeed(extractPath: string): StationFeed {
   return {
@@ -24,7 +24,7 @@ export function createOsmFeed(extractPath: string): StationFeed {
         location,
         prices: [],
       }));
-      return keepOnePerForecourt(records);
+      return removeDuplicateRecords(records);
     },
   };
 }
@@ -36,7 +36,7 @@ export function isPublicFuelStation(tags: OsmTags): boolean {
 }
 
 /** Drops a record that is next to a kept one, unless it has a different brand or name. */
-export function keepOnePerForecourt(records: StationRecord[]): StationRecord[] {
+export function removeDuplicateRecords(records: StationRecord[]): StationRecord[] {
   const index = new SpatialIndex(records);
   const labelledRecords = records.filter((record) => createIdentityKey(record) !== '');
   const unlabelledRecords = records.filter((record) => createIdentityKey(record) === '');
@@ -45,7 +45,7 @@ export function keepOnePerForecourt(records: StationRecord[]): StationRecord[] {
   for (const record of [...labelledRecords, ...unlabelledRecords]) {
     const key = createIdentityKey(record);
     const isDuplicate = index
-      .findWithin({ ...record.location, radiusKm: FORECOURT_RADIUS_KM })
+      .findItemsInCircle({ ...record.location, radiusKm: DUPLICATE_RADIUS_KM })
       .some(
         (neighbour) => keptRecords.has(neighbour) && (key === '' || key === createIdentityKey(neighbour)),
       );
