@@ -20,13 +20,14 @@ interface FakeImageEditor extends ImageEditor {
   cachedFileCount: number;
 }
 
+/** It names no grade, so it suits any vehicle. */
 function buildFuelReceiptText(date: string): string {
   return `     MAIN ST FUEL
     12 MAIN STREET
 
 ${date}       08:42
 ----------------------
-PUMP 4        UNLEADED
+PUMP                 4
 VOLUME         36.13 L
 PRICE/L          1.500
 ----------------------

@@ -40,6 +40,16 @@ test('saves a scanned receipt with one tap', async () => {
   ).toBeOnTheScreen();
 });
 
+test('does not save a diesel receipt on a petrol car', async () => {
+  await startScan({ receiptText: 'DIESEL 36.13 L\nTOTAL 54.20' });
+
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText('Test car doesn’t run on this. Change the grade or the vehicle'),
+  ).toBeOnTheScreen();
+});
+
 test('keeps the photo with the saved expense', async () => {
   const { ports, services } = await startScan();
 

@@ -11,7 +11,7 @@ import {
   makeOptional,
   odometerField,
 } from '../form-fields';
-import { FUEL_GRADES } from '../fuel/grades';
+import { FUEL_GRADES, getFuelType, type FuelGrade } from '../fuel/grades';
 import { PURPOSES } from '../trips/trip';
 import {
   convertFromLitres,
@@ -122,11 +122,21 @@ function isAmountPlausible({ amount, volume, currency }: ExpenseFields): boolean
   return !volume?.gt(0) || amount.div(volume).lt(getUnitPriceLimit(currency));
 }
 
+/** False means that the wrong vehicle is selected or the grade was misread. Null is the vehicle's own grade. */
+export function canBurnGrade(vehicle: Vehicle, grade: FuelGrade | null): boolean {
+  return grade === null || getFuelType(grade) === getFuelType(vehicle.fuelGrade);
+}
+
 export function createExpenseFormSchema(options: SchemaOptions) {
-  const fieldsSchema = createFieldsSchema(options).refine(isAmountPlausible, {
-    path: ['amount'],
-    message: 'That’s too much for this volume. Check both, and the currency',
-  });
+  const fieldsSchema = createFieldsSchema(options)
+    .refine(isAmountPlausible, {
+      path: ['amount'],
+      message: 'That’s too much for this volume. Check both, and the currency',
+    })
+    .refine(({ grade }) => canBurnGrade(options.vehicle, grade), {
+      path: ['grade'],
+      message: `${options.vehicle.nickname} doesn’t run on this. Change the grade or the vehicle`,
+    });
   return z
     .custom<ExpenseFormValues>()
     .transform(clearHiddenFields)

@@ -9,6 +9,7 @@ import { MoreDetails } from '../../components/more-details';
 import { CURRENCY_OPTIONS } from '../../components/options';
 import { canLinkToTrip, CATEGORY_LABELS, EXPENSE_CATEGORIES } from '../../domain/expenses/expense';
 import type { ExpenseDraft } from '../../domain/expenses/expense-draft';
+import { canBurnGrade } from '../../domain/expenses/expense-form-schema';
 import { useFormatter } from '../../hooks/use-formatter';
 import type { ReceiptScanner } from '../../hooks/use-receipt-scanner';
 import { useToday } from '../../hooks/use-today';
@@ -37,12 +38,13 @@ export function ExpenseFields({ control, draft, scanner, isNew }: Props) {
   const { units, volumeName } = useFormatter();
   const today = useToday();
   const vehicles = useVehicles();
-  const [category, currency, tripId, vehicleId] = useWatch({
+  const [category, currency, grade, tripId, vehicleId] = useWatch({
     control,
-    name: ['category', 'currency', 'tripId', 'vehicleId'],
+    name: ['category', 'currency', 'grade', 'tripId', 'vehicleId'],
   });
   const vehicle = vehicles.find(({ id }) => id === vehicleId);
   const isFuel = category === 'fuel';
+  const hasWrongGrade = vehicle !== undefined && !canBurnGrade(vehicle, grade);
   // A linked expense takes its vehicle and purpose from the trip.
   const isLinked = canLinkToTrip(category) && tripId !== null;
 
@@ -53,7 +55,7 @@ export function ExpenseFields({ control, draft, scanner, isNew }: Props) {
         <VehicleField
           control={control}
           name="vehicleId"
-          deps={['volume']}
+          deps={['volume', 'grade']}
           vehicles={vehicles}
           initialVehicleId={draft.vehicleId}
         />
@@ -88,7 +90,7 @@ export function ExpenseFields({ control, draft, scanner, isNew }: Props) {
         label={isFuel ? 'Station' : 'Paid to'}
         autoCapitalize="words"
       />
-      <MoreDetails isForcedOpen={draft.odometerKm !== null || draft.hasMissedFill}>
+      <MoreDetails isForcedOpen={draft.odometerKm !== null || draft.hasMissedFill || hasWrongGrade}>
         {isFuel && <FillUpFields control={control} />}
         <SelectField
           control={control}
