@@ -10,6 +10,7 @@ import { createApp } from '../src/start-app';
 import { getDevBackendUrl } from './backend-url';
 import { createFakeHardware } from './fakes/hardware';
 import { createHomeCurrencyStations } from './fakes/home-currency-stations';
+import { DEFAULT_POSITION } from './fakes/locations';
 import './preview.css';
 import { createSimulator } from './simulator/simulator';
 import { SimulatorPanel } from './simulator/simulator-panel';
@@ -20,11 +21,10 @@ const clock = createSkippableClock();
 const hardware = createFakeHardware(clock, console.info);
 
 const [lat, lng] = process.env.EXPO_PUBLIC_POSITION?.split(',').map(Number) ?? [];
-if (lat !== undefined && lng !== undefined) {
-  hardware.currentPosition.setResult({ kind: 'found', position: { lat, lng } });
-}
+const position = lat !== undefined && lng !== undefined ? { lat, lng } : DEFAULT_POSITION;
+hardware.currentPosition.setResult({ kind: 'found', position });
 
-const simulator = createSimulator({ ...hardware, clock });
+const simulator = createSimulator({ ...hardware, clock }, position);
 const backendPorts = createBackendPorts(createBackendClient(getDevBackendUrl()));
 
 async function getHomeCurrency(): Promise<string | undefined> {

@@ -18,9 +18,9 @@ interface SimulatedPorts {
 export type Simulator = ReturnType<typeof createSimulator>;
 
 /** Operates the dev entry's fakes. Drives alternate between north and south. */
-export function createSimulator(ports: SimulatedPorts) {
+export function createSimulator(ports: SimulatedPorts, startPosition = DEFAULT_POSITION) {
   const { clock, bluetooth, connectivity } = ports;
-  const car = createFakeCar(ports, DEFAULT_POSITION);
+  const car = createFakeCar(ports, startPosition);
   const stateChanges = createEventEmitter();
   let state = { isDriving: false, isAdapterInRange: true, isOnline: true, isSkipping: false };
   let cancelDrive: (() => void) | undefined;

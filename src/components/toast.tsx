@@ -11,8 +11,8 @@ interface ToastAction {
 type ShowToast = (message: string, action?: ToastAction) => void;
 
 const TOAST_DURATION_MS = 6000;
-/** Clears the tab bar or a screen's footer. */
-const TOAST_BOTTOM_OFFSET = 72;
+/** Clears the tab bar and the footer above it. */
+const TOAST_BOTTOM_OFFSET = 124;
 
 const ToastContext = createContext<ShowToast>(() => undefined);
 
