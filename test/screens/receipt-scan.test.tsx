@@ -186,7 +186,7 @@ test('opens one picker on a double tap', async () => {
 
 test('selects the only petrol vehicle for a petrol receipt', async () => {
   await startScan(
-    {},
+    { receiptText: 'UNLEADED 36.13 L\nTOTAL 54.20' },
     { vehicles: [buildVehicle({ fuelGrade: 'diesel' }), buildVehicle({ id: 'golf', nickname: 'Golf' })] },
   );
 

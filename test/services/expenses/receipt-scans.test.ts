@@ -21,7 +21,7 @@ test('reads the fields from lines that separate each label from its value', asyn
     amount: new Big('54.2'),
     volumeL: new Big('36.13'),
     unitPrice: new Big('1.5'),
-    grade: 'regular',
+    grade: null,
     station: 'MAIN ST FUEL',
     date: '2026-03-18',
     category: 'fuel',
