@@ -50,6 +50,14 @@ test('does not save a diesel receipt on a petrol car', async () => {
   ).toBeOnTheScreen();
 });
 
+test('saves a receipt from abroad in its own currency', async () => {
+  await startScan({ receiptText: 'UNLEADED 30.00 L\nTOTAL £45.00' });
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: /£45\.00/ })).toBeOnTheScreen();
+});
+
 test('keeps the photo with the saved expense', async () => {
   const { ports, services } = await startScan();
 

@@ -57,6 +57,7 @@ export function applyReceiptToDraft(draft: ExpenseDraft, fields: ReceiptFields):
     grade,
     station,
     pricePerLitre: fields.unitPrice,
+    currency: fields.foreignCurrency ?? draft.currency,
     date: fields.date ?? draft.date,
     category: fields.category ?? draft.category,
   };

@@ -4,6 +4,7 @@ import type { ExpenseCategory } from '../expenses/expense';
 import type { FuelGrade } from '../fuel/grades';
 import { findCategory } from './fields/category';
 import { detectConventions } from './fields/country';
+import { findForeignCurrency } from './fields/currency';
 import { findDate } from './fields/date';
 import { findFuelAmount } from './fields/fuel-amount';
 import { findGrade } from './fields/grade';
@@ -20,6 +21,8 @@ export const MAX_RECEIPT_TEXT_LENGTH = 20_000;
 export interface ReceiptFields {
   /** On a fuel receipt, what was paid for the fuel: after discounts, without shop items. */
   amount: Big | null;
+  /** Set only for a receipt from abroad. */
+  foreignCurrency: string | null;
   volumeL: Big | null;
   /** The pump price per litre, before any separately printed discount. */
   unitPrice: Big | null;
@@ -43,14 +46,17 @@ export function parseReceipt(text: string, { country, today }: ReceiptParseOptio
   if (text.length > MAX_RECEIPT_TEXT_LENGTH) return { kind: 'too-long' };
 
   const rows = parseRows(text);
-  const conventions = detectConventions(rows, country.toUpperCase());
+  const homeCountry = country.toUpperCase();
+  const conventions = detectConventions(rows, homeCountry);
   const total = findTotal(rows);
   const sale = findFuelSale(rows, conventions, total);
   const category = findCategory(rows, sale, total);
   const station = category && findStation(rows, category);
   const date = findDate(rows, { conventions, category, today });
+  const foreignCurrency = findForeignCurrency(rows, conventions.country, homeCountry);
+  const sharedFields = { station, date, category, foreignCurrency };
   if (category !== 'fuel') {
-    const fields = { amount: total, volumeL: null, unitPrice: null, grade: null, station, date, category };
+    const fields = { amount: total, volumeL: null, unitPrice: null, grade: null, ...sharedFields };
     return { kind: 'parsed', fields };
   }
 
@@ -58,5 +64,5 @@ export function parseReceipt(text: string, { country, today }: ReceiptParseOptio
   const volumeL = getVolumeL(sale);
   const unitPrice = getPricePerLitre(sale, amount);
   const grade = findGrade(rows, sale, conventions);
-  return { kind: 'parsed', fields: { amount, volumeL, unitPrice, grade, station, date, category } };
+  return { kind: 'parsed', fields: { amount, volumeL, unitPrice, grade, ...sharedFields } };
 }

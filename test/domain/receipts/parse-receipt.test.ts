@@ -21,6 +21,7 @@ test.each(['', 'Dear Sam,\nsee you at 8'])('leaves every field empty for %j', (t
     kind: 'parsed',
     fields: {
       amount: null,
+      foreignCurrency: null,
       volumeL: null,
       unitPrice: null,
       grade: null,

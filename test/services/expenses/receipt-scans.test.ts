@@ -22,6 +22,7 @@ test('reads the fields from lines that separate each label from its value', asyn
     volumeL: new Big('36.13'),
     unitPrice: new Big('1.5'),
     grade: null,
+    foreignCurrency: null,
     station: 'MAIN ST FUEL',
     date: '2026-03-18',
     category: 'fuel',

@@ -39,6 +39,7 @@ export const CONVENTIONS_BY_COUNTRY: Record<string, Partial<CountryConventions>>
 
 const US_STATES =
   'A[KLRZ]|C[AOT]|D[CE]|FL|GA|HI|I[ADLN]|K[SY]|LA|M[ADEINOST]|N[CDEHJMVY]|O[HKR]|PA|RI|S[CD]|T[NX]|UT|V[AT]|W[AIVY]';
+const US_STATE_AND_ZIP_CODE = `[A-Z],? (?:${US_STATES}) \\d{5}(?!\\d)`;
 
 const EURO_COUNTRIES = 'DE, FR, ES, IT, AT, BE, NL, LU, PT, FI, GR, HR, SI, SK, EE, LV, LT';
 
@@ -55,7 +56,7 @@ function defineEvidence(countries: string, weight: number, pattern: RegExp) {
 export const COUNTRY_EVIDENCE = [
   defineEvidence('US', STRONG, compileKeywords('gal, gallon, gallons, ppg, price/g')),
   // State and ZIP code: "DAYTON, OH 45402"
-  defineEvidence('US', WEAK, new RegExp(`[A-Z],? (?:${US_STATES}) \\d{5}(?!\\d)`)),
+  defineEvidence('US', WEAK, new RegExp(US_STATE_AND_ZIP_CODE)),
   // "$54.20", "54,20 $"
   defineEvidence('US, CA, AU, NZ, MX, SG', WEAK, /\$ ?\d{1,4}\.\d\d|\d,\d\d ?\$/),
   // Telephone number: "(555) 010-0199"
@@ -88,3 +89,17 @@ export const COUNTRY_EVIDENCE = [
   defineEvidence('ES, MX', STRONG, compileKeywords('importe, factura, litros, precio, fecha')),
   defineEvidence('IT, CH', STRONG, compileKeywords('totale, importo, prezzo, litri, scontrino, pagato')),
 ];
+
+/** Text that confirms a currency. Many currencies share "$". */
+export const CURRENCY_EVIDENCE: Record<string, RegExp> = {
+  AUD: compileKeywords('aud, a.b.n'),
+  CAD: compileKeywords('cad, hst, tvq, interac'),
+  CHF: compileKeywords('chf'),
+  // "54,20 €", "EUR 54,20"
+  EUR: /€|\bEUR\b/,
+  // "£54.20", "GBP 54.20"
+  GBP: /£|\bGBP\b/,
+  MXN: compileKeywords('mxn, r.f.c'),
+  // "USD 54.20", "DAYTON, OH 45402"
+  USD: new RegExp(`\\bUSD\\b|${US_STATE_AND_ZIP_CODE}`),
+};
