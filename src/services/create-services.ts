@@ -31,6 +31,7 @@ export function createServices(context: ServiceContext) {
 
   return {
     clock: ports.clock,
+    connectivity: ports.connectivity,
     currentPosition: ports.currentPosition,
     dataChanges: context.dataChanges,
     device: ports.device,

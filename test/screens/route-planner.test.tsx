@@ -99,10 +99,19 @@ describe('failures', () => {
     const { ports } = await renderRoutePlanner([TOLL_FREE_ROUTE]);
     await chooseDestination();
 
-    ports.connectivity.setOnline(false);
+    act(() => ports.connectivity.setOnline(false));
     await toggleSwitch('Avoid tolls');
 
     expect(screen.getByText('Route planning needs a connection')).toBeOnTheScreen();
+  });
+
+  test('says that the phone is offline before a destination is chosen', async () => {
+    const app = await createTestApp();
+    app.ports.connectivity.setOnline(false);
+
+    await renderApp(app, '/route-planner');
+
+    expect(await screen.findByText('Route planning needs a connection')).toBeOnTheScreen();
   });
 
   test('says when the backend fails', async () => {

@@ -61,6 +61,7 @@ export function RateForm({ title, draft, otherRates, onSave, onDelete }: Props) 
         control={control}
         name="amountPerUnit"
         label={`Rate per ${UNIT_NAMES[unit]}`}
+        hint="From your tax authority or employer. The app suggests a rate only for tax years it has one for."
         suffix={draft.currency}
       />
       <DateField control={control} name="startDate" label="From" />

@@ -12,12 +12,13 @@ import type { Coordinates } from '../../domain/coordinates';
 import type { NamedLocation } from '../../domain/routes/route';
 import { useServices } from '../../hooks/use-services';
 import { SavedLocationList } from './saved-location-list';
+import { OFFLINE_MESSAGE } from './use-is-offline';
 
 const TYPING_DEBOUNCE_MS = 300;
 const MIN_QUERY_LENGTH = 2;
 
 const FAILURE_TITLES = {
-  offline: 'Route planning needs a connection',
+  offline: OFFLINE_MESSAGE,
   unavailable: 'Search unavailable, try later',
 };
 

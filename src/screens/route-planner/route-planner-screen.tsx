@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/button';
+import { EmptyState } from '../../components/empty-state';
 import { LocationNotice } from '../../components/location-notice';
 import { MissingPriceNotice } from '../../components/missing-price-notice';
 import { NoVehicleState } from '../../components/no-vehicle-state';
@@ -19,6 +20,7 @@ import { RouteForm, type RouteEndpoint } from './route-form';
 import { EndpointPreview } from './route-map';
 import { RouteResults } from './route-results';
 import { SortButton } from './sort-button';
+import { OFFLINE_MESSAGE, useIsOffline } from './use-is-offline';
 import { useRoutePlan } from './use-route-plan';
 
 const TITLE = 'Plan route';
@@ -27,6 +29,7 @@ function RoutePlanner({ vehicle }: { vehicle: Vehicle }) {
   const { fuelPrices } = useServices();
   const { currency } = useSettings();
   const { result: positionResult, position, locateDevice } = useCurrentPosition();
+  const isOffline = useIsOffline();
   const [searchedOrigin, setSearchedOrigin] = useState<NamedLocation | null>(null);
   const [destination, setDestination] = useState<NamedLocation | null>(null);
   const [avoidTolls, setAvoidTolls] = useState(false);
@@ -46,6 +49,7 @@ function RoutePlanner({ vehicle }: { vehicle: Vehicle }) {
 
   function renderResults() {
     if (request) return <RouteResults plan={plan} destination={request.destination} />;
+    if (isOffline) return <EmptyState icon="cloud-off-outline" title={OFFLINE_MESSAGE} />;
     if (!origin && !isPositionMissing) return <LoadingState />;
     return <EndpointPreview origin={origin} destination={destination?.location ?? null} />;
   }

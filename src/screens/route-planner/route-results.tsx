@@ -8,6 +8,7 @@ import type { RankedRoute } from '../../domain/routes/rank-routes';
 import { RouteCard } from './route-card';
 import { RouteMap } from './route-map';
 import { TollPriceSheet } from './toll-price-sheet';
+import { OFFLINE_MESSAGE } from './use-is-offline';
 import type { RoutePlan } from './use-route-plan';
 
 interface Props {
@@ -73,7 +74,7 @@ export function RouteResults(props: Props) {
         />
       );
     case 'offline':
-      return <EmptyState icon="cloud-off-outline" title="Route planning needs a connection" action={retry} />;
+      return <EmptyState icon="cloud-off-outline" title={OFFLINE_MESSAGE} action={retry} />;
     default:
       return <EmptyState icon="alert-circle-outline" title="Routes unavailable, try later" action={retry} />;
   }
