@@ -16,7 +16,7 @@ export function connectDevice(
     manager.cancelDeviceConnection(deviceId).catch(() => undefined);
   }
 
-  function close() {
+  function closeConnection() {
     if (isClosed) return;
     isClosed = true;
     subscriptions.forEach((subscription) => subscription.remove());
@@ -25,7 +25,7 @@ export function connectDevice(
 
   function closeAndNotify(reason: Parameters<ConnectionListener['onClosed']>[0]) {
     if (isClosed) return;
-    close();
+    closeConnection();
     listener.onClosed(reason);
   }
 
@@ -61,7 +61,7 @@ export function connectDevice(
     .catch(() => closeAndNotify('disconnected'));
 
   return {
-    close,
+    close: closeConnection,
     async write(text) {
       if (!channel || isClosed) throw new Error('The Bluetooth connection is not open');
       await writeText(channel, text);

@@ -42,7 +42,7 @@ export function createElm327Client(write: (text: string) => Promise<void>, clock
     return operation;
   }
 
-  function close() {
+  function closeClient() {
     isClosed = true;
     endOperation()?.reject(new AdapterConnectionError('The connection closed'));
   }
@@ -53,12 +53,12 @@ export function createElm327Client(write: (text: string) => Promise<void>, clock
         reject(new AdapterConnectionError(`No reply to ${command} within ${timeoutMs} ms`)),
       );
       received = '';
-      write(`${command}\r`).catch(close);
+      write(`${command}\r`).catch(closeClient);
     });
   }
 
   return {
-    close,
+    close: closeClient,
     sendCommand,
 
     receiveChunk(chunk: string) {

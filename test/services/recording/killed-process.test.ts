@@ -15,7 +15,7 @@ async function startProcess(ports, killIndex = Infinity) {
   const status = { isKilled: false };
   let statementCount = 0;
 
-  async function execute(sql, parameters) {
+  async function executeUntilKill(sql, parameters) {
     statementCount += 1;
     if (statementCount <= killIndex) return connection.execute(sql, parameters);
     status.isKilled = true;
@@ -25,7 +25,7 @@ async function startProcess(ports, killIndex = Infinity) {
     return new Promise(() => undefined);
   }
 
-  const { services } = createEmptyApp({ ...ports, openSqlite: async () => ({ execute }) });
+  const { services } = createEmptyApp({ ...ports, openSqlite: async () => ({ execute: executeUntilKill }) });
   void services.recorder.activate();
   await ports.clock.advanceTime(0);
   return status;
