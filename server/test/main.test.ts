@@ -52,6 +52,7 @@ test('finishes a request in progress on SIGTERM and closes its connection', asyn
 
   const response = await postJson(`${server.url}/routes`, { ...ROUTES_REQUEST, alternatives: false });
 
+  assert.equal(response.status, 200);
   assert.equal(response.headers.get('connection'), 'close');
   assert.equal(await server.exitCode, 0);
 });
